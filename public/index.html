@@ -1,0 +1,36 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+    />
+    <meta name="color-scheme" content="light dark" />
+    <title>Pasture Log</title>
+    <link rel="icon" href="/icon.svg" />
+    <link rel="apple-touch-icon" href="/icon-192.png" />
+    <link rel="manifest" href="/manifest.json" />
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      body {
+        overflow: hidden;
+      }
+      #root {
+        display: flex;
+      }
+      /* The splash: it shows until the app has drawn something. */
+      #root:not(:has([role='main'])) {
+        background: url('/icon.svg') center / 96px no-repeat;
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>Pasture Log needs JavaScript.</noscript>
+    <div id="root"></div>
+  </body>
+</html>
