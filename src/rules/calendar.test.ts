@@ -1,0 +1,95 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+
+import { anyDay } from '@/src/testing/arbitraries';
+
+import {
+  addDays,
+  addMonths,
+  datesFrom,
+  daysBetween,
+  daysInMonth,
+  isCalendarDate,
+  shortDate,
+  wallClock,
+  weekdayOf,
+} from './calendar';
+import { halfYearOf, monthsOfPeriod, periodYears } from './periods';
+
+test.each([
+  ['2027-07-04T22:30:00Z', '2027-07-05', '00:30'],
+  ['2027-03-28T22:30:00Z', '2027-03-29', '00:30'],
+  ['2027-03-28T01:00:00Z', '2027-03-28', '03:00'],
+  ['2027-10-31T22:59:00Z', '2027-10-31', '23:59'],
+  ['2027-10-31T23:00:00Z', '2027-11-01', '00:00'],
+  // Falls into the gap of this process's own zone, Los Angeles.
+  ['2027-03-14T01:30:00Z', '2027-03-14', '02:30'],
+])('%s is %s %s in Zurich', (instant, date, time) => {
+  expect(wallClock(Date.parse(instant))).toEqual({ date, time });
+});
+
+test('no day is lost or doubled at a clock change', () => {
+  expect(datesFrom('2027-03-27', '2027-03-29')).toEqual(['2027-03-27', '2027-03-28', '2027-03-29']);
+  expect(datesFrom('2027-10-30', '2027-11-01')).toEqual(['2027-10-30', '2027-10-31', '2027-11-01']);
+  expect(datesFrom('2027-03-13', '2027-03-15')).toHaveLength(3);
+});
+
+test('the month after January 2028 is February, with 29 days', () => {
+  expect([addMonths('2028-01', 1), daysInMonth('2028-02'), addMonths('2028-01', -1)]).toEqual([
+    '2028-02',
+    29,
+    '2027-12',
+  ]);
+});
+
+test('weeks start on Monday and dates read the Swiss way', () => {
+  expect([weekdayOf('2027-07-19'), weekdayOf('2027-07-18'), shortDate('2027-07-17')]).toEqual([0, 6, '17.07.2027']);
+});
+
+test.each([
+  '2027-02-29',
+  '2027-13-01',
+  '2027-04-31',
+  '2027-04-00',
+  '0027-04-01',
+  '20277-04-01',
+  '17.07.2027',
+  '2027-7-1',
+  '',
+])('"%s" is no date', (text) => {
+  expect(isCalendarDate(text)).toBe(false);
+});
+
+test('adding days can be measured and taken back', () => {
+  fc.assert(
+    fc.property(anyDay, fc.integer({ min: -4000, max: 4000 }), (day, days) => {
+      const moved = addDays(day, days);
+      expect([isCalendarDate(moved), daysBetween(day, moved), addDays(moved, -days)]).toEqual([true, days, day]);
+    }),
+  );
+});
+
+test('report periods', () => {
+  expect(monthsOfPeriod({ year: 2026, span: 'winter' })).toEqual([
+    '2026-11',
+    '2026-12',
+    '2027-01',
+    '2027-02',
+    '2027-03',
+    '2027-04',
+  ]);
+  expect(monthsOfPeriod({ year: 2026, span: 'summer' })).toEqual([
+    '2026-05',
+    '2026-06',
+    '2026-07',
+    '2026-08',
+    '2026-09',
+    '2026-10',
+  ]);
+  expect(monthsOfPeriod({ year: 2026, span: 'year' })).toHaveLength(12);
+  expect(['2027-04', '2027-05', '2027-11'].map((month) => periodYears(halfYearOf(month)))).toEqual([
+    '2026/27',
+    '2027',
+    '2027/28',
+  ]);
+});

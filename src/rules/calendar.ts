@@ -1,0 +1,78 @@
+import dayjs from 'dayjs';
+import utc from 'dayjs/plugin/utc';
+
+dayjs.extend(utc);
+
+/** `YYYY-MM-DD`. It never passes through the device's time zone. */
+export type CalendarDate = string;
+/** `YYYY-MM` */
+export type Month = string;
+
+export const FARM_ZONE = 'Europe/Zurich';
+
+// Not dayjs().tz(): it re-parses a locale string, which fails on Hermes and in a foreign device's DST gap.
+const zurichClock = new Intl.DateTimeFormat('en-GB', {
+  timeZone: FARM_ZONE,
+  year: 'numeric',
+  month: '2-digit',
+  day: '2-digit',
+  hour: '2-digit',
+  minute: '2-digit',
+  hourCycle: 'h23',
+});
+
+/** The date and time that a clock in Switzerland shows at an instant. */
+export function wallClock(epochMs: number): { date: CalendarDate; time: string } {
+  const part = Object.fromEntries(zurichClock.formatToParts(epochMs).map(({ type, value }) => [type, value]));
+  return { date: `${part.year}-${part.month}-${part.day}`, time: `${part.hour}:${part.minute}` };
+}
+
+export const twoDigits = (value: number): string => String(value).padStart(2, '0');
+
+export const monthOf = (date: CalendarDate): Month => date.slice(0, 7);
+export const yearOf = (dateOrMonth: string): number => Number(dateOrMonth.slice(0, 4));
+export const monthNumber = (dateOrMonth: string): number => Number(dateOrMonth.slice(5, 7));
+export const dayNumber = (date: CalendarDate): number => Number(date.slice(8, 10));
+export const monthIn = (year: number, month: number): Month => `${year}-${twoDigits(month)}`;
+export const dateIn = (month: Month, day: number): CalendarDate => `${month}-${twoDigits(day)}`;
+
+const asDate = (day: dayjs.Dayjs): CalendarDate => day.toISOString().slice(0, 10);
+
+export const addDays = (date: CalendarDate, days: number): CalendarDate => asDate(dayjs.utc(date).add(days, 'day'));
+
+export const addYears = (date: CalendarDate, years: number): CalendarDate => asDate(dayjs.utc(date).add(years, 'year'));
+
+export const addMonths = (month: Month, months: number): Month =>
+  monthOf(asDate(dayjs.utc(month).add(months, 'month')));
+
+export const daysInMonth = (month: Month): number => dayjs.utc(month).daysInMonth();
+
+export const daysBetween = (first: CalendarDate, last: CalendarDate): number =>
+  dayjs.utc(last).diff(dayjs.utc(first), 'day');
+
+/** 0 is Monday. */
+export const weekdayOf = (date: CalendarDate): number => (dayjs.utc(date).day() + 6) % 7;
+
+export const datesFrom = (first: CalendarDate, last: CalendarDate): CalendarDate[] =>
+  Array.from({ length: Math.max(0, daysBetween(first, last) + 1) }, (_, offset) => addDays(first, offset));
+
+export const datesOfMonth = (month: Month): CalendarDate[] =>
+  Array.from({ length: daysInMonth(month) }, (_, index) => dateIn(month, index + 1));
+
+export function monthsFrom(first: Month, last: Month): Month[] {
+  const count = (yearOf(last) - yearOf(first)) * 12 + monthNumber(last) - monthNumber(first) + 1;
+  return Array.from({ length: Math.max(0, count) }, (_, offset) => addMonths(first, offset));
+}
+
+export const isMonth = (text: string): boolean => /^[12]\d{3}-(0[1-9]|1[0-2])$/.test(text);
+
+export function isCalendarDate(text: string): boolean {
+  if (!/^.{7}-\d\d$/.test(text) || !isMonth(monthOf(text))) return false;
+  const day = dayNumber(text);
+  return day >= 1 && (day <= 28 || day <= daysInMonth(monthOf(text)));
+}
+
+export const isTime = (text: string): boolean => /^([01]\d|2[0-3]):[0-5]\d$/.test(text);
+
+/** 17.07.2027, in every language. */
+export const shortDate = (date: CalendarDate): string => `${date.slice(8)}.${date.slice(5, 7)}.${date.slice(0, 4)}`;

@@ -1,0 +1,68 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+
+import { dayWithEntries } from '@/src/testing/arbitraries';
+import { COWS, everyDay, HEIFERS, tracked } from '@/src/testing/fixtures';
+
+import { addDays, datesFrom, monthOf, wallClock } from './calendar';
+import { monthStatus } from './monthStatus';
+import { planReminders } from './reminderPlan';
+
+const plan = (now, entries, changes = {}) =>
+  planReminders({
+    region: 'valley',
+    categories: [tracked(COWS)],
+    entries,
+    now: Date.parse(now),
+    time: '07:00',
+    remindedOn: null,
+    ...changes,
+  });
+
+test('on track on 10 June, the warnings of the days to come are planned already', () => {
+  const june = plan('2027-06-10T10:00:00Z', everyDay('2027-06-01', '2027-06-10')).filter(
+    ({ date }) => date < '2027-07',
+  );
+  expect(june.map(({ at }) => new Date(at).toISOString())).toEqual(
+    ['12', '13', '14', '15'].map((day) => `2027-06-${day}T05:00:00.000Z`),
+  );
+});
+
+test.each([
+  ['2027-03-28', 11, '07:00', '2027-03-28T05:00:00.000Z'],
+  ['2027-03-27', 11, '07:00', '2027-03-27T06:00:00.000Z'],
+  ['2027-03-28', 11, '02:30', '2027-03-28T01:30:00.000Z'],
+])('on %s, after %i days, %s is Zurich time across the clock change', (date, days, time, instant) => {
+  const reminder = plan('2027-03-20T10:00:00Z', everyDay('2027-03-01', `2027-03-${days}`), { time }).find(
+    (planned) => planned.date === date,
+  );
+  expect(new Date(reminder.at).toISOString()).toBe(instant);
+});
+
+test('covers every at-risk day of the next 30 once, and none that has had its reminder', () => {
+  const categories = [tracked(COWS), tracked(HEIFERS)];
+  fc.assert(
+    fc.property(
+      dayWithEntries,
+      fc.constantFrom('05:00', '07:00', '12:30', '23:59'),
+      fc.boolean(),
+      ({ today, entries }, time, reminded) => {
+        const now = `${today}T09:00:00Z`;
+        const expected = datesFrom(today, addDays(today, 29))
+          .filter((date) => date !== today || (!reminded && time > wallClock(Date.parse(now)).time))
+          .map((date) => ({
+            date,
+            time,
+            atRisk: categories.filter(
+              (category) =>
+                monthStatus({ region: 'valley', category, month: monthOf(date), entries, today: date }).status ===
+                'at_risk',
+            ),
+          }))
+          .filter(({ atRisk }) => atRisk.length > 0);
+        const planned = plan(now, entries, { categories, time, remindedOn: reminded ? today : null });
+        expect(planned.map(({ at, atRisk }) => ({ ...wallClock(at), atRisk }))).toEqual(expected);
+      },
+    ),
+  );
+});
