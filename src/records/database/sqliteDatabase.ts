@@ -1,0 +1,56 @@
+import { NewerDatabase, StaleRevision, type Database } from './database';
+
+type Value = string | number;
+
+/** The part of expo-sqlite's connection that is used here. */
+export interface SqliteConnection {
+  execAsync(sql: string): Promise<void>;
+  runAsync(sql: string, params: Value[]): Promise<{ changes: number }>;
+  getAllAsync<R>(sql: string, params: Value[]): Promise<R[]>;
+  withTransactionAsync(task: () => Promise<void>): Promise<void>;
+}
+
+/** Step n takes the schema from version n to n + 1. Released steps never change. */
+const MIGRATIONS: readonly string[] = [
+  `CREATE TABLE documents (key TEXT PRIMARY KEY, body TEXT NOT NULL);
+   CREATE TABLE revision (value INTEGER NOT NULL);
+   INSERT INTO revision VALUES (0);`,
+];
+
+export async function openSqliteDatabase(connection: SqliteConnection): Promise<Database> {
+  const [{ user_version: version }] = await connection.getAllAsync<{ user_version: number }>('PRAGMA user_version', []);
+  if (version > MIGRATIONS.length) throw new NewerDatabase(`Schema version ${version}`);
+  await connection.execAsync('PRAGMA synchronous = FULL; PRAGMA secure_delete = ON;');
+  if (version < MIGRATIONS.length) {
+    await connection.withTransactionAsync(() =>
+      connection.execAsync(`${MIGRATIONS.slice(version).join('\n')} PRAGMA user_version = ${MIGRATIONS.length};`),
+    );
+  }
+
+  const revision = async (): Promise<number> =>
+    (await connection.getAllAsync<{ value: number }>('SELECT value FROM revision', []))[0].value;
+
+  return {
+    revision,
+    async read(first, last) {
+      const rows = await connection.getAllAsync<{ key: string; body: string }>(
+        'SELECT key, body FROM documents WHERE key BETWEEN ? AND ? ORDER BY key',
+        [first, last],
+      );
+      return { revision: await revision(), documents: new Map(rows.map(({ key, body }) => [key, body])) };
+    },
+    write: (expected, documents) =>
+      connection.withTransactionAsync(async () => {
+        const { changes } = await connection.runAsync('UPDATE revision SET value = value + 1 WHERE value = ?', [
+          expected,
+        ]);
+        if (changes === 0) throw new StaleRevision();
+        for (const document of documents)
+          await connection.runAsync('REPLACE INTO documents (key, body) VALUES (?, ?)', document);
+      }),
+    erase: () =>
+      connection.withTransactionAsync(() =>
+        connection.execAsync('DELETE FROM documents; UPDATE revision SET value = value + 1;'),
+      ),
+  };
+}

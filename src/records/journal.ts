@@ -1,0 +1,88 @@
+import { createStore } from 'zustand/vanilla';
+
+import { StaleRevision } from './database/database';
+import type { Bucket } from './documents';
+import { Draft } from './draft';
+import { inTurn } from './inTurn';
+import { Outbox } from './outbox';
+import type { Platform } from './platform';
+import { RecordCache } from './recordCache';
+import { UNREAD, type Snapshot } from './snapshot';
+
+/** One thing that the user does to the records. */
+export type Command<T> = (draft: Draft) => T | Promise<T>;
+
+const BUCKETS_AT_ONCE = 12;
+
+/** The farm's records on this device, and the one path by which they change. */
+export class Journal {
+  readonly store = createStore<Snapshot>(() => UNREAD);
+  readonly outbox: Outbox;
+  private readonly queued = inTurn();
+  private cache: RecordCache | null = null;
+
+  constructor(readonly platform: Platform) {
+    this.outbox = new Outbox(platform.storage);
+  }
+
+  get snapshot(): Snapshot {
+    return this.store.getState();
+  }
+
+  /** Opens the database if need be, catches up with other tabs, and reads these months. */
+  load(buckets: readonly Bucket[]): Promise<void> {
+    return this.alone((cache) => cache.load(buckets));
+  }
+
+  /** Reads every month in steps, so that a save never waits for ten years of records. */
+  async loadAll(): Promise<Snapshot> {
+    const { tallies, buckets } = this.snapshot;
+    const missing = [...tallies.keys()].filter((bucket) => !buckets.has(bucket)).sort();
+    for (let at = 0; at < missing.length; at += BUCKETS_AT_ONCE)
+      await this.load(missing.slice(at, at + BUCKETS_AT_ONCE));
+    return this.run((draft) => draft.whole());
+  }
+
+  /** Runs a command on the newest state. If this rejects, nothing was saved and nothing shows as saved. */
+  run<T>(command: Command<T>): Promise<T> {
+    return this.alone(async (cache) => {
+      const draft = new Draft(cache, this.outbox, this.platform);
+      const result = await command(draft);
+      await draft.commit();
+      return result;
+    });
+  }
+
+  erase(): Promise<void> {
+    return this.alone(async (cache) => {
+      await cache.erase();
+      await this.outbox.clear();
+    });
+  }
+
+  private alone<T>(task: (cache: RecordCache) => Promise<T>): Promise<T> {
+    return this.queued(() =>
+      this.platform.tabs.exclude('records', async () => {
+        const cache = (this.cache ??= new RecordCache(await this.platform.openDatabase()));
+        for (;;) {
+          try {
+            return await this.attempt(cache, task);
+          } catch (error) {
+            if (!(error instanceof StaleRevision)) throw error;
+          }
+        }
+      }),
+    );
+  }
+
+  private async attempt<T>(cache: RecordCache, task: (cache: RecordCache) => Promise<T>): Promise<T> {
+    await cache.refresh();
+    const { revision } = cache.snapshot;
+    try {
+      return await task(cache);
+    } finally {
+      this.store.setState(cache.snapshot, true);
+      if (cache.snapshot.revision !== revision) this.platform.tabs.tell('records');
+    }
+  }
+}

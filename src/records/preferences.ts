@@ -1,0 +1,54 @@
+import { createStore } from 'zustand/vanilla';
+
+import type { CalendarDate } from '@/src/rules/calendar';
+import type { Language } from '@/src/rules/records';
+
+import { device } from './device';
+import { inTurn } from './inTurn';
+
+export const THEMES = ['system', 'light', 'dark'] as const;
+
+/** Settings of this device. They are not synced. */
+export interface Preferences {
+  /** Null follows the device. */
+  language: Language | null;
+  theme: (typeof THEMES)[number];
+  notifyEnabled: boolean;
+  notifyTime: string;
+  catchUpDismissedThrough: CalendarDate | null;
+}
+
+const KEY = 'preferences';
+const DEFAULTS: Preferences = {
+  language: null,
+  theme: 'system',
+  notifyEnabled: true,
+  notifyTime: '07:00',
+  catchUpDismissedThrough: null,
+};
+
+export const preferences = createStore<Preferences>(() => DEFAULTS);
+
+const queued = inTurn();
+
+export function loadPreferences(): Promise<void> {
+  return queued(async () => {
+    const stored = JSON.parse((await device.storage.getItem(KEY)) ?? '{}') as Partial<Preferences>;
+    preferences.setState({ ...DEFAULTS, ...stored }, true);
+  });
+}
+
+/** Takes effect once it is stored. */
+export function savePreferences(changes: Partial<Preferences>): Promise<void> {
+  return queued(async () => {
+    await device.storage.setItem(KEY, JSON.stringify({ ...preferences.getState(), ...changes }));
+    preferences.setState(changes);
+    device.tabs.tell('preferences');
+  });
+}
+
+export async function resetPreferences(): Promise<void> {
+  await queued(() => device.storage.multiRemove([KEY]));
+  device.tabs.tell('preferences');
+  await loadPreferences();
+}

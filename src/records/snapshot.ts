@@ -1,0 +1,36 @@
+import type { Month } from '@/src/rules/calendar';
+import { isLive, type Entry, type Row, type Tables } from '@/src/rules/records';
+
+import { headOf, type Bucket, type Head, type Local, type Tally } from './documents';
+
+/** What is on disk at one revision, as far as it has been read. Parts that did not change keep their identity. */
+export interface Snapshot {
+  revision: number;
+  head: Head;
+  local: Local;
+  tallies: ReadonlyMap<Bucket, Tally>;
+  buckets: ReadonlyMap<Bucket, readonly Tables['entry'][]>;
+}
+
+export const UNREAD: Snapshot = {
+  revision: -1,
+  head: headOf([]),
+  local: { link: null, storeAnswer: false },
+  tallies: new Map(),
+  buckets: new Map(),
+};
+
+export const hasPremium = ({ head }: Snapshot): boolean => head.premium?.active ?? false;
+
+/** A month without a tally is empty, so there is nothing to wait for. */
+export const holdsMonths = (
+  { tallies, buckets }: Pick<Snapshot, 'tallies' | 'buckets'>,
+  months: readonly Month[],
+): boolean => months.every((month) => buckets.has(month) || !tallies.has(month));
+
+export const liveEntries = ({ buckets }: Pick<Snapshot, 'buckets'>, months: readonly Month[]): Entry[] =>
+  months.flatMap((month) => (buckets.get(month) ?? []).filter((entry) => isLive<Entry>(entry)));
+
+/** Deleted and purged entries too. */
+export const bucketRows = ({ buckets }: Snapshot, bucket: Bucket): Row[] =>
+  (buckets.get(bucket) ?? []).map((record) => ({ table: 'entry', record }));

@@ -1,0 +1,22 @@
+import type Sqlite from 'better-sqlite3';
+
+import type { SqliteConnection } from '@/src/records/database/sqliteDatabase';
+
+/** A real SQLite behind expo-sqlite's calls. */
+export function asExpoConnection(sqlite: Sqlite.Database): SqliteConnection {
+  return {
+    execAsync: async (sql) => void sqlite.exec(sql),
+    runAsync: async (sql, params) => sqlite.prepare(sql).run(params),
+    getAllAsync: async <R>(sql: string, params: unknown[]) => sqlite.prepare(sql).all(params) as R[],
+    async withTransactionAsync(task) {
+      sqlite.exec('BEGIN');
+      try {
+        await task();
+        sqlite.exec('COMMIT');
+      } catch (error) {
+        if (sqlite.inTransaction) sqlite.exec('ROLLBACK');
+        throw error;
+      }
+    },
+  };
+}

@@ -1,0 +1,71 @@
+import { randomBytes } from 'node:crypto';
+
+import Sqlite from 'better-sqlite3';
+
+import type { FarmRecords } from '@/src/backup/backupFormat';
+import { importBackup } from '@/src/backup/mergeBackup';
+import { openSqliteDatabase } from '@/src/records/database/sqliteDatabase';
+import { headRows } from '@/src/records/documents';
+import { Journal } from '@/src/records/journal';
+import { NO_OTHER_TABS, type KeyValueStorage, type Platform } from '@/src/records/platform';
+import { bucketRows, liveEntries } from '@/src/records/snapshot';
+import type { Entry, Row } from '@/src/rules/records';
+import type { Vault } from '@/src/sync/syncClient';
+
+import { asExpoConnection } from './sqliteConnection';
+
+export function memoryStorage(items = new Map<string, string>()): KeyValueStorage {
+  return {
+    getItem: async (key) => items.get(key) ?? null,
+    setItem: async (key, value) => void items.set(key, value),
+    getAllKeys: async () => [...items.keys()],
+    multiSet: async (pairs) => pairs.forEach(([key, value]) => items.set(key, value)),
+    multiRemove: async (keys) => keys.forEach((key) => items.delete(key)),
+  };
+}
+
+export function memoryVault(): Vault {
+  let kept: string | null = null;
+  return { read: async () => kept, write: async (code) => void (kept = code), clear: async () => void (kept = null) };
+}
+
+/** A phone: the app's own SQL on a real SQLite. A second Journal on the same platform is a restart. */
+export function testPlatform(changes: Partial<Platform> = {}, sqlite = new Sqlite(':memory:')): Platform {
+  return {
+    openDatabase: () => openSqliteDatabase(asExpoConnection(sqlite)),
+    storage: memoryStorage(),
+    tabs: NO_OTHER_TABS,
+    now: () => Date.now(),
+    randomBytes,
+    ...changes,
+  };
+}
+
+export async function journalWith(
+  records: FarmRecords,
+  { premium = true, platform = testPlatform() } = {},
+): Promise<Journal> {
+  const journal = new Journal(platform);
+  await journal.run((draft) => {
+    draft.put({ table: 'farm', record: records.farm });
+    if (premium)
+      draft.put({ table: 'premium', record: { id: 'premium', active: true, updatedAt: records.farm.updatedAt } });
+  });
+  await journal.run(importBackup(records, false));
+  return journal;
+}
+
+export async function allEntries(journal: Journal): Promise<Entry[]> {
+  await journal.load([]);
+  const snapshot = await journal.loadAll();
+  return liveEntries(snapshot, [...snapshot.tallies.keys()].sort());
+}
+
+/** Deleted and purged ones too. */
+export async function allRows(journal: Journal): Promise<Row[]> {
+  const snapshot = await journal.loadAll();
+  return [
+    ...headRows(snapshot.head),
+    ...[...snapshot.tallies.keys()].flatMap((bucket) => bucketRows(snapshot, bucket)),
+  ];
+}
