@@ -1,0 +1,231 @@
+import { readFileSync } from 'node:fs';
+
+import fc from 'fast-check';
+import JSZip from 'jszip';
+import Papa from 'papaparse';
+import { describe, expect, test } from 'vitest';
+
+import { deleteEntry } from '@/src/records/commands/entries';
+import { hasPremium } from '@/src/records/snapshot';
+import { SCHEMES, SPECIES } from '@/src/rules/records';
+import { anyDay } from '@/src/testing/arbitraries';
+import { category, COWS, entry, FARM, farmWith, location } from '@/src/testing/fixtures';
+import { allEntries, allRows, journalWith } from '@/src/testing/testDevice';
+
+import { backupOf } from './backupFormat';
+import { checkBackup } from './checkBackup';
+import { importBackup, previewImport } from './mergeBackup';
+import { packBackup } from './packBackup';
+import { unpackBackup } from './unpackBackup';
+
+const quietly = () => undefined;
+const bytes = (text) => new TextEncoder().encode(text);
+const read = async (file) =>
+  checkBackup(await unpackBackup(typeof file === 'string' ? bytes(file) : file, quietly), quietly);
+const contentOf = async (journal) =>
+  backupOf(await journal.loadAll(), { language: 'de', notifyEnabled: true, notifyTime: '07:00' }, 'Recovered', 0);
+const exported = async (journal) => packBackup(await contentOf(journal), quietly);
+const newFarm = () =>
+  journalWith({ farm: { ...FARM, name: 'New' }, categories: [], locations: [], entries: [] }, { premium: false });
+
+function zipOf(files) {
+  const zip = new JSZip();
+  for (const [name, content] of Object.entries(files)) zip.file(name, content);
+  return zip.generateAsync({ type: 'uint8array', compression: 'DEFLATE', compressionOptions: { level: 1 } });
+}
+
+const VERSION_1 = readFileSync('src/backup/fixtures/version-1.json', 'utf8');
+const changed = (change) => {
+  const file = JSON.parse(VERSION_1);
+  change(file);
+  return JSON.stringify(file);
+};
+
+test('a version 1 backup opens whole, names a new farm, and grants no premium', async () => {
+  const journal = await newFarm();
+  await journal.run(importBackup(await read(VERSION_1), false));
+  const { categories, locations, entries } = JSON.parse(VERSION_1);
+  expect(await contentOf(journal)).toMatchObject({
+    farm: { name: 'Hof Plaun', region: 'mountain' },
+    categories,
+    locations,
+    entries,
+  });
+  expect(hasPremium(journal.snapshot)).toBe(false);
+});
+
+test('export, then import into an empty app, gives equal records', async () => {
+  const text = (maxLength) => fc.string({ unit: 'binary', minLength: 1, maxLength: maxLength / 2 });
+  const id = fc.oneof(text(64), fc.constantFrom('1', '__proto__', 'farm', 'a:b'));
+  const unique = (record, minLength) => fc.uniqueArray(record, { selector: (one) => one.id, minLength, maxLength: 12 });
+  const categories = unique(
+    fc.record({
+      id,
+      name: text(60),
+      species: fc.constantFrom(...SPECIES),
+      archived: fc.boolean(),
+      minimums: fc.record({ 2026: fc.constantFrom(...SCHEMES) }),
+    }),
+    1,
+  );
+  const locations = unique(
+    fc.record({ id, name: text(60), areaAres: fc.option(fc.nat(9999).map((n) => n / 4)), note: fc.option(text(500)) }),
+    1,
+  );
+  const farms = fc
+    .tuple(categories, locations)
+    .chain(([herds, places]) =>
+      unique(
+        fc.record({
+          id,
+          date: anyDay,
+          note: fc.option(text(500)),
+          categoryId: fc.constantFrom(...herds.map((c) => c.id)),
+          locationId: fc.constantFrom(...places.map((l) => l.id)),
+        }),
+        0,
+      ).map((entries) =>
+        farmWith({
+          categories: herds.map((c) => category(c.id, c.name, c)),
+          locations: places.map((l) => location(l.id, l.name, l)),
+          entries: entries.map((e) => entry(e.date, e)),
+        }),
+      ),
+    );
+  await fc.assert(
+    fc.asyncProperty(farms, async (records) => {
+      const target = await newFarm();
+      const file = await read(await exported(await journalWith(records)));
+      await target.run(importBackup(file, false));
+      const content = await contentOf(target);
+      const sorted = (list) => [...list].sort((a, b) => (a.id < b.id ? -1 : 1));
+      for (const list of ['categories', 'locations', 'entries'])
+        expect(sorted(content[list])).toEqual(sorted(records[list]));
+      const { revision } = target.snapshot;
+      expect([await target.run(importBackup(file, true)), target.snapshot.revision]).toEqual([0, revision]);
+    }),
+    { numRuns: 60 },
+  );
+});
+
+test('entries of a deleted category go out with it, archived', async () => {
+  const journal = await journalWith(farmWith({ entries: [entry('2027-07-01')] }));
+  await journal.run((draft) => draft.edit('category', { ...COWS, deleted: true }));
+  expect(await read(await exported(journal))).toMatchObject({
+    categories: [{ id: COWS.id, archived: true, deleted: false }],
+    entries: [{ categoryId: COWS.id }],
+  });
+});
+
+test('the newer record wins, nothing is removed, and deleted ones return only if asked', async () => {
+  const [kept, replaced, deleted, onlyHere, onlyThere] = [1, 2, 3, 4, 5].map((day) => entry(`2026-07-0${day}`));
+  const journal = await journalWith(farmWith({ entries: [kept, replaced, deleted, onlyHere] }));
+  await journal.run(deleteEntry(deleted));
+  const newer = { ...replaced, date: '2026-08-01', updatedAt: '2026-09-01T00:00:00.000Z' };
+  const inFile = [
+    { ...kept, note: 'older', updatedAt: '2020-01-01T00:00:00.000Z' },
+    newer,
+    deleted,
+    onlyThere,
+    { ...onlyHere, deleted: true, updatedAt: newer.updatedAt },
+  ];
+  const file = await read(
+    JSON.stringify({ schemaVersion: 1, ...farmWith({ farm: { ...FARM, name: 'Other' }, entries: inFile }) }),
+  );
+
+  expect(await journal.run(previewImport(file))).toEqual({ added: 1, updated: 1, deletedHere: 1 });
+  await journal.run(importBackup(file, false));
+  expect([await allEntries(journal), journal.snapshot.head.farm.name]).toEqual([
+    [kept, onlyHere, onlyThere, newer],
+    FARM.name,
+  ]);
+
+  const deletedAt = (await allRows(journal)).find(({ record }) => record.id === deleted.id).record.updatedAt;
+  await journal.run(importBackup(file, true));
+  expect((await allEntries(journal)).find(({ id }) => id === deleted.id).updatedAt > deletedAt).toBe(true);
+});
+
+test('the CSV keeps awkward text in one cell, as text', async () => {
+  const notes = ['zwei\nZeilen', '-5 Grad', '=1+1\nzweite Zeile', '@Hans', '\tTab'];
+  const records = farmWith({
+    categories: [{ ...COWS, name: 'Kühe; "Süd"' }],
+    entries: notes.map((note, index) => entry(`2027-07-0${index + 1}`, { note })),
+  });
+  const zip = await JSZip.loadAsync(await exported(await journalWith(records)));
+  expect(Object.keys(zip.files)).toEqual(['backup.json', 'entries.csv', 'categories.csv', 'locations.csv']);
+  const csv = await zip.file('entries.csv').async('nodebuffer');
+  expect(csv.toString().startsWith('\uFEFFdate;category;location;')).toBe(true);
+  const { data } = Papa.parse(csv.toString(), { header: true, delimiter: ';', newline: '\r\n', skipEmptyLines: true });
+  expect(data.map(({ note }) => note)).toEqual(['zwei\nZeilen', "'-5 Grad", "'=1+1\nzweite Zeile", "'@Hans", "'\tTab"]);
+  expect(data[0]).toMatchObject({ category: 'Kühe; "Süd"', location: 'Lower meadow', categoryId: 'cows' });
+});
+
+describe('a file as people pass it on reads like the original', () => {
+  test.each([
+    [
+      'zipped again on a Mac',
+      () =>
+        zipOf({ '__MACOSX/backup/._backup.json': '\0\u0005', 'backup/backup.json': VERSION_1, 'backup/.DS_Store': '' }),
+    ],
+    ['zipped again on Windows', () => zipOf({ 'Sicherung\\Backup.JSON': VERSION_1, 'other.json': '{}' })],
+    ['renamed inside the zip', () => zipOf({ 'Hof 2027.json': VERSION_1 })],
+    ['with a byte order mark and CRLF', () => `\uFEFF${VERSION_1.replaceAll('\n', '\r\n')}`],
+    ['without its null fields', () => JSON.stringify(JSON.parse(VERSION_1), (_key, value) => value ?? undefined, '\t')],
+    ['with instants in local time', () => changed((file) => (file.entries[0].updatedAt = '2026-09-30T07:10:00+02:00'))],
+  ])('%s', async (_how, make) => {
+    expect(await read(await make())).toEqual(await read(VERSION_1));
+  });
+});
+
+describe('a refused file names its cause', () => {
+  test.each([
+    [{ cause: 'version', version: '2' }, () => changed((file) => (file.schemaVersion = 2))],
+    [{ cause: 'damaged' }, () => VERSION_1.slice(0, 700)],
+    [{ cause: 'damaged' }, async () => (await zipOf({ 'backup.json': VERSION_1 })).slice(0, 300)],
+    [{ cause: 'damaged' }, () => changed((file) => delete file.entries)],
+    [
+      { cause: 'damaged' },
+      async () => {
+        const stored = await new JSZip().file('backup.json', VERSION_1).generateAsync({ type: 'nodebuffer' });
+        stored.write('9', stored.indexOf('1850'));
+        return stored;
+      },
+    ],
+    [{ cause: 'foreign' }, () => ''],
+    [{ cause: 'foreign' }, () => '{"name":"something else"}'],
+    [{ cause: 'foreign' }, () => new Uint8Array([0xff, 0xd8, 0xff, 0xe0, 0, 16, 74, 70])],
+    [{ cause: 'foreign' }, () => zipOf({ 'photo.jpg': 'x' })],
+    [{ cause: 'spreadsheet' }, () => '\uFEFFdate;category;location\r\n2027-07-01;Kühe;Matte'],
+    [{ cause: 'spreadsheet' }, () => Buffer.from('date,category,location\nKühe', 'latin1')],
+    [{ cause: 'spreadsheet' }, () => zipOf({ 'xl/workbook.xml': '<workbook/>' })],
+    [{ cause: 'encoding' }, () => Buffer.from(VERSION_1, 'latin1')],
+    [{ cause: 'encoding' }, () => Buffer.from(`\uFEFF${VERSION_1}`, 'utf16le')],
+    [{ cause: 'several' }, () => zipOf({ 'a/backup.json': VERSION_1, 'b/backup.json': VERSION_1 })],
+    [
+      { cause: 'invalid', list: 'entries', position: 2, name: '2027-02-30', field: 'date' },
+      () => changed((file) => (file.entries[1].date = '2027-02-30')),
+    ],
+    [
+      { cause: 'invalid', list: 'locations', position: 1, name: 'Alp Grüm', field: 'altitudeM' },
+      () => changed((file) => (file.locations[0].altitudeM = 9000)),
+    ],
+    [
+      { cause: 'dangling', list: 'entries', position: 1, field: 'locationId' },
+      () => changed((file) => (file.entries[0].locationId = 'gone')),
+    ],
+    [{ cause: 'repeated', list: 'entries', position: 4 }, () => changed((file) => file.entries.push(file.entries[0]))],
+    [{ cause: 'tooMany' }, () => changed((file) => (file.entries = Array(200_001).fill(0)))],
+    [{ cause: 'tooLarge' }, () => new Uint8Array(150_000_001)],
+  ])('%j (case %#)', async (why, make) => {
+    await expect(read(await make())).rejects.toMatchObject({ why });
+  });
+
+  test('a zip that unpacks past the limit is refused before its end', async () => {
+    let unpacked = 0;
+    const bomb = await zipOf({ 'backup.json': new Uint8Array(220_000_000) });
+    await expect(unpackBackup(bomb, (share) => (unpacked = share))).rejects.toMatchObject({
+      why: { cause: 'tooLarge' },
+    });
+    expect(unpacked).toBeLessThan(0.8);
+  });
+});
