@@ -1,0 +1,74 @@
+import { labelList } from '@/src/i18n/phrases';
+import type { Translate } from '@/src/i18n/translate';
+import { inTurn } from '@/src/records/inTurn';
+import type { Journal } from '@/src/records/journal';
+import type { Preferences } from '@/src/records/preferences';
+import { rosterOf } from '@/src/records/roster';
+import { liveEntries } from '@/src/records/snapshot';
+import { wallClock, type CalendarDate } from '@/src/rules/calendar';
+import { monthsPlanned, planReminders, type Reminder } from '@/src/rules/reminderPlan';
+
+import type { Notifier } from './notifierApi';
+
+const KEY = 'reminders';
+
+/** A closed app is not told that a reminder has come, so it keeps the plan and looks at the clock. */
+interface Memory {
+  planned: Pick<Reminder, 'date' | 'at'>[];
+  remindedOn: CalendarDate | null;
+}
+
+export class ReminderScheduler {
+  private readonly queued = inTurn();
+
+  constructor(
+    private readonly journal: Journal,
+    readonly notifier: Notifier,
+  ) {}
+
+  replan(
+    { notifyEnabled, notifyTime }: Pick<Preferences, 'notifyEnabled' | 'notifyTime'>,
+    t: Translate,
+  ): Promise<void> {
+    return this.queued(async () => {
+      const { storage } = this.journal.platform;
+      const now = this.journal.platform.now();
+      const months = monthsPlanned(wallClock(now).date);
+      await this.journal.load(months);
+      const { snapshot } = this.journal;
+      if (!snapshot.head.farm) return;
+
+      const memory = JSON.parse((await storage.getItem(KEY)) ?? 'null') as Memory | null;
+      const remindedOn = memory?.planned.filter(({ at }) => at <= now).at(-1)?.date ?? memory?.remindedOn ?? null;
+      const { categories } = rosterOf(snapshot, t('herd.recoveredName'));
+      const situation = {
+        region: snapshot.head.farm.region,
+        categories,
+        entries: liveEntries(snapshot, months),
+        now,
+        time: notifyTime,
+        remindedOn,
+      };
+      const plan = notifyEnabled && (await this.notifier.permission()) === 'granted' ? planReminders(situation) : [];
+
+      const warnings = plan.map(({ date, at, atRisk }) => ({
+        id: `at-risk-${date}`,
+        at,
+        title: t('reminder.title'),
+        body: t('notice.atRisk', { names: labelList(atRisk) }),
+      }));
+      await this.notifier.schedule(warnings, t('reminder.switch'));
+      await storage.setItem(
+        KEY,
+        JSON.stringify({ planned: plan.map(({ date, at }) => ({ date, at })), remindedOn } satisfies Memory),
+      );
+    });
+  }
+
+  clear(): Promise<void> {
+    return this.queued(async () => {
+      await this.notifier.clear();
+      await this.journal.platform.storage.multiRemove([KEY]);
+    });
+  }
+}
