@@ -1,0 +1,97 @@
+import type { HttpBindings } from '@hono/node-server';
+import { Hono, type Context, type MiddlewareHandler } from 'hono';
+import { bodyLimit } from 'hono/body-limit';
+import { cors } from 'hono/cors';
+import type * as z from 'zod/mini';
+
+import { ERROR_STATUS, pushRequest, sessionRequest, WIRE_LIMITS, type ErrorCode } from '@/src/protocol/wire';
+
+import type { Accounts } from './accounts';
+import { Refusal } from './refusal';
+import type { SealedRecords } from './sealedRecords';
+import { clientAddress } from './signUpLimit';
+
+interface Env {
+  Bindings: HttpBindings;
+  Variables: { token: string; farm: number };
+}
+
+interface Parts {
+  accounts: Accounts;
+  records: SealedRecords;
+  countSignUp: (address: string) => void;
+  proxies: number;
+}
+
+const API_PATHS = ['/auth/*', '/sync/*', '/farm', '/health'];
+
+function refuse(code: ErrorCode): never {
+  throw new Refusal(code);
+}
+
+const atMost = (maxSize: number): MiddlewareHandler => bodyLimit({ maxSize, onError: () => refuse('too_large') });
+const readJson = (context: Context): Promise<unknown> => context.req.json().catch(() => refuse('malformed'));
+const checked = <T>(schema: z.ZodMiniType<T>, body: unknown): T => schema.safeParse(body).data ?? refuse('malformed');
+
+export function createApi({ accounts, records, countSignUp, proxies }: Parts): Hono<Env> {
+  const api = new Hono<Env>();
+
+  const signedIn: MiddlewareHandler<Env> = (context, next) => {
+    const token = /^Bearer (\S+)$/i.exec(context.req.header('authorization') ?? '')?.[1] ?? refuse('unauthorized');
+    context.set('token', token);
+    context.set('farm', accounts.farmOf(token));
+    return next();
+  };
+
+  // There are no cookies, so a page from another origin can do nothing without the sync code.
+  const anyOrigin = cors({ allowHeaders: ['authorization', 'content-type'], maxAge: 7200 });
+  for (const path of API_PATHS) {
+    api.use(path, anyOrigin, (context, next) => {
+      context.header('cache-control', 'no-store');
+      return next();
+    });
+  }
+
+  api.get('/health', (context) => context.json({ status: 'ok' }));
+
+  api.post('/auth/session', atMost(1024), async (context) => {
+    const { mode, secret } = checked(sessionRequest, await readJson(context));
+    const address = clientAddress(
+      context.env.incoming.socket.remoteAddress ?? '',
+      context.req.header('x-forwarded-for'),
+      proxies,
+    );
+    return context.json({ token: accounts.signIn(mode, secret, () => countSignUp(address)) });
+  });
+
+  api.post('/sync/push', signedIn, atMost(WIRE_LIMITS.bytesPerCall), async (context) => {
+    const body = (await readJson(context)) as { records?: unknown } | null;
+    // Before the schema, which would go through every one of a million empty records.
+    if (Array.isArray(body?.records) && body.records.length > WIRE_LIMITS.recordsPerCall) refuse('too_large');
+    const pushed = checked(pushRequest, body).records;
+    if (pushed.some(({ payload }) => payload.length > WIRE_LIMITS.payloadLength)) refuse('too_large');
+    return context.json(records.push(context.get('farm'), pushed));
+  });
+
+  api.get('/sync/pull', signedIn, (context) => {
+    const since = context.req.query('since') ?? '';
+    return context.json(
+      records.pull(context.get('farm'), /^\d{1,15}$/.test(since) ? Number(since) : refuse('malformed')),
+    );
+  });
+
+  api.delete('/farm', signedIn, (context) => {
+    accounts.remove(context.get('token'));
+    return context.body(null, 204);
+  });
+
+  for (const path of API_PATHS) api.all(path, () => refuse('not_found'));
+
+  return api.onError((error, context) => {
+    const code = error instanceof Refusal ? error.code : 'server_error';
+    // No address and no body is ever logged.
+    if (code === 'server_error')
+      console.error(`${context.req.method} ${context.req.routePath} failed: ${error.message}`);
+    return context.json({ error: code }, ERROR_STATUS[code]);
+  });
+}

@@ -1,0 +1,30 @@
+import { once } from 'node:events';
+import type { Server } from 'node:http';
+import type { AddressInfo } from 'node:net';
+
+import { createAdaptorServer } from '@hono/node-server';
+
+import type { Service } from './service';
+import type { Settings } from './settings';
+
+export interface Listening {
+  url: string;
+  /** Lets requests under way finish, then closes the databases. */
+  stop(): Promise<void>;
+}
+
+const GRACE_MS = 3000;
+
+export async function listen(service: Service, { host, port }: Pick<Settings, 'host' | 'port'>): Promise<Listening> {
+  const server = createAdaptorServer({ fetch: service.fetch }) as Server;
+  await once(server.listen(port, host), 'listening');
+  return {
+    url: `http://${host.includes(':') ? `[${host}]` : host}:${(server.address() as AddressInfo).port}`,
+    async stop() {
+      const deadline = setTimeout(() => server.closeAllConnections(), GRACE_MS);
+      await new Promise((closed) => server.close(closed));
+      clearTimeout(deadline);
+      service.close();
+    },
+  };
+}
