@@ -1,0 +1,40 @@
+import type { SessionMode } from '@/src/protocol/wire';
+import { requireFarm } from '@/src/records/commands/farm';
+import { headRows } from '@/src/records/documents';
+import type { Command } from '@/src/records/journal';
+import { MOST_LISTED } from '@/src/records/outbox';
+import { bucketRows } from '@/src/records/snapshot';
+
+/** Ties the device to an account, and queues all that it holds. */
+export const linkDevice =
+  (server: string, mode: SessionMode): Command<void> =>
+  async (draft) => {
+    const farm = requireFarm(draft);
+    await draft.outbox.clear();
+    draft.setLocal({
+      link: {
+        id: draft.freshId(),
+        server,
+        account: 'available',
+        cursor: 0,
+        generation: null,
+        lastSyncAt: null,
+        setAside: [],
+        queuedRevision: 0,
+      },
+    });
+
+    const { head, tallies } = draft.snapshot;
+    // Listing a few records spares a joining device from sending back all that it is about to pull.
+    if ([...tallies.values()].reduce((sum, { size }) => sum + size, 0) > MOST_LISTED) draft.sendEverything();
+    else {
+      const whole = await draft.whole();
+      for (const row of [...headRows(head), ...[...tallies.keys()].flatMap((bucket) => bucketRows(whole, bucket))])
+        draft.put(row);
+    }
+
+    // Backdated, this device's name and region lose to those of the farm it joins.
+    if (mode === 'join') draft.put({ table: 'farm', record: { ...farm, updatedAt: new Date(0).toISOString() } });
+  };
+
+export const unlinkDevice: Command<void> = (draft) => draft.setLocal({ link: null });

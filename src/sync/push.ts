@@ -1,0 +1,106 @@
+import { WIRE_LIMITS, wireSize, type SealedRecord } from '@/src/protocol/wire';
+import { headRows, rowKey, type Bucket } from '@/src/records/documents';
+import { inSlices } from '@/src/records/inSlices';
+import type { EverythingMark, Queue } from '@/src/records/outbox';
+import { bucketRows, type Snapshot } from '@/src/records/snapshot';
+import type { Row } from '@/src/rules/records';
+
+import { NONCE_BYTES, seal } from './sealing';
+import type { Session } from './session';
+
+function inBatches(records: readonly SealedRecord[]): SealedRecord[][] {
+  const batches: SealedRecord[][] = [];
+  let bytes = Infinity;
+  for (const record of records) {
+    bytes += wireSize(record);
+    if (bytes > WIRE_LIMITS.bytesPerCall || batches[batches.length - 1].length === WIRE_LIMITS.recordsPerCall) {
+      batches.push([]);
+      bytes = wireSize(record);
+    }
+    batches[batches.length - 1].push(record);
+  }
+  return batches;
+}
+
+const NONCES_AT_ONCE = 2000;
+
+function sealAll({ journal, keys }: Session, rows: readonly Row[]): Promise<SealedRecord[]> {
+  let nonces: Uint8Array;
+  return inSlices(rows, (row, index) => {
+    const at = (index % NONCES_AT_ONCE) * NONCE_BYTES;
+    if (at === 0) nonces = journal.platform.randomBytes(Math.min(NONCES_AT_ONCE, rows.length - index) * NONCE_BYTES);
+    return seal(row, keys.recordKey, nonces.subarray(at, at + NONCE_BYTES));
+  });
+}
+
+async function send(session: Session, records: readonly SealedRecord[]): Promise<void> {
+  for (const batch of inBatches(records)) {
+    const { before, next, generation } = await session.call((token) => session.api.push(token, batch));
+    await session.run((draft, link) => {
+      // Nothing but this push lies between the cursor and `next`, so there is no need to pull it back.
+      if (before === link.cursor && generation === link.generation) draft.setLocal({ link: { ...link, cursor: next } });
+    });
+  }
+}
+
+const bucketsLeft = ({ tallies }: Snapshot, { sentThrough }: EverythingMark): Bucket[] =>
+  [...tallies.keys()].filter((bucket) => bucket > (sentThrough ?? '')).sort();
+
+export function pendingCount(snapshot: Snapshot, { keys, everything }: Queue): number {
+  if (!everything) return keys.length;
+  const ofHead = everything.sentThrough === null ? headRows(snapshot.head).length : 0;
+  return bucketsLeft(snapshot, everything).reduce(
+    (sum, bucket) => sum + (snapshot.tallies.get(bucket)?.size ?? 0),
+    keys.length + ofHead,
+  );
+}
+
+/** Month by month, so that an upload which breaks off goes on where it was. */
+async function pushEverything(session: Session, mark: EverythingMark, onProgress: () => void): Promise<void> {
+  const snapshot = await session.journal.loadAll();
+  const parts: { rows: Row[]; through: Bucket | null }[] = [
+    { rows: mark.sentThrough === null ? headRows(snapshot.head) : [], through: null },
+  ];
+  for (const bucket of bucketsLeft(snapshot, mark)) {
+    const rows = bucketRows(snapshot, bucket);
+    const last = parts[parts.length - 1];
+    if (last.through !== null && last.rows.length + rows.length > WIRE_LIMITS.recordsPerCall)
+      parts.push({ rows, through: bucket });
+    else Object.assign(last, { rows: last.rows.concat(rows), through: bucket });
+  }
+  for (const [index, { rows, through }] of parts.entries()) {
+    await send(session, await sealAll(session, rows));
+    await session.run((draft) => draft.outbox.advance(mark, index < parts.length - 1 && through ? through : 'done'));
+    onProgress();
+  }
+}
+
+async function pushKeys(session: Session, keys: string[]): Promise<void> {
+  const rows = await session.run(async (draft) => {
+    const found = await draft.find(keys);
+    // The queue is written before the record, so a failed save leaves a key with nothing behind it.
+    await draft.outbox.remove(keys.filter((_key, index) => !found[index]));
+    return found.filter((row) => row !== undefined);
+  });
+  await send(session, await sealAll(session, rows));
+  await session.run(async (draft) => {
+    const current = await draft.find(rows.map(rowKey));
+    // What was edited during the push stays queued.
+    await draft.outbox.remove(
+      rows.filter(({ record }, index) => current[index]?.record.updatedAt === record.updatedAt).map(rowKey),
+    );
+  });
+}
+
+export async function pushChanges(session: Session, onProgress: () => void): Promise<void> {
+  for (;;) {
+    const { keys, everything } = await session.run(async ({ outbox }, link) => {
+      await outbox.repair(link.queuedRevision);
+      return outbox.read();
+    });
+    if (everything) await pushEverything(session, everything, onProgress);
+    else if (keys.length > 0) await pushKeys(session, keys.slice(0, WIRE_LIMITS.recordsPerCall));
+    else return;
+    onProgress();
+  }
+}

@@ -1,0 +1,58 @@
+import { xchacha20poly1305 } from '@noble/ciphers/chacha.js';
+import { fromByteArray, toByteArray } from 'base64-js';
+import * as z from 'zod/mini';
+
+import type { SealedRecord } from '@/src/protocol/wire';
+import { rowKey } from '@/src/records/documents';
+import { isDeleted, type Row } from '@/src/rules/records';
+import {
+  categorySchema,
+  entrySchema,
+  farmSchema,
+  locationSchema,
+  premiumSchema,
+  tombstoneSchema,
+} from '@/src/rules/schemas';
+
+export const NONCE_BYTES = 24;
+const TAG_BYTES = 16;
+
+const SCHEMAS = new Map<string, z.ZodMiniType<Row['record']>>([
+  ['farm', farmSchema],
+  ['premium', premiumSchema],
+  ['category', z.union([categorySchema, tombstoneSchema])],
+  ['location', z.union([locationSchema, tombstoneSchema])],
+  ['entry', z.union([entrySchema, tombstoneSchema])],
+]);
+
+const encoder = new TextEncoder();
+const decoder = new TextDecoder();
+
+/** Ties the ciphertext to what the server can see, so that it cannot swap, backdate or delete a record. */
+const associatedData = ({ id, updatedAt, deleted }: Omit<SealedRecord, 'payload'>): Uint8Array =>
+  encoder.encode(JSON.stringify([id, updatedAt, deleted]));
+
+export function seal(row: Row, key: Uint8Array, nonce: Uint8Array): SealedRecord {
+  const visible = { id: rowKey(row), updatedAt: row.record.updatedAt, deleted: isDeleted(row.record) };
+  const plain = encoder.encode(JSON.stringify(row.record));
+  const payload = new Uint8Array(NONCE_BYTES + plain.length + TAG_BYTES);
+  payload.set(nonce);
+  xchacha20poly1305(key, nonce, associatedData(visible)).encrypt(plain, payload.subarray(NONCE_BYTES));
+  return { ...visible, payload: fromByteArray(payload) };
+}
+
+/** Gives null for a record that does not open or is not valid. */
+export function unseal(sealed: SealedRecord, key: Uint8Array): Row | null {
+  let content: unknown;
+  try {
+    const payload = toByteArray(sealed.payload);
+    const cipher = xchacha20poly1305(key, payload.subarray(0, NONCE_BYTES), associatedData(sealed));
+    content = JSON.parse(decoder.decode(cipher.decrypt(payload.subarray(NONCE_BYTES))));
+  } catch {
+    return null;
+  }
+  const [table] = sealed.id.split(':', 1);
+  const record = SCHEMAS.get(table)?.safeParse(content).data;
+  const row = record && ({ table, record } as Row);
+  return row && rowKey(row) === sealed.id && record.updatedAt === sealed.updatedAt ? row : null;
+}
