@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+import { Pressable } from 'react-native';
+
+import { AppText, type TextTone } from './AppText';
+
+export function LinkButton({
+  label,
+  onPress,
+  tone,
+}: {
+  label: string;
+  onPress: () => void;
+  tone?: TextTone;
+}): ReactElement {
+  return (
+    <Pressable
+      role="button"
+      onPress={() => onPress()}
+      className="min-h-target min-w-target max-w-full justify-center self-start active:opacity-60"
+    >
+      <AppText face="title" tone={tone} className="underline">
+        {label}
+      </AppText>
+    </Pressable>
+  );
+}

@@ -1,0 +1,59 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import type { IconName } from './iconSet';
+
+interface Props {
+  title: string;
+  detail?: string;
+  icon?: IconName;
+  /** Rings the disc. */
+  colour?: string;
+  danger?: boolean;
+  /** In place of the chevron: a control of its own, beside the row's. */
+  aside?: ReactNode;
+  /** Off inside a Group, which rules its rows itself. */
+  ruled?: boolean;
+  onPress?: () => void;
+}
+
+export function ListRow({
+  title,
+  detail,
+  icon,
+  colour,
+  danger = false,
+  aside,
+  ruled = true,
+  onPress,
+}: Props): ReactElement {
+  const tone = danger ? 'danger' : 'ink';
+  const Body = onPress ? Pressable : View;
+  return (
+    <View className={`flex-row items-center gap-2 ${ruled ? 'border-b border-rule py-1.5' : ''}`}>
+      <Body
+        {...(onPress && { role: 'button', onPress: () => onPress() })}
+        className={`min-h-target flex-1 flex-row items-center gap-2.5 ${onPress ? 'active:bg-fill' : ''}`}
+      >
+        {icon && (
+          <View
+            className="h-[34px] w-[34px] items-center justify-center rounded-full border-2 border-fill bg-fill"
+            style={colour ? { borderColor: colour } : undefined}
+          >
+            <Icon name={icon} size={18} tone={tone} />
+          </View>
+        )}
+        <View className="flex-1">
+          <AppText size="body" face="label" tone={tone}>
+            {title}
+          </AppText>
+          {!!detail && <AppText tone="secondary">{detail}</AppText>}
+        </View>
+        {onPress && !aside && <Icon name="chevron-right" tone="hint" />}
+      </Body>
+      {aside}
+    </View>
+  );
+}

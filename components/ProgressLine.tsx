@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+import Bar from 'react-native-progress/Bar';
+
+import { usePalette } from '@/src/hooks/usePalette';
+
+export function ProgressLine({ share, colour }: { share: number; colour?: string }): ReactElement {
+  const { ink, rule } = usePalette();
+  return (
+    <Bar
+      progress={share}
+      width={null}
+      height={6}
+      animated={false}
+      borderWidth={0}
+      color={colour ?? ink}
+      unfilledColor={rule}
+    />
+  );
+}

@@ -1,0 +1,24 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from './AppText';
+
+export function ValueRow({
+  label,
+  value,
+  children,
+}: {
+  label: string;
+  value: string;
+  children?: ReactNode;
+}): ReactElement {
+  return (
+    <View className="flex-row flex-wrap items-center justify-end gap-x-3 gap-y-1">
+      <AppText tone="secondary" className="grow">
+        {label}
+      </AppText>
+      <AppText face="title">{value}</AppText>
+      {children}
+    </View>
+  );
+}

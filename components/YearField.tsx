@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { useToday } from '@/src/hooks/useToday';
+import { useTranslate } from '@/src/hooks/useTranslate';
+import { yearOf } from '@/src/rules/calendar';
+
+import { AppText } from './AppText';
+import { Field } from './Field';
+import { IconButton } from './IconButton';
+
+interface Props {
+  value: number;
+  onChange: (year: number) => void;
+  /** In place of the bare year, such as "2026/27". */
+  text?: string;
+}
+
+/** Steps through this year and all before it. */
+export function YearField({ value, onChange, text = String(value) }: Props): ReactElement {
+  const t = useTranslate();
+  const thisYear = yearOf(useToday());
+  return (
+    <Field label={t('common.year')}>
+      <View className="flex-row items-center justify-between rounded-tile border border-outline">
+        <IconButton icon="chevron-left" label={t('common.previousYear')} onPress={() => onChange(value - 1)} />
+        <AppText role="status" size="body" face="title">
+          {text}
+        </AppText>
+        <IconButton
+          icon="chevron-right"
+          label={t('common.nextYear')}
+          disabled={value >= thisYear}
+          onPress={() => onChange(value + 1)}
+        />
+      </View>
+    </Field>
+  );
+}

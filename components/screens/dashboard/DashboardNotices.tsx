@@ -1,0 +1,87 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { LinkButton } from '@/components/LinkButton';
+import { Notice } from '@/components/Notice';
+import { atRisk, useCurrentFigures } from '@/src/hooks/useMonthFigures';
+import { usePreference } from '@/src/hooks/usePreference';
+import { useEntries, usePremium, useRoster, useSnapshot, useUsage } from '@/src/hooks/useRecords';
+import { useToday } from '@/src/hooks/useToday';
+import { useTranslate } from '@/src/hooks/useTranslate';
+import { dayTitle } from '@/src/i18n/dates';
+import { labelList } from '@/src/i18n/phrases';
+import { addDays } from '@/src/rules/calendar';
+import { unrecordedDays } from '@/src/rules/catchUp';
+import { freeEntriesLeft } from '@/src/rules/limits';
+import { recentMonths } from '@/src/rules/predictions';
+
+function RiskNotice(): ReactElement | null {
+  const t = useTranslate();
+  const categories = atRisk(useCurrentFigures()).map(({ category }) => category);
+  return categories.length > 0 ? <Notice problem text={t('notice.atRisk', { names: labelList(categories) })} /> : null;
+}
+
+function CatchUpNotice(): ReactElement | null {
+  const t = useTranslate();
+  const today = useToday();
+  const entries = useEntries(recentMonths(today));
+  const { categories } = useRoster();
+  const [dismissedThrough, dismiss] = usePreference('catchUpDismissedThrough');
+  const days =
+    entries && categories.some(({ archived }) => !archived) ? unrecordedDays(entries, today, dismissedThrough) : [];
+  if (days.length === 0) return null;
+  return (
+    <Notice text={t('notice.unrecorded', { count: days.length })}>
+      {days.map((date) => (
+        <LinkButton
+          key={date}
+          label={dayTitle(t.language, date)}
+          onPress={() => router.push({ pathname: '/catch-up', params: { date } })}
+        />
+      ))}
+      <LinkButton tone="secondary" label={t('notice.dismiss')} onPress={() => dismiss(addDays(today, -1))} />
+    </Notice>
+  );
+}
+
+function FreeTierNotice(): ReactElement | null {
+  const t = useTranslate();
+  const count = freeEntriesLeft(useUsage().entries, usePremium());
+  if (count === null) return null;
+  return (
+    <Notice problem={count === 0} text={t('notice.freeEntries', { count })}>
+      <LinkButton label={t('paywall.see')} onPress={() => router.push('/paywall')} />
+    </Notice>
+  );
+}
+
+function RecoveredNotice(): ReactElement | null {
+  const t = useTranslate();
+  const { categories, locations } = useRoster();
+  const recovered = [...categories, ...locations].filter((record) => record.recovered);
+  return recovered.length > 0 ? <Notice text={t('notice.recovered', { names: labelList(recovered) })} /> : null;
+}
+
+function SyncNotice(): ReactElement | null {
+  const t = useTranslate();
+  const account = useSnapshot(({ local }) => local.link?.account ?? 'available');
+  if (account === 'available') return null;
+  return (
+    <Notice problem text={t(account === 'missing' ? 'sync.missing' : 'sync.deletedElsewhere')}>
+      <LinkButton label={t('notice.openSettings')} onPress={() => router.navigate('/settings')} />
+    </Notice>
+  );
+}
+
+/** All derived from the records: none is stored. */
+export function DashboardNotices(): ReactElement {
+  return (
+    <>
+      <RiskNotice />
+      <CatchUpNotice />
+      <FreeTierNotice />
+      <RecoveredNotice />
+      <SyncNotice />
+    </>
+  );
+}

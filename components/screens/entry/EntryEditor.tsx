@@ -1,0 +1,61 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { useFormState } from 'react-hook-form';
+
+import { Button } from '@/components/Button';
+import { SaveFooter } from '@/components/SaveFooter';
+import { Screen } from '@/components/Screen';
+import { useEntryForm } from '@/src/hooks/useEntryForm';
+import { useToday } from '@/src/hooks/useToday';
+import { useTranslate } from '@/src/hooks/useTranslate';
+import { dayTitle } from '@/src/i18n/dates';
+import type { EntryInput } from '@/src/rules/forms';
+import type { Entry } from '@/src/rules/records';
+
+import { CategoryEditor } from '../herd/CategoryEditor';
+import { inlineHost } from '../herd/editorHost';
+import { LocationEditor } from '../herd/LocationEditor';
+import { DayFields } from './DayFields';
+import { DetailFields } from './DetailFields';
+import { TripFields } from './TripFields';
+
+interface Props {
+  values: EntryInput;
+  entry?: Entry;
+  onUnsaved: (unsaved: boolean) => void;
+  onDone: () => void;
+  onBack?: () => void;
+}
+
+export function EntryEditor({ values, entry, onUnsaved, onDone, onBack }: Props): ReactElement {
+  const t = useTranslate();
+  const today = useToday();
+  const state = useEntryForm(values, entry, onDone);
+  const { control, setValue, getValues } = state.form;
+  const { isDirty, errors, isSubmitted } = useFormState({ control });
+  // A missing category or location is added in this screen's place, so the form keeps what was typed.
+  const [adding, setAdding] = useState<'category' | 'location' | null>(null);
+  const unsaved = isDirty || adding !== null;
+  useEffect(() => onUnsaved(unsaved), [onUnsaved, unsaved]);
+
+  const host = inlineHost((id) => {
+    const asEdit = { shouldDirty: true, shouldValidate: isSubmitted };
+    if (id && adding === 'location') setValue('locationId', id, asEdit);
+    if (id && adding === 'category') setValue('categoryIds', entry ? [id] : [...getValues('categoryIds'), id], asEdit);
+    setAdding(null);
+  });
+  if (adding) return adding === 'category' ? <CategoryEditor host={host} /> : <LocationEditor host={host} />;
+
+  return (
+    <Screen
+      title={t(entry ? 'entry.edit' : 'entry.new')}
+      context={t('entry.todayIs', { day: dayTitle(t.language, today) })}
+      onBack={onBack}
+      footer={<SaveFooter invalid={Object.keys(errors).length > 0} onSave={state.save} />}
+    >
+      <TripFields state={state} opened={values} single={!!entry} onAdd={setAdding} />
+      <DayFields state={state} singleDay={!!entry} />
+      <DetailFields state={state} />
+      {entry && <Button look="caution" icon="trash-can-outline" label={t('entry.delete')} onPress={state.remove} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,77 @@
+import type { ReactElement } from 'react';
+
+import { Chip } from '@/components/Chip';
+import { ManyChoices, OneChoice } from '@/components/Choices';
+import type { EntryFormState } from '@/src/hooks/useEntryForm';
+import { useFormField } from '@/src/hooks/useFormField';
+import { useRoster } from '@/src/hooks/useRecords';
+import { useTranslate } from '@/src/hooks/useTranslate';
+import type { EntryInput } from '@/src/rules/forms';
+import { KINDS, REASONS } from '@/src/rules/records';
+
+interface Props {
+  state: EntryFormState;
+  /** An archived category or location is offered only if the form opened with it. */
+  opened: EntryInput;
+  single: boolean;
+  onAdd: (what: 'category' | 'location') => void;
+}
+
+/** Who went where, and as what. */
+export function TripFields({ state, opened, single, onAdd }: Props): ReactElement {
+  const t = useTranslate();
+  const roster = useRoster();
+  const { control } = state.form;
+  const categoryIds = useFormField(control, 'categoryIds');
+  const locationId = useFormField(control, 'locationId');
+  const kind = useFormField(control, 'kind');
+  const reason = useFormField(control, 'reason');
+
+  const offeredIds = [...opened.categoryIds, ...categoryIds.value];
+  const categories = roster.categories
+    .filter(({ id, archived }) => !archived || offeredIds.includes(id))
+    .map(({ id, label, colour }) => ({ value: id, label, colour }));
+  const locations = roster.locations
+    .filter(({ id, archived }) => !archived || id === opened.locationId || id === locationId.value)
+    .map(({ id, label }) => ({ value: id, label }));
+  const addCategory = <Chip icon="plus" label={t('category.add')} onPress={() => onAdd('category')} />;
+
+  return (
+    <>
+      {single ? (
+        <OneChoice
+          label={t('entry.category')}
+          options={categories}
+          error={categoryIds.error}
+          value={categoryIds.value[0]}
+          onChange={(id) => categoryIds.onChange([id])}
+        />
+      ) : (
+        <ManyChoices label={t('category.list')} options={categories} extra={addCategory} {...categoryIds} />
+      )}
+      <OneChoice
+        label={t('entry.location')}
+        options={locations}
+        extra={<Chip icon="plus" label={t('location.add')} onPress={() => onAdd('location')} />}
+        {...locationId}
+      />
+      <OneChoice
+        label={t('entry.kind')}
+        options={KINDS.map((value) => ({ value, label: t(`kind.${value}`) }))}
+        {...kind}
+        value={state.kind}
+      />
+      {state.takesReason && (
+        <OneChoice
+          label={t('entry.reason')}
+          hint={t('entry.reasonHint')}
+          options={[
+            { value: null, label: t('reason.none') },
+            ...REASONS.map((value) => ({ value, label: t(`reason.${value}`) })),
+          ]}
+          {...reason}
+        />
+      )}
+    </>
+  );
+}

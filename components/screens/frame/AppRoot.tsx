@@ -1,0 +1,56 @@
+import { SplashScreen, Stack } from 'expo-router';
+import { useEffect, type ReactElement } from 'react';
+import { useStore } from 'zustand';
+
+import { QuestionDialog } from '@/components/QuestionDialog';
+import { ThemeFrame } from '@/components/ThemeFrame';
+import { ToastBar } from '@/components/ToastBar';
+import { useSnapshot } from '@/src/hooks/useRecords';
+import { followClock } from '@/src/shell/clock';
+import { followOtherTabs, start, startup } from '@/src/shell/start';
+
+import { ErrorScreen } from './ErrorScreen';
+import { afterPaint } from './later';
+
+const Chores = afterPaint('Chores');
+
+// Before the first render, so that fonts and records load while React works.
+void SplashScreen.preventAutoHideAsync();
+followOtherTabs();
+void start();
+
+function Routes(): ReactElement {
+  const hasFarm = useSnapshot(({ head }) => head.farm !== null);
+  useEffect(() => followClock(), []);
+  return (
+    <>
+      <Stack screenOptions={{ headerShown: false }}>
+        <Stack.Protected guard={hasFarm}>
+          <Stack.Screen name="(tabs)" />
+          <Stack.Screen name="paywall" />
+        </Stack.Protected>
+        <Stack.Protected guard={!hasFarm}>
+          <Stack.Screen name="onboarding" />
+        </Stack.Protected>
+      </Stack>
+      <ToastBar />
+      <QuestionDialog />
+      <Chores />
+    </>
+  );
+}
+
+export function AppRoot(): ReactElement | null {
+  const state = useStore(startup);
+  const starting = state.phase === 'starting';
+  useEffect(() => {
+    if (!starting) void SplashScreen.hideAsync();
+  }, [starting]);
+  if (starting) return null;
+  if (state.phase === 'failed') return <ErrorScreen error={state.error} retry={start} />;
+  return (
+    <ThemeFrame>
+      <Routes />
+    </ThemeFrame>
+  );
+}

@@ -1,0 +1,12 @@
+export { SeasonCharts } from '../dashboard/SeasonCharts';
+export { EntryScreen, LogScreen } from '../entry/EntryScreens';
+export { CategoryScreen, LocationScreen } from '../herd/EditorScreens';
+export { CategoriesScreen, LocationsScreen } from '../herd/HerdLists';
+export { PaywallScreen } from '../reports/PaywallScreen';
+export { ReportsScreen } from '../reports/ReportsScreen';
+export { FarmScreen } from '../settings/FarmScreen';
+export { SettingsScreen } from '../settings/SettingsScreen';
+export { TimelineScreen } from '../timeline/TimelineScreen';
+export { Chores } from './Chores';
+export { NotFoundScreen } from './NotFoundScreen';
+export { OnboardingScreen } from './OnboardingScreen';

@@ -1,0 +1,66 @@
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+
+import { OneChoice } from '@/components/Choices';
+import { Pair } from '@/components/Pair';
+import { SwitchRow } from '@/components/SwitchRow';
+import { TextField } from '@/components/TextField';
+import { offerToDeleteLocation } from '@/src/hooks/herdActions';
+import { useFormField } from '@/src/hooks/useFormField';
+import { useRoster } from '@/src/hooks/useRecords';
+import { useTranslate } from '@/src/hooks/useTranslate';
+import { saveLocation } from '@/src/records/commands/locations';
+import { journal } from '@/src/records/deviceJournal';
+import type { ShownLocation } from '@/src/records/roster';
+import { locationForm, type LocationInput, type LocationValues } from '@/src/rules/forms';
+import { namesTaken } from '@/src/rules/names';
+import { LOCATION_TYPES, type Location } from '@/src/rules/records';
+
+import type { EditorHost } from './editorHost';
+import { EditorScreen } from './EditorScreen';
+
+function openingValues(location: Location | undefined): LocationInput {
+  if (!location) return { name: '', type: 'valley_pasture', altitudeM: '', areaAres: '', note: '', archived: false };
+  const { name, type, altitudeM, areaAres, note, archived } = location;
+  return { name, type, altitudeM: String(altitudeM), areaAres: String(areaAres ?? ''), note: note ?? '', archived };
+}
+
+export function LocationEditor({ location, host }: { location?: ShownLocation; host: EditorHost }): ReactElement {
+  const t = useTranslate();
+  const { locations } = useRoster();
+  const form = useForm<LocationInput, unknown, LocationValues>({
+    defaultValues: openingValues(location),
+    resolver: standardSchemaResolver(locationForm(namesTaken(locations, location))),
+  });
+  const name = useFormField(form.control, 'name');
+  const type = useFormField(form.control, 'type');
+  const altitude = useFormField(form.control, 'altitudeM');
+  const area = useFormField(form.control, 'areaAres');
+  const note = useFormField(form.control, 'note');
+  const archived = useFormField(form.control, 'archived');
+
+  return (
+    <EditorScreen
+      title={t(location ? 'location.edit' : 'location.new')}
+      context={location?.label}
+      form={form}
+      host={host}
+      store={(values) => journal.run(saveLocation(values, location?.id))}
+      remove={location && (() => offerToDeleteLocation(location))}
+    >
+      <TextField label={t('form.name')} placeholder={t('location.example')} {...name} />
+      <OneChoice
+        label={t('location.type')}
+        options={LOCATION_TYPES.map((value) => ({ value, label: t(`locationType.${value}`) }))}
+        {...type}
+      />
+      <Pair>
+        <TextField label={t('location.altitude')} inputMode="numeric" {...altitude} />
+        <TextField label={t('location.area')} hint={t('form.optional')} inputMode="decimal" {...area} />
+      </Pair>
+      <TextField multiline label={t('form.note')} hint={t('form.optional')} {...note} />
+      {location && <SwitchRow label={t('status.archived')} hint={t('location.archivedHint')} {...archived} />}
+    </EditorScreen>
+  );
+}

@@ -1,0 +1,23 @@
+import { useState } from 'react';
+
+import { goBack, mayDiscard, useLeave } from '@/src/hooks/useLeave';
+
+/** Where a category's or location's form stands: on a screen of its own, or inside the entry form. */
+export interface EditorHost {
+  onUnsaved?: (unsaved: boolean) => void;
+  onBack: (unsaved: boolean) => void;
+  /** With the id, if it was saved. */
+  onDone: (id: string | null) => void;
+}
+
+export function useScreenHost(): EditorHost {
+  const [unsaved, setUnsaved] = useState(false);
+  return { onUnsaved: setUnsaved, onBack: goBack, onDone: useLeave(unsaved) };
+}
+
+export function inlineHost(onDone: EditorHost['onDone']): EditorHost {
+  return {
+    onDone,
+    onBack: (unsaved) => (unsaved ? void mayDiscard().then((agreed) => agreed && onDone(null)) : onDone(null)),
+  };
+}

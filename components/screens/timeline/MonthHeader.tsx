@@ -1,0 +1,74 @@
+import { useState, type ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { OneChoice } from '@/components/Choices';
+import { DialogFrame } from '@/components/DialogFrame';
+import { Icon } from '@/components/Icon';
+import { IconButton } from '@/components/IconButton';
+import { YearField } from '@/components/YearField';
+import { useToday } from '@/src/hooks/useToday';
+import { useTranslate } from '@/src/hooks/useTranslate';
+import { monthName, monthTitle } from '@/src/i18n/dates';
+import { monthOf, yearOf, type Month } from '@/src/rules/calendar';
+import { monthsOfPeriod } from '@/src/rules/periods';
+
+import { monthSwipe } from './swipe';
+
+function MonthPicker({ month, onClose }: { month: Month; onClose: (picked: Month | null) => void }): ReactElement {
+  const t = useTranslate();
+  const today = useToday();
+  const [year, setYear] = useState(yearOf(month));
+  const months = monthsOfPeriod({ year, span: 'year' }).map((value) => ({
+    value,
+    label: monthName(t.language, value),
+  }));
+  return (
+    <DialogFrame title={t('timeline.choose')} onClose={() => onClose(null)}>
+      <YearField value={year} onChange={setYear} />
+      <OneChoice label={t('common.month')} options={months} value={month} onChange={onClose} />
+      <Button label={t('dashboard.thisMonth')} onPress={() => onClose(monthOf(today))} />
+      <Button look="outline" label={t('common.cancel')} onPress={() => onClose(null)} />
+    </DialogFrame>
+  );
+}
+
+interface Props {
+  month: Month;
+  onTurn: (by: number) => void;
+  onPick: (month: Month) => void;
+}
+
+export function MonthHeader({ month, onTurn, onPick }: Props): ReactElement {
+  const t = useTranslate();
+  const [picking, setPicking] = useState(false);
+  const title = monthTitle(t.language, month);
+  const close = (picked: Month | null): void => {
+    setPicking(false);
+    if (picked) onPick(picked);
+  };
+  return (
+    <>
+      <GestureDetector gesture={monthSwipe(onTurn)} touchAction="pan-y">
+        <View collapsable={false} className="flex-row items-center justify-between rounded-tile bg-fill">
+          <IconButton icon="chevron-left" label={t('timeline.previous')} onPress={() => onTurn(-1)} />
+          <Pressable
+            role="button"
+            aria-label={`${title}, ${t('timeline.choose')}`}
+            onPress={() => setPicking(true)}
+            className="min-h-target shrink flex-row items-center gap-1 px-1 active:opacity-60"
+          >
+            <AppText size="body" face="title" className="shrink text-center">
+              {title}
+            </AppText>
+            <Icon name="chevron-down" />
+          </Pressable>
+          <IconButton icon="chevron-right" label={t('timeline.next')} onPress={() => onTurn(1)} />
+        </View>
+      </GestureDetector>
+      {picking && <MonthPicker month={month} onClose={close} />}
+    </>
+  );
+}

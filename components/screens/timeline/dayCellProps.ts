@@ -1,0 +1,5 @@
+export interface DayCellProps {
+  name: string;
+  disabled: boolean;
+  onPress: () => void;
+}

@@ -1,0 +1,71 @@
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useState } from 'react';
+
+import { logOutings, repeatYesterday } from '@/src/records/commands/entries';
+import type { ShownCategory, ShownLocation } from '@/src/records/roster';
+import { monthOf, type CalendarDate } from '@/src/rules/calendar';
+import { countsOn, quickOuting, sameSlot } from '@/src/rules/outings';
+import { predict, recentMonths, sameAsYesterday, type Suggestion } from '@/src/rules/predictions';
+import { readToday } from '@/src/shell/clock';
+
+import { changeEntries } from './entryActions';
+import { useEntries, useFarm, useRoster, useUsage } from './useRecords';
+import { useToday } from './useToday';
+import { useTranslate } from './useTranslate';
+
+type Trip = Suggestion<ShownCategory, ShownLocation>;
+
+export type Offer = Trip & { counts: boolean; loggedToday: boolean };
+
+interface QuickActions {
+  predicted: Offer[];
+  yesterday: Offer[];
+  log: (trip: Trip) => Promise<unknown>;
+  repeat: () => Promise<unknown>;
+}
+
+export function useQuickActions(): QuickActions {
+  const t = useTranslate();
+  const today = useToday();
+  const { region } = useFarm();
+  const roster = useRoster();
+  const { byMonth } = useUsage();
+  const entries = useEntries(recentMonths(today)) ?? [];
+
+  // From the first tap until the user leaves, the row keeps its order: the next tap must find what the eye chose.
+  const [held, hold] = useState<{ day: CalendarDate; roster: typeof roster; trips: Trip[] } | null>(null);
+  useFocusEffect(useCallback(() => () => hold(null), []));
+
+  const habits = { ...roster, entries, today };
+  const thisMonth = monthOf(today);
+  const inEarlierMonths = [...byMonth].reduce((sum, [month, count]) => (month < thisMonth ? sum + count : sum), 0);
+  const pastEntries = inEarlierMonths + entries.filter(({ date }) => date >= thisMonth && date <= today).length;
+  const trips = held?.day === today && held.roster === roster ? held.trips : predict(habits, pastEntries);
+
+  const todays = entries.filter(({ date }) => date === today);
+  const offer = (trip: Trip): Offer => ({
+    ...trip,
+    counts: !trip.category.countsTowardMinimum || countsOn(region, trip.category, trip.kind, today),
+    loggedToday: todays.some((entry) => sameSlot(entry, { ...trip, date: today })),
+  });
+
+  return {
+    predicted: trips.map(offer),
+    yesterday: sameAsYesterday(habits).map(offer),
+    log(trip) {
+      const outing = quickOuting(trip, readToday());
+      hold({ day: outing.date, roster, trips });
+      return changeEntries(
+        (onDuplicate) => logOutings([outing], onDuplicate),
+        () => t('quick.logged', { category: trip.category.label, location: trip.location.label }),
+      );
+    },
+    repeat() {
+      hold({ day: readToday(), roster, trips });
+      return changeEntries(
+        () => repeatYesterday,
+        (count) => t('entry.saved', { count }),
+      );
+    },
+  };
+}

@@ -1,0 +1,14 @@
+import { selectionAsync } from 'expo-haptics';
+import { Appearance } from 'react-native';
+
+import type { Host } from './hostApi';
+
+export const host: Host = {
+  // So that the keyboard and the date picker follow a theme chosen in Settings.
+  dress: ({ theme }) => Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme),
+  tick: () => void selectionAsync().catch(() => undefined),
+  prepareOfflineStart: () => undefined,
+  protectRecords: () => undefined,
+  restart: (inPlace) => void inPlace(),
+  askBeforeClosing: () => () => undefined,
+};

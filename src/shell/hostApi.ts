@@ -1,0 +1,16 @@
+import type { Preferences } from '@/src/records/preferences';
+import type { Language } from '@/src/rules/records';
+
+/** What the app asks of the phone or browser around it. */
+export interface Host {
+  dress(look: { theme: Preferences['theme']; dark: boolean; language: Language; title: string }): void;
+  /** A haptic tick, where the device has one. */
+  tick(): void;
+  prepareOfflineStart(): void;
+  /** Asks that the records are not evicted when space runs short. */
+  protectRecords(): void;
+  /** After an error. A browser reloads, which also brings a newer release. */
+  restart(inPlace: () => Promise<void>): void;
+  /** Until the returned function is called. */
+  askBeforeClosing(): () => void;
+}

@@ -1,0 +1,38 @@
+import { loadAsync } from 'expo-font';
+import { createStore } from 'zustand/vanilla';
+
+import iconFont from '@/assets/fonts/icons.ttf';
+import { ICON_TYPEFACE, TYPEFACES } from '@/constants/theme';
+import { journal } from '@/src/records/deviceJournal';
+import { loadPreferences } from '@/src/records/preferences';
+import { recentMonths } from '@/src/rules/predictions';
+
+import { readToday } from './clock';
+import { fontFiles } from './fonts';
+
+type Phase = { phase: 'starting' | 'ready' } | { phase: 'failed'; error: unknown };
+
+export const startup = createStore<Phase>(() => ({ phase: 'starting' }));
+
+/** Shows the error screen. Nothing stored is touched. */
+export const halt = (error: unknown): void => startup.setState({ phase: 'failed', error }, true);
+
+export async function start(): Promise<void> {
+  // A missing font must not keep a farmer from the records.
+  const fonts = loadAsync({
+    [TYPEFACES.book]: fontFiles.book,
+    [TYPEFACES.label]: fontFiles.label,
+    [TYPEFACES.title]: fontFiles.title,
+    [ICON_TYPEFACE]: iconFont,
+  }).catch(console.warn);
+  const results = await Promise.allSettled([loadPreferences(), journal.load(recentMonths(readToday())), fonts]);
+  const failure = results.find((result) => result.status === 'rejected');
+  if (failure) halt(failure.reason);
+  else startup.setState({ phase: 'ready' }, true);
+}
+
+export function followOtherTabs(): void {
+  const { tabs } = journal.platform;
+  tabs.listen('records', () => void journal.load([]).catch(halt));
+  tabs.listen('preferences', () => void loadPreferences().catch(halt));
+}
