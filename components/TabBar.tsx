@@ -25,7 +25,7 @@ function RiskBadge(): ReactElement | null {
     <View
       role="img"
       aria-label={t('tab.atRisk', { count })}
-      className="absolute -right-2 -top-0.5 h-[18px] min-w-[18px] items-center justify-center rounded-full bg-danger px-1"
+      className="absolute right-0 top-0 h-[18px] min-w-[18px] items-center justify-center rounded-full bg-danger px-1"
     >
       <Text allowFontScaling={false} className="font-title text-[12px] leading-[18px] text-page">
         {count}
@@ -62,7 +62,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
                   <Icon name="plus" size={28} tone="page" />
                 </View>
               ) : (
-                <View>
+                <View className="px-2 py-0.5">
                   <Icon name={selected ? active : icon} size={31} tone={selected ? 'ink' : 'hint'} />
                   {index === 0 && <RiskBadge />}
                 </View>

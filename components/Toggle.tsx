@@ -13,7 +13,7 @@ interface Props {
 }
 
 export function Toggle({ name, value, onChange }: Props): ReactElement {
-  const { outline } = usePalette();
+  const { ink, outline, rule } = usePalette();
   return (
     <View className="min-h-target min-w-target items-center justify-center">
       {/* Widens the target for a thumb. Screen readers and the keyboard use the switch itself. */}
@@ -23,7 +23,8 @@ export function Toggle({ name, value, onChange }: Props): ReactElement {
         value={value}
         onValueChange={onChange}
         theme={usePaperLook()}
-        trackColor={{ false: outline, true: outline }}
+        thumbColor={value ? ink : outline}
+        trackColor={{ false: rule, true: outline }}
       />
     </View>
   );

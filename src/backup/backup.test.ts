@@ -72,26 +72,24 @@ test('export, then import into an empty app, gives equal records', async () => {
     fc.record({ id, name: text(60), areaAres: fc.option(fc.nat(9999).map((n) => n / 4)), note: fc.option(text(500)) }),
     1,
   );
-  const farms = fc
-    .tuple(categories, locations)
-    .chain(([herds, places]) =>
-      unique(
-        fc.record({
-          id,
-          date: anyDay,
-          note: fc.option(text(500)),
-          categoryId: fc.constantFrom(...herds.map((c) => c.id)),
-          locationId: fc.constantFrom(...places.map((l) => l.id)),
-        }),
-        0,
-      ).map((entries) =>
-        farmWith({
-          categories: herds.map((c) => category(c.id, c.name, c)),
-          locations: places.map((l) => location(l.id, l.name, l)),
-          entries: entries.map((e) => entry(e.date, e)),
-        }),
-      ),
-    );
+  const farms = fc.tuple(categories, locations).chain(([herds, places]) =>
+    unique(
+      fc.record({
+        id,
+        date: anyDay,
+        note: fc.option(text(500)),
+        categoryId: fc.constantFrom(...herds.map((c) => c.id)),
+        locationId: fc.constantFrom(...places.map((l) => l.id)),
+      }),
+      0,
+    ).map((entries) =>
+      farmWith({
+        categories: herds.map((c) => category(c.id, c.name, c)),
+        locations: places.map((l) => location(l.id, l.name, l)),
+        entries: entries.map((e) => entry(e.date, e)),
+      }),
+    ),
+  );
   await fc.assert(
     fc.asyncProperty(farms, async (records) => {
       const target = await newFarm();

@@ -95,14 +95,12 @@ export function SeasonCharts(): ReactElement | null {
         {reportOn({ region, categories, months, entries, today }).map(
           ({ category: { id, label, colour }, months: figures }) => {
             const before = figures.slice(0, figures.length / 2);
-            const columns = figures
-              .slice(before.length)
-              .map(({ month, achieved, required }, index) => ({
-                month,
-                days: achieved,
-                required,
-                yearBefore: before[index].achieved,
-              }));
+            const columns = figures.slice(before.length).map(({ month, achieved, required }, index) => ({
+              month,
+              days: achieved,
+              required,
+              yearBefore: before[index].achieved,
+            }));
             return <SeasonChart key={id} label={label} colour={colour} period={period} columns={columns} />;
           },
         )}

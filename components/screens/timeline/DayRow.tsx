@@ -9,6 +9,7 @@ import { dateIn, shortDate, type CalendarDate, type Month } from '@/src/rules/ca
 import type { DayMark } from '@/src/rules/monthStatus';
 
 import { DayCell } from './DayCell';
+import { unlessSwiping } from './swipe';
 
 interface Props {
   categoryId: string;
@@ -33,7 +34,7 @@ function Row({ categoryId, label, month, marks, today, cell, height }: Props): R
             name={`${label}, ${shortDate(date)}: ${t(`kind.${marks[index]}`)}`}
             // An entry from a device with a wrong clock must stay within reach.
             disabled={date > today && marks[index] === 'none'}
-            onPress={() => void openDay(categoryId, label, date)}
+            onPress={unlessSwiping(() => void openDay(categoryId, label, date))}
           />
         ))}
       </View>

@@ -14,6 +14,8 @@ import { monthSwipe } from './swipe';
 
 const CELL = { scrolling: 32, narrowest: 24 };
 const USUAL_ROW_HEIGHT = 57;
+// A browser keeps the directions in which the days can still scroll, and hands the others to the swipe.
+const BROWSER_SCROLLS = { start: 'web:touch-pan-right', between: 'web:touch-pan-x', end: 'web:touch-pan-left' };
 
 interface Props {
   month: Month;
@@ -54,8 +56,7 @@ export function MonthGrid({ month, rows, today, onTurn }: Props): ReactElement {
   const back = overflow === 0 || edge === 'start';
   const forward = overflow === 0 || edge === 'end';
   const scrolling = Gesture.Native();
-  // The browser keeps the directions in which the days can still scroll, and hands over the others.
-  const touchAction = back && forward ? 'pan-y' : back ? 'pan-y pan-right' : forward ? 'pan-y pan-left' : 'auto';
+  const browserPans = `web:touch-pan-y ${overflow === 0 ? '' : BROWSER_SCROLLS[edge ?? 'between']}`;
 
   return (
     <View className="flex-row">
@@ -82,28 +83,30 @@ export function MonthGrid({ month, rows, today, onTurn }: Props): ReactElement {
         >
           <GestureDetector
             gesture={monthSwipe(onTurn, { back, forward }).simultaneousWithExternalGesture(scrolling)}
-            touchAction={touchAction as 'auto'}
+            touchAction="auto"
           >
             <View collapsable={false}>
-              {todayIndex !== null && (
-                <View
-                  className="absolute bottom-0 top-0 rounded-tile bg-fill"
-                  style={{ left: todayIndex * cell, width: cell }}
-                />
-              )}
-              <DayHeadings month={month} todayIndex={todayIndex} cell={cell} />
-              {rows.map(({ category: { id, label }, figures: { marks } }) => (
-                <DayRow
-                  key={id}
-                  categoryId={id}
-                  label={label}
-                  month={month}
-                  marks={marks}
-                  today={today}
-                  cell={cell}
-                  height={heights.get(id) ?? USUAL_ROW_HEIGHT}
-                />
-              ))}
+              <View className={browserPans}>
+                {todayIndex !== null && (
+                  <View
+                    className="absolute bottom-0 top-0 rounded-tile bg-fill"
+                    style={{ left: todayIndex * cell, width: cell }}
+                  />
+                )}
+                <DayHeadings month={month} todayIndex={todayIndex} cell={cell} />
+                {rows.map(({ category: { id, label }, figures: { marks } }) => (
+                  <DayRow
+                    key={id}
+                    categoryId={id}
+                    label={label}
+                    month={month}
+                    marks={marks}
+                    today={today}
+                    cell={cell}
+                    height={heights.get(id) ?? USUAL_ROW_HEIGHT}
+                  />
+                ))}
+              </View>
             </View>
           </GestureDetector>
         </ScrollView>

@@ -15,7 +15,7 @@ import { monthName, monthTitle } from '@/src/i18n/dates';
 import { monthOf, yearOf, type Month } from '@/src/rules/calendar';
 import { monthsOfPeriod } from '@/src/rules/periods';
 
-import { monthSwipe } from './swipe';
+import { monthSwipe, unlessSwiping } from './swipe';
 
 function MonthPicker({ month, onClose }: { month: Month; onClose: (picked: Month | null) => void }): ReactElement {
   const t = useTranslate();
@@ -53,11 +53,11 @@ export function MonthHeader({ month, onTurn, onPick }: Props): ReactElement {
     <>
       <GestureDetector gesture={monthSwipe(onTurn)} touchAction="pan-y">
         <View collapsable={false} className="flex-row items-center justify-between rounded-tile bg-fill">
-          <IconButton icon="chevron-left" label={t('timeline.previous')} onPress={() => onTurn(-1)} />
+          <IconButton icon="chevron-left" label={t('timeline.previous')} onPress={unlessSwiping(() => onTurn(-1))} />
           <Pressable
             role="button"
             aria-label={`${title}, ${t('timeline.choose')}`}
-            onPress={() => setPicking(true)}
+            onPress={unlessSwiping(() => setPicking(true))}
             className="min-h-target shrink flex-row items-center gap-1 px-1 active:opacity-60"
           >
             <AppText size="body" face="title" className="shrink text-center">
@@ -65,7 +65,7 @@ export function MonthHeader({ month, onTurn, onPick }: Props): ReactElement {
             </AppText>
             <Icon name="chevron-down" />
           </Pressable>
-          <IconButton icon="chevron-right" label={t('timeline.next')} onPress={() => onTurn(1)} />
+          <IconButton icon="chevron-right" label={t('timeline.next')} onPress={unlessSwiping(() => onTurn(1))} />
         </View>
       </GestureDetector>
       {picking && <MonthPicker month={month} onClose={close} />}

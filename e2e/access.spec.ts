@@ -1,0 +1,164 @@
+import AxeBuilder from '@axe-core/playwright';
+
+import { translator } from '@/src/i18n/translate';
+import { LANGUAGES } from '@/src/rules/records';
+import { category, COWS, entry, everyDay, FARM, HEIFERS, IN_YARD } from '@/src/testing/fixtures';
+
+import { expect, test } from './support/test';
+
+const LONG_NAME = 'Mutterkuhhaltungsgemeinschaft Oberengadin';
+const RECORDS = {
+  categories: [
+    COWS,
+    HEIFERS,
+    category('long', LONG_NAME, { headCount: 120 }),
+    category('met', 'Goats'),
+    category('old', 'Sheep', { archived: true }),
+  ],
+  entries: [
+    ...everyDay('2027-07-01', '2027-07-23'),
+    entry('2027-07-27', { ...IN_YARD, reason: 'heavy_rain' }),
+    ...everyDay('2027-07-01', '2027-07-25', { categoryId: HEIFERS.id }),
+    ...everyDay('2027-06-01', '2027-07-25', { categoryId: 'met' }),
+    entry('2027-07-27', { categoryId: 'met' }),
+    entry('2027-07-02', { categoryId: 'old' }),
+  ],
+};
+
+/** Walks through every screen and dialog, and has `check` look at each. */
+async function tour(farmer, t, check) {
+  const starting = (key) => new RegExp(`^${t(key)}`);
+  const visit = async (name, action, ready = farmer.role('main')) => {
+    await action();
+    await expect(ready.first()).toBeVisible();
+    await check(name);
+  };
+  const visitDialog = async (name, action) => {
+    await visit(name, action, farmer.dialog());
+    await farmer.page.keyboard.press('Escape');
+  };
+  const tab = (key) => () => farmer.tab(t(key));
+  const tap = (name) => () => farmer.button(name).first().click();
+
+  await farmer.open('2027-07-28', RECORDS);
+  await visit('dashboard', tab('tab.dashboard'), farmer.button(t('quick.repeat')));
+  await visit('paywall', tap(starting('report.title')), farmer.text('CHF'));
+  await farmer.tap(t('paywall.purchase'));
+  await visit('charts', tap(t('common.continue')), farmer.text(t('chart.about')));
+  await visit('entry form', tab('tab.log'), farmer.field(t('form.note')));
+  await farmer.choose('Yard');
+  await farmer.role('switch', t('entry.severalDays')).click();
+  await farmer.field(t('entry.start')).fill('19:00');
+  await farmer.field(t('entry.end')).fill('06:00');
+  await visit('entry form with errors', tap(t('common.save')), farmer.role('alert'));
+  await visit('categories', tab('tab.herd'), farmer.role('switch'));
+  await farmer.tap(/^Dairy cows/);
+  await visit('category form', tap(t('colour.wheel')), farmer.role('img', t('colour.wheel')));
+  await visitDialog('delete category', tap(t('common.delete')));
+  await farmer.tap(t('common.back'));
+  await visit('locations', tab('location.list'), farmer.button(/^Yard/));
+  await visit('location form', tap(/^Yard/), farmer.field(t('location.area')));
+  await visit('timeline', tab('tab.timeline'), farmer.button(/^Heifers, /));
+  await visitDialog('month picker', tap(new RegExp(`${t('timeline.choose')}$`)));
+  await visit('settings', tab('tab.settings'), farmer.text(t('sync.off')));
+  await visitDialog('join', tap(t('sync.enter')));
+  await farmer.tap(t('sync.create'));
+  await visit('sync', () => farmer.answer(t('sync.create')), farmer.button(t('sync.copy')));
+  await visitDialog('import', () =>
+    farmer.pickBackup(
+      JSON.stringify({ schemaVersion: 1, farm: FARM, locations: [], categories: [], entries: [] }),
+      starting('backup.import'),
+    ),
+  );
+  await visit('reports', tap(starting('report.title')), farmer.text(t('report.log')));
+  await farmer.tap(t('common.back'));
+  await visit('farm', tap(new RegExp(`^${t('farm.title')} `)), farmer.field(t('farm.name')));
+  await farmer.tap(t('common.back'));
+  await visit('delete all', tap(t('erase.title')), farmer.dialog());
+  await farmer.field(t('farm.name')).fill('Sonnenhof');
+  await visit('onboarding', () => farmer.answer(t('erase.title')), farmer.button(t('common.continue')));
+}
+
+/** Words that stick out of the screen or of a box around them, unless that box scrolls. */
+function cutOffWords() {
+  const cut = new Set();
+  const walker = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
+  while (walker.nextNode()) {
+    const node = walker.currentNode;
+    for (const { 0: word, index } of node.data.matchAll(/[\p{L}\d]\S*/gu)) {
+      const range = document.createRange();
+      range.setStart(node, index);
+      range.setEnd(node, index + word.length);
+      const text = range.getBoundingClientRect();
+      // A glyph's own box is a little higher than its line.
+      const slack = text.height / range.getClientRects().length / 4;
+      const scrolls = { x: false, y: false };
+      for (let box = node.parentElement; box && text.width > 0; box = box.parentElement) {
+        const { overflowX, overflowY, display } = getComputedStyle(box);
+        scrolls.x ||= overflowX === 'auto';
+        scrolls.y ||= overflowY === 'auto';
+        const { left, right, top, bottom } = box.getBoundingClientRect();
+        const sideways = !scrolls.x && (text.left < left - 1 || text.right > right + 1);
+        if (
+          display !== 'contents' &&
+          (sideways || (!scrolls.y && (text.top < top - slack || text.bottom > bottom + slack)))
+        )
+          cut.add(word);
+      }
+    }
+  }
+  return [...cut];
+}
+
+for (const colorScheme of ['light', 'dark']) {
+  test.describe(colorScheme, () => {
+    test.use({ colorScheme });
+    test('axe finds nothing on any screen', async ({ farmer }) => {
+      await tour(farmer, translator('en'), async (name) => {
+        const { violations } = await new AxeBuilder({ page: farmer.page }).setLegacyMode().analyze();
+        expect
+          .soft(
+            violations.map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)}`),
+            name,
+          )
+          .toEqual([]);
+      });
+    });
+  });
+}
+
+for (const language of LANGUAGES) {
+  test.describe(language, () => {
+    test.use({ locale: `${language}-CH`, viewport: { width: 320, height: 640 } });
+    test('no text is cut off at 320 px, nor at 200 % text size', async ({ farmer }) => {
+      await tour(farmer, translator(language), async (name) => {
+        for (const size of ['200%', '100%']) {
+          await farmer.page.evaluate((fontSize) => (document.documentElement.style.fontSize = fontSize), size);
+          await expect
+            .configure({ soft: true })
+            .poll(() => farmer.page.evaluate(cutOffWords), { message: `${name} at ${size}`, timeout: 3000 })
+            .toEqual([]);
+        }
+      });
+    });
+  });
+}
+
+test('an outing can be logged with the keyboard alone', async ({ farmer }) => {
+  await farmer.open('2027-07-20', { categories: [COWS, HEIFERS] });
+  const press = async (control, key) => {
+    await control.waitFor();
+    for (
+      let stops = 0;
+      stops < 40 && !(await control.evaluate((element) => element === document.activeElement));
+      stops += 1
+    )
+      await farmer.page.keyboard.press('Tab');
+    await farmer.page.keyboard.press(key);
+  };
+  await press(farmer.role('tab', 'Log an outing'), 'Enter');
+  await press(farmer.role('checkbox', 'Heifers'), 'Space');
+  await press(farmer.role('radio', 'Lower meadow'), 'Space');
+  await press(farmer.button('Save'), 'Enter');
+  await farmer.seesCard('Heifers', '1 of 26');
+});

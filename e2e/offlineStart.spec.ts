@@ -1,0 +1,103 @@
+import { cpSync, mkdirSync, mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
+
+import { entry } from '@/src/testing/fixtures';
+import { startServer } from '@/src/testing/serverProcess';
+
+import { Farmer } from './support/farmer';
+import { expect, test } from './support/test';
+
+test.use({ serviceWorkers: 'allow' });
+
+async function visitOnce(page, server) {
+  const farmer = new Farmer(page, server.url);
+  await farmer.open('2027-07-20', { entries: [entry('2027-07-01')] }, { premium: true });
+  await page.waitForFunction(() => navigator.serviceWorker.controller);
+  return farmer;
+}
+
+test('after one visit, the app starts, logs and opens every tab without its server', async ({ page }) => {
+  const server = await startServer();
+  const farmer = await visitOnce(page, server).finally(server.stop);
+  await (await page.context().newCDPSession(page)).send('Network.clearBrowserCache');
+  await page.reload();
+  await farmer.log();
+  await farmer.seesCard('Dairy cows', '2 of 26');
+  for (const [tab, title] of [
+    ['Categories and locations', 'Categories'],
+    ['Timeline', 'Timeline'],
+    ['Settings', 'Settings'],
+  ]) {
+    await farmer.tab(tab);
+    await page.reload();
+    await farmer.seesScreen(title);
+  }
+  expect((await farmer.exportAll()).entries).toHaveLength(2);
+  expect(await page.evaluate(() => [...document.fonts].map(({ status }) => status))).toEqual(Array(4).fill('loaded'));
+});
+
+test('an update waits for open tabs, leaves their form alone, and keeps the records', async ({ page, context }) => {
+  // Inside the project, where the copied server finds its libraries.
+  mkdirSync('.cache', { recursive: true });
+  const release = mkdtempSync('.cache/release-');
+  cpSync('dist', release, { recursive: true, filter: (file) => !/\.(br|gz)$/.test(file) });
+  const server = await startServer({ script: path.join(release, 'server.js') });
+  try {
+    const farmer = await visitOnce(page, server);
+    await farmer.tab('Log an outing');
+    await farmer.field('Note').fill('Half typed');
+
+    const rewrite = (name, from, to) =>
+      writeFileSync(
+        path.join(release, 'web', name),
+        readFileSync(path.join(release, 'web', name), 'utf8').replace(from, to),
+      );
+    rewrite('index.html', '<body>', '<body data-release="next">');
+    rewrite('service-worker.js', /(url:"index.html",revision:")/, '$1next');
+    for (const script of readdirSync(path.join(release, 'web/_expo/static/js/web')))
+      rmSync(path.join(release, 'web/_expo/static/js/web', script));
+    await page.evaluate(async () => void (await (await navigator.serviceWorker.ready).update()));
+    await expect
+      .poll(() => page.evaluate(async () => (await navigator.serviceWorker.ready).waiting?.state))
+      .toBe('installed');
+
+    await expect(farmer.field('Note')).toHaveValue('Half typed');
+    await farmer.tap('Save');
+    await farmer.seesCard('Dairy cows', '2 of 26');
+    await page.reload();
+    await farmer.tab('Timeline');
+    await farmer.seesScreen('Timeline');
+    await page.close();
+
+    await expect(async () => {
+      const next = await context.newPage();
+      await next.goto(server.url);
+      if (await next.locator('body[data-release]').count())
+        return new Farmer(next, server.url).seesCard('Dairy cows', '2 of 26');
+      await next.close();
+      throw new Error('Still the old release');
+    }).toPass();
+  } finally {
+    await server.stop();
+    rmSync(release, { recursive: true });
+  }
+});
+
+test('the app can be installed, and its files come compressed and cacheable', async ({ farmer }) => {
+  const responses = [];
+  farmer.page.on('response', (response) => responses.push(response));
+  await farmer.arrive('2027-07-20');
+  await farmer.onboard();
+  const script = responses.find((response) => response.url().includes('/entry-'));
+  expect(script.headers()).toMatchObject({
+    'content-encoding': 'br',
+    'cache-control': expect.stringContaining('immutable'),
+  });
+  expect(responses[0].headers()['cache-control']).toBe('no-cache');
+  expect(responses.filter((response) => !response.ok()).map((response) => response.url())).toEqual([]);
+  const session = await farmer.page.context().newCDPSession(farmer.page);
+  const { errors, data } = await session.send('Page.getAppManifest');
+  expect([errors, JSON.parse(data).display]).toEqual([[], 'standalone']);
+  for (const { src } of JSON.parse(data).icons)
+    expect((await farmer.page.request.get(farmer.url + src)).headers()['content-type']).toBe('image/png');
+});

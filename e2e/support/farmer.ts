@@ -1,0 +1,144 @@
+import { readFileSync } from 'node:fs';
+
+import { expect, type Page } from '@playwright/test';
+import JSZip from 'jszip';
+
+import { seedBrowser } from '@/src/testing/browserSeed';
+import { farmWith } from '@/src/testing/fixtures';
+
+/** Uses the app as a farmer would: by the roles and names of its controls. */
+export class Farmer {
+  constructor(
+    readonly page: Page,
+    readonly url: string,
+  ) {}
+
+  role = (role, name?) => this.page.getByRole(role, { name, exact: true });
+  button = (name) => this.role('button', name);
+  field = (name) =>
+    this.page.getByLabel(name, { exact: true }).and(this.page.locator('input,textarea')).filter({ visible: true });
+  text = (text) => this.page.getByText(text).filter({ visible: true });
+  card = (name) => this.button(new RegExp(`^${name}: `));
+  dialog = () => this.role('dialog');
+
+  tap = (name) => this.button(name).click();
+  answer = (name) => this.dialog().getByRole('button', { name, exact: true }).click();
+  choose = (name) => this.role('radio', name).click();
+  tab = (name) => this.role('tab', name).first().click();
+  sees = (text) => expect(this.text(text).first()).toBeVisible();
+  seesScreen = (title) => expect(this.page.getByRole('heading', { level: 1, name: title, exact: true })).toBeVisible();
+  seesCard = (name, rest) => expect(this.card(name)).toHaveAccessibleName(new RegExp(`^${name}: ${rest}`));
+
+  /** A first visit. Without an offset, `at` is Zurich summer time. */
+  async arrive(at, path = '/') {
+    await this.page.context().clock.install({ time: instant(at) });
+    await this.page.goto(this.url + path);
+  }
+
+  /** A visit to a farm that has records already. */
+  async open(at, records = {}, { premium = false, path = '/' } = {}) {
+    await seedBrowser(this.page, this.url, farmWith(records), premium);
+    await this.arrive(at, path);
+    await expect(this.role('main')).toBeVisible();
+  }
+
+  /** The app stays open while time passes. */
+  async waitUntil(at) {
+    const { clock } = this.page.context();
+    await clock.fastForward(instant(at).getTime() - (await this.page.evaluate(() => Date.now())));
+  }
+
+  async onboard(name = 'Sonnenhof') {
+    await this.field('Farm name').fill(name);
+    await this.tap('Continue');
+    await expect(this.button('Add your first animal category')).toBeVisible();
+  }
+
+  /** On an open form. */
+  async saveCategory(name) {
+    await this.field('Name').fill(name);
+    await this.tap('Save');
+  }
+
+  async saveLocation(name, type = 'Valley pasture', altitude = '620') {
+    await this.field('Name').fill(name);
+    await this.choose(type);
+    await this.field('Altitude (m)').fill(altitude);
+    await this.tap('Save');
+  }
+
+  async fillEntry({ categories, location, date, until, reason } = {}) {
+    await expect(this.role('switch', 'Several days')).toBeVisible();
+    if (categories) {
+      for (const box of await this.role('checkbox').all()) {
+        const wanted = categories.includes((await box.innerText()).replace(/^\P{L}+/u, ''));
+        if (wanted !== (await box.isChecked())) await box.click();
+      }
+    }
+    if (location) await this.choose(location);
+    if (date) await this.field('Date').fill(date);
+    if (until) {
+      await this.role('switch', 'Several days').click();
+      await this.field('Last day').fill(until);
+    }
+    if (reason) await this.choose(reason);
+  }
+
+  async log(entry = {}) {
+    await this.tab('Log an outing');
+    await this.fillEntry(entry);
+    await this.tap('Save');
+    await expect(this.role('heading', 'New entry')).toBeHidden();
+  }
+
+  async exportAll() {
+    await this.tab('Settings');
+    const [download] = await Promise.all([this.page.waitForEvent('download'), this.tap(/^Export all data/)]);
+    const bytes = readFileSync(await download.path());
+    const content = JSON.parse(await (await JSZip.loadAsync(bytes)).file('backup.json').async('string'));
+    return { name: download.suggestedFilename(), bytes, ...content };
+  }
+
+  async pickBackup(content, label = /^Import a backup/) {
+    const [chooser] = await Promise.all([this.page.waitForEvent('filechooser'), this.tap(label)]);
+    await chooser.setFiles({ name: 'renamed', mimeType: 'application/octet-stream', buffer: Buffer.from(content) });
+  }
+
+  async deleteAll(name = 'Sonnenhof') {
+    await this.tab('Settings');
+    await this.tap('Delete all data');
+    await this.field('Farm name').fill(name);
+    await this.answer('Delete all data');
+  }
+
+  /** The keys of all that the browser holds. */
+  stored() {
+    return this.page.evaluate(async () => {
+      const result = (request) => new Promise((done) => (request.onsuccess = () => done(request.result)));
+      const database = await result(indexedDB.open('pasture-log'));
+      const keys = await result(database.transaction('documents').objectStore('documents').getAllKeys());
+      database.close();
+      return [...keys, ...Object.keys(localStorage)];
+    });
+  }
+
+  seesPending = (count) => expect(this.text(/^Pending changes$/).locator('..')).toHaveText(`Pending changes${count}`);
+
+  /** Gives the sync code. */
+  async createAccount() {
+    await this.tab('Settings');
+    await this.tap('Create sync account');
+    await this.answer('Create sync account');
+    await this.seesPending(0);
+    return this.text(/^(\w{4}-){6}\w{4}$/).innerText();
+  }
+
+  async join(code) {
+    await this.tab('Settings');
+    await this.tap('Enter a sync code');
+    await this.field('Sync code').fill(code);
+    await this.answer('Join');
+  }
+}
+
+const instant = (at) => new Date(/[Z+]/.test(at) ? at : `${at.includes('T') ? at : `${at}T09:00`}+02:00`);

@@ -1,0 +1,26 @@
+import { extractText, getDocumentProxy } from 'unpdf';
+
+/** Presses "Generate PDF", catches what the app hands to the print dialog, and has Chromium print it. */
+export async function printReport(farmer, label = 'Generate PDF') {
+  const { page } = farmer;
+  const printing = page.evaluate(
+    () =>
+      new Promise((printed) => {
+        const catchPrint = ({ target }) =>
+          target.contentWindow &&
+          (target.contentWindow.print = () => printed({ html: target.srcdoc, name: document.title }));
+        document.addEventListener('load', catchPrint, true);
+      }),
+  );
+  await farmer.tap(label);
+  const { html, name } = await printing;
+
+  const paper = await page.context().newPage();
+  await paper.setContent(html);
+  const pdf = await paper.pdf({ preferCSSPageSize: true });
+  await paper.close();
+
+  const document = await getDocumentProxy(new Uint8Array(pdf));
+  const { text: pages } = await extractText(document);
+  return { name, pdf, pages, size: (await document.getPage(1)).view.slice(2).map(Math.round) };
+}
