@@ -2,6 +2,6 @@ module.exports = (api) => {
   api.cache(true);
   return {
     presets: [['babel-preset-expo', { jsxImportSource: 'nativewind' }], 'nativewind/babel'],
-    env: { production: { plugins: ['react-native-paper/babel'] } },
+    env: { production: { plugins: ['react-native-paper/babel'] }, test: { plugins: ['dynamic-import-node'] } },
   };
 };

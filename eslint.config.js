@@ -73,6 +73,7 @@ module.exports = defineConfig([
       ],
     },
   },
+  { files: ['**/*.test.tsx', 'src/testing/phone/**'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
   // Playwright's fixtures call a function named `use`.
   { files: ['e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
 ]);

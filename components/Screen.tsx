@@ -38,7 +38,7 @@ export function Screen({
       {/* A browser keeps other tabs' screens in the page, where the keyboard would reach them. */}
       <View
         role="main"
-        className={`flex-1 bg-page ${focused ? '' : 'web:hidden'}`}
+        className={`flex-1 bg-page ${focused ? '' : 'web:[content-visibility:hidden]'}`}
         style={{ paddingTop: top, paddingLeft: left, paddingRight: right, paddingBottom: standalone ? bottom : 0 }}
       >
         <View className="border-b border-rule">

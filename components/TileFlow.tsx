@@ -1,20 +1,28 @@
 import { Children, type ReactElement, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
+import { useAfterPaint } from '@/src/hooks/useAfterPaint';
+
+const TALL_TILE = 220;
 const NARROWEST_TILE = 340;
 const MOST_COLUMNS = 3;
 
-/** One column on a phone, more where there is room. */
+/** One column on a phone, more where there is room. Tiles below the first screenful come a frame later. */
 export function TileFlow({ children }: { children: ReactNode }): ReactElement {
-  const { width, fontScale } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
   const columns = Math.max(1, Math.min(MOST_COLUMNS, Math.floor(width / (NARROWEST_TILE * fontScale))));
+  const inFirstFrame = useAfterPaint(Infinity, columns * Math.ceil(height / TALL_TILE));
   return (
     <View className="-m-1 flex-row flex-wrap">
-      {Children.map(children, (tile) => (
-        <View className="p-1" style={{ width: `${100 / columns}%` }}>
-          {tile}
-        </View>
-      ))}
+      {Children.map(
+        children,
+        (tile, index) =>
+          index < inFirstFrame && (
+            <View className="p-1" style={{ width: `${100 / columns}%` }}>
+              {tile}
+            </View>
+          ),
+      )}
     </View>
   );
 }

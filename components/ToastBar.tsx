@@ -1,10 +1,11 @@
-import { useDeferredValue, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { useStore } from 'zustand';
 
 import { CORNERS, LAYOUT } from '@/constants/theme';
 import { currentToast, hideToast } from '@/src/feedback/toasts';
+import { useAfterPaint } from '@/src/hooks/useAfterPaint';
 import { useTranslate } from '@/src/hooks/useTranslate';
 
 import { AppText } from './AppText';
@@ -19,7 +20,7 @@ export function ToastBar(): ReactElement | null {
   const t = useTranslate();
   const look = usePaperLook();
   // The updated card is drawn first.
-  const toast = useDeferredValue(useStore(currentToast));
+  const toast = useAfterPaint(useStore(currentToast), null);
   if (!toast) return null;
   const { serial, message, undo } = toast;
   const whileCurrent = (action?: () => void) => (): void => {

@@ -1,8 +1,12 @@
-import { useState } from 'react';
+import memoizeOne from 'memoize-one';
+import { useEffect, useState } from 'react';
 
+import { journal } from '@/src/records/deviceJournal';
 import type { ShownCategory } from '@/src/records/roster';
-import { monthOf, type Month } from '@/src/rules/calendar';
-import { monthStatus, type MonthStatus } from '@/src/rules/monthStatus';
+import { reportOn } from '@/src/reports/report';
+import { addMonths, monthOf, type CalendarDate, type Month } from '@/src/rules/calendar';
+import type { MonthStatus } from '@/src/rules/monthStatus';
+import type { Entry, Region } from '@/src/rules/records';
 
 import { useEntries, useFarm, useRoster } from './useRecords';
 import { useToday } from './useToday';
@@ -12,31 +16,52 @@ export interface CategoryMonth {
   figures: MonthStatus;
 }
 
+const figuresOf = (
+  region: Region,
+  categories: ShownCategory[],
+  month: Month,
+  entries: readonly Entry[],
+  today: CalendarDate,
+): CategoryMonth[] =>
+  reportOn({ region, categories, months: [month], entries, today }).map(({ category, months: [figures] }) => ({
+    category,
+    figures,
+  }));
+
+/** Reads the neighbouring months, so that turning to one need not wait. */
+function useReadAhead(month: Month): void {
+  useEffect(() => {
+    // Should one be unreadable, turning to it shows the error.
+    journal.load([addMonths(month, -1), addMonths(month, 1)]).catch(console.warn);
+  }, [month]);
+}
+
 /** Every category's figures for a month. While that is being read, the month before it stays, so nothing flickers. */
 export function useMonthFigures(wanted: Month): { shownMonth: Month | null; all: CategoryMonth[] } {
   const { region } = useFarm();
   const { categories } = useRoster();
   const today = useToday();
-  const [lastRead, setLastRead] = useState(wanted);
-  const ofWanted = useEntries([wanted]);
-  const ofLastRead = useEntries([lastRead]);
-  if (ofWanted && lastRead !== wanted) setLastRead(wanted);
-  const month = ofWanted ? wanted : lastRead;
-  const entries = ofWanted ?? ofLastRead;
-  if (!entries) return { shownMonth: null, all: [] };
+  const entries = useEntries([wanted]);
+  useReadAhead(wanted);
+  const [last, setLast] = useState<{ month: Month; entries: readonly Entry[] } | null>(null);
+  if (entries && (last?.entries !== entries || last.month !== wanted)) setLast({ month: wanted, entries });
   return {
-    shownMonth: month,
-    all: categories.map((category) => ({
-      category,
-      figures: monthStatus({ region, category, month, entries, today }),
-    })),
+    shownMonth: last?.month ?? null,
+    all: last ? figuresOf(region, categories, last.month, last.entries, today) : [],
   };
 }
 
+// The cards, the notice and the badge all ask after every save.
+const currentFigures = memoizeOne(figuresOf);
+
 export function useCurrentFigures(): CategoryMonth[] {
-  const month = monthOf(useToday());
-  const { shownMonth, all } = useMonthFigures(month);
-  return shownMonth === month ? all.filter(({ category }) => !category.archived) : [];
+  const { region } = useFarm();
+  const { categories } = useRoster();
+  const today = useToday();
+  const entries = useEntries([monthOf(today)]);
+  return entries
+    ? currentFigures(region, categories, monthOf(today), entries, today).filter(({ category }) => !category.archived)
+    : [];
 }
 
 export const atRisk = (months: readonly CategoryMonth[]): CategoryMonth[] =>

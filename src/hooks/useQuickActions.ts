@@ -1,8 +1,8 @@
-import { useFocusEffect } from 'expo-router';
-import { useCallback, useState } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useState } from 'react';
 
 import { logOutings, repeatYesterday } from '@/src/records/commands/entries';
-import type { ShownCategory, ShownLocation } from '@/src/records/roster';
+import type { Roster, ShownCategory, ShownLocation } from '@/src/records/roster';
 import { monthOf, type CalendarDate } from '@/src/rules/calendar';
 import { countsOn, quickOuting, sameSlot } from '@/src/rules/outings';
 import { predict, recentMonths, sameAsYesterday, type Suggestion } from '@/src/rules/predictions';
@@ -24,6 +24,17 @@ interface QuickActions {
   repeat: () => Promise<unknown>;
 }
 
+/** While the Dashboard shows, the row keeps its order: the next tap must find what the eye chose. */
+function useSteadyOrder(today: CalendarDate, roster: Roster, predictNow: () => Trip[]): Trip[] {
+  const focused = useIsFocused();
+  const [held, hold] = useState<{ today: CalendarDate; roster: Roster; trips: Trip[] } | null>(null);
+  if (focused && held?.today === today && held.roster === roster) return held.trips;
+  const trips = predictNow();
+  const next = focused && trips.length > 0 ? { today, roster, trips } : null;
+  if (next !== held) hold(next);
+  return trips;
+}
+
 export function useQuickActions(): QuickActions {
   const t = useTranslate();
   const today = useToday();
@@ -32,15 +43,11 @@ export function useQuickActions(): QuickActions {
   const { byMonth } = useUsage();
   const entries = useEntries(recentMonths(today)) ?? [];
 
-  // From the first tap until the user leaves, the row keeps its order: the next tap must find what the eye chose.
-  const [held, hold] = useState<{ day: CalendarDate; roster: typeof roster; trips: Trip[] } | null>(null);
-  useFocusEffect(useCallback(() => () => hold(null), []));
-
   const habits = { ...roster, entries, today };
   const thisMonth = monthOf(today);
   const inEarlierMonths = [...byMonth].reduce((sum, [month, count]) => (month < thisMonth ? sum + count : sum), 0);
   const pastEntries = inEarlierMonths + entries.filter(({ date }) => date >= thisMonth && date <= today).length;
-  const trips = held?.day === today && held.roster === roster ? held.trips : predict(habits, pastEntries);
+  const trips = useSteadyOrder(today, roster, () => predict(habits, pastEntries));
 
   const todays = entries.filter(({ date }) => date === today);
   const offer = (trip: Trip): Offer => ({
@@ -54,14 +61,12 @@ export function useQuickActions(): QuickActions {
     yesterday: sameAsYesterday(habits).map(offer),
     log(trip) {
       const outing = quickOuting(trip, readToday());
-      hold({ day: outing.date, roster, trips });
       return changeEntries(
         (onDuplicate) => logOutings([outing], onDuplicate),
         () => t('quick.logged', { category: trip.category.label, location: trip.location.label }),
       );
     },
     repeat() {
-      hold({ day: readToday(), roster, trips });
       return changeEntries(
         () => repeatYesterday,
         (count) => t('entry.saved', { count }),

@@ -1,9 +1,10 @@
 import { useEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 
 import { journal } from '@/src/records/deviceJournal';
 import { rosterOf, type Roster } from '@/src/records/roster';
-import { hasPremium, holdsMonths, liveEntries, type Snapshot } from '@/src/records/snapshot';
+import { hasPremium, holdsMonths, liveEntriesOf, type Snapshot } from '@/src/records/snapshot';
 import { usageOf, type Usage } from '@/src/records/usage';
 import type { Month } from '@/src/rules/calendar';
 import type { Entry, Farm } from '@/src/rules/records';
@@ -35,14 +36,16 @@ export function useRoster(): Roster {
   return useSnapshot((snapshot) => rosterOf(snapshot, unnamed));
 }
 
-/** The live entries of these months, or null while they are being read. */
-export function useEntries(months: readonly Month[]): Entry[] | null {
-  const key = months.join();
-  const wanted = useMemo(() => (key ? key.split(',') : []), [key]);
-  const buckets = useSnapshot((snapshot) => snapshot.buckets);
-  const ready = useSnapshot((snapshot) => holdsMonths(snapshot, wanted));
+/** The live entries of these months, or null while they are being read. A change in another month goes unnoticed. */
+export function useEntries(months: readonly Month[]): readonly Entry[] | null {
+  const byMonth = useSnapshot(
+    useShallow((snapshot) =>
+      holdsMonths(snapshot, months) ? months.map((month) => liveEntriesOf(snapshot, month)) : null,
+    ),
+  );
+  const missing = byMonth ? '' : months.join();
   useEffect(() => {
-    if (!ready) journal.load(wanted).catch(halt);
-  }, [ready, wanted]);
-  return useMemo(() => (ready ? liveEntries({ buckets }, wanted) : null), [ready, buckets, wanted]);
+    if (missing) journal.load(missing.split(',')).catch(halt);
+  }, [missing]);
+  return useMemo(() => (byMonth?.length === 1 ? byMonth[0] : (byMonth?.flat() ?? null)), [byMonth]);
 }

@@ -23,13 +23,23 @@ export const UNREAD: Snapshot = {
 export const hasPremium = ({ head }: Snapshot): boolean => head.premium?.active ?? false;
 
 /** A month without a tally is empty, so there is nothing to wait for. */
-export const holdsMonths = (
-  { tallies, buckets }: Pick<Snapshot, 'tallies' | 'buckets'>,
-  months: readonly Month[],
-): boolean => months.every((month) => buckets.has(month) || !tallies.has(month));
+export const holdsMonths = ({ tallies, buckets }: Snapshot, months: readonly Month[]): boolean =>
+  months.every((month) => buckets.has(month) || !tallies.has(month));
 
-export const liveEntries = ({ buckets }: Pick<Snapshot, 'buckets'>, months: readonly Month[]): Entry[] =>
-  months.flatMap((month) => (buckets.get(month) ?? []).filter((entry) => isLive<Entry>(entry)));
+const liveOfBucket = new WeakMap<object, readonly Entry[]>();
+const NONE: readonly Entry[] = [];
+
+/** Keeps its identity until the month changes. */
+export function liveEntriesOf({ buckets }: Snapshot, month: Month): readonly Entry[] {
+  const stored = buckets.get(month);
+  if (!stored) return NONE;
+  const live = liveOfBucket.get(stored) ?? stored.filter((entry) => isLive<Entry>(entry));
+  liveOfBucket.set(stored, live);
+  return live;
+}
+
+export const liveEntries = (snapshot: Snapshot, months: readonly Month[]): Entry[] =>
+  months.flatMap((month) => liveEntriesOf(snapshot, month));
 
 /** Deleted and purged entries too. */
 export const bucketRows = ({ buckets }: Snapshot, bucket: Bucket): Row[] =>

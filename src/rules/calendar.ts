@@ -42,10 +42,18 @@ export const addDays = (date: CalendarDate, days: number): CalendarDate => asDat
 
 export const addYears = (date: CalendarDate, years: number): CalendarDate => asDate(dayjs.utc(date).add(years, 'year'));
 
-export const addMonths = (month: Month, months: number): Month =>
-  monthOf(asDate(dayjs.utc(month).add(months, 'month')));
+export function addMonths(month: Month, months: number): Month {
+  const sinceYearZero = yearOf(month) * 12 + monthNumber(month) - 1 + months;
+  return monthIn(Math.floor(sinceYearZero / 12), (sinceYearZero % 12) + 1);
+}
 
-export const daysInMonth = (month: Month): number => dayjs.utc(month).daysInMonth();
+const monthLengths = new Map<Month, number>();
+
+export function daysInMonth(month: Month): number {
+  const length = monthLengths.get(month) ?? dayjs.utc(month).daysInMonth();
+  monthLengths.set(month, length);
+  return length;
+}
 
 export const daysBetween = (first: CalendarDate, last: CalendarDate): number =>
   dayjs.utc(last).diff(dayjs.utc(first), 'day');
@@ -53,11 +61,13 @@ export const daysBetween = (first: CalendarDate, last: CalendarDate): number =>
 /** 0 is Monday. */
 export const weekdayOf = (date: CalendarDate): number => (dayjs.utc(date).day() + 6) % 7;
 
-export const datesFrom = (first: CalendarDate, last: CalendarDate): CalendarDate[] =>
-  Array.from({ length: Math.max(0, daysBetween(first, last) + 1) }, (_, offset) => addDays(first, offset));
-
 export const datesOfMonth = (month: Month): CalendarDate[] =>
   Array.from({ length: daysInMonth(month) }, (_, index) => dateIn(month, index + 1));
+
+export const datesFrom = (first: CalendarDate, last: CalendarDate): CalendarDate[] =>
+  monthsFrom(monthOf(first), monthOf(last))
+    .flatMap(datesOfMonth)
+    .filter((date) => date >= first && date <= last);
 
 export function monthsFrom(first: Month, last: Month): Month[] {
   const count = (yearOf(last) - yearOf(first)) * 12 + monthNumber(last) - monthNumber(first) + 1;

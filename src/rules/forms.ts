@@ -1,10 +1,10 @@
 import * as z from 'zod/mini';
 
 import { addYears, daysBetween, isCalendarDate, isTime, type CalendarDate } from './calendar';
+import { COLOUR, endsAfterStart } from './fieldChecks';
 import { LIMITS } from './limits';
 import { sameName } from './names';
 import { KINDS, LOCATION_TYPES, REASONS, REGIONS, SCHEMES, SPECIES } from './records';
-import { COLOUR, endsAfterStart } from './schemas';
 
 /** Each schema reports one of these, and the screen words it in the user's language. */
 export type FieldProblem =

@@ -6,7 +6,7 @@ import type { Category, Entry, Kind, LocationType, Outing, Region } from './reco
 export type Trip = Pick<Outing, 'categoryId' | 'locationId' | 'kind'>;
 
 export const tripKey = ({ categoryId, locationId, kind }: Trip): string =>
-  JSON.stringify([categoryId, locationId, kind]);
+  `${kind} ${categoryId.length} ${categoryId}${locationId}`;
 
 /** A usual trip, logged with one tap: no times, note or reason. */
 export function quickOuting({ categoryId, locationId, kind }: Trip, date: CalendarDate): Outing {
@@ -36,7 +36,8 @@ type Slot = Pick<Outing, 'categoryId' | 'date' | 'kind'>;
 
 const slotKey = ({ categoryId, date, kind }: Slot): string => `${date} ${kind} ${categoryId}`;
 
-export const sameSlot = (one: Slot, other: Slot): boolean => slotKey(one) === slotKey(other);
+export const sameSlot = (one: Slot, other: Slot): boolean =>
+  one.date === other.date && one.kind === other.kind && one.categoryId === other.categoryId;
 
 /** Splits off the outings whose category already has an entry of that kind that day. */
 export function splitDuplicates<S extends Slot>(

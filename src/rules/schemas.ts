@@ -1,6 +1,7 @@
 import * as z from 'zod/mini';
 
 import { isCalendarDate, isTime } from './calendar';
+import { COLOUR, endsAfterStart } from './fieldChecks';
 import { LIMITS } from './limits';
 import { KINDS, LOCATION_TYPES, REASONS, REGIONS, SCHEMES, SOURCES, SPECIES } from './records';
 import type { Category, Entry, Farm, Location, Premium, Tombstone } from './records';
@@ -20,8 +21,6 @@ const instant = z.pipe(
   z.iso.datetime({ offset: true }).check(z.regex(/^[12]/)),
   z.transform((value) => (CANONICAL_INSTANT.test(value) ? value : new Date(value).toISOString())),
 );
-
-export const COLOUR = /^#[0-9a-f]{6}$/i;
 
 export const farmSchema: z.ZodMiniType<Farm> = z.object({
   id,
@@ -60,9 +59,6 @@ export const locationSchema: z.ZodMiniType<Location> = z.object({
   updatedAt: instant,
   deleted: z.boolean(),
 });
-
-export const endsAfterStart = (start: string | null, end: string | null): boolean =>
-  !start || !end || !isTime(start) || !isTime(end) || end > start;
 
 export const entrySchema: z.ZodMiniType<Entry> = z
   .object({

@@ -1,3 +1,3 @@
-export { TabStack as default } from '@/components/TabStack';
+export { PageStack as default } from '@/components/PageStack';
 
 export const unstable_settings = { anchor: 'index' };

@@ -1,4 +1,4 @@
-import { memo, useDeferredValue, type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Text, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
@@ -6,6 +6,7 @@ import { AppText } from '@/components/AppText';
 import { sameValues } from '@/components/sameValues';
 import { Section } from '@/components/Section';
 import { TileFlow } from '@/components/TileFlow';
+import { useAfterPaint } from '@/src/hooks/useAfterPaint';
 import { usePalette } from '@/src/hooks/usePalette';
 import { useEntries, useFarm, useRoster } from '@/src/hooks/useRecords';
 import { useToday } from '@/src/hooks/useToday';
@@ -15,6 +16,7 @@ import { periodTitle } from '@/src/i18n/phrases';
 import { reportOn } from '@/src/reports/report';
 import { monthOf, type Month } from '@/src/rules/calendar';
 import { halfYearOf, monthsOfPeriod, periodYears, type Period } from '@/src/rules/periods';
+import type { Entry } from '@/src/rules/records';
 
 interface ChartProps {
   label: string;
@@ -76,18 +78,24 @@ function Chart({ label, colour, period, columns }: ChartProps): ReactElement {
 
 const SeasonChart = memo(Chart, sameValues);
 
+const monthsCharted = (period: Period): Month[] => [...monthsOfPeriod(yearBefore(period)), ...monthsOfPeriod(period)];
+
 /** The extended Dashboard. It follows a save only after the cards have. */
 export function SeasonCharts(): ReactElement | null {
+  const period = halfYearOf(monthOf(useToday()));
+  const entries = useAfterPaint(useEntries(monthsCharted(period)), null);
+  return entries && <Charts period={period} entries={entries} />;
+}
+
+function Charts({ period, entries }: { period: Period; entries: readonly Entry[] }): ReactElement | null {
   const t = useTranslate();
   const today = useToday();
   const { region } = useFarm();
   const categories = useRoster().categories.filter(
     ({ archived, countsTowardMinimum }) => !archived && countsTowardMinimum,
   );
-  const period = halfYearOf(monthOf(today));
-  const months = [...monthsOfPeriod(yearBefore(period)), ...monthsOfPeriod(period)];
-  const entries = useDeferredValue(useEntries(months), null);
-  if (!entries || categories.length === 0) return null;
+  const months = monthsCharted(period);
+  if (categories.length === 0) return null;
   return (
     <Section label={periodTitle(t, period)}>
       <AppText tone="secondary">{t('chart.about')}</AppText>

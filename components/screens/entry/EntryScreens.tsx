@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
+import { useAfterPaint } from '@/src/hooks/useAfterPaint';
 import { goBack, useLeave } from '@/src/hooks/useLeave';
 import { useEntries, useRoster, useUsage } from '@/src/hooks/useRecords';
 import { useToday } from '@/src/hooks/useToday';
@@ -65,12 +66,13 @@ function OpenedEditor(props: {
 export function LogScreen(): ReactElement | null {
   const focused = useIsFocused();
   const [unsaved, setUnsaved] = useState(false);
+  const wasFocused = useAfterPaint(focused, false);
   useLeave(unsaved);
   const finish = (): void => {
     setUnsaved(false);
     goBack();
   };
-  return focused || unsaved ? <OpenedEditor onUnsaved={setUnsaved} onDone={finish} /> : null;
+  return focused || wasFocused || unsaved ? <OpenedEditor onUnsaved={setUnsaved} onDone={finish} /> : null;
 }
 
 /** An entry or a prefilled form, pushed from the Dashboard or the Timeline. */

@@ -2,6 +2,7 @@ import { SplashScreen, Stack } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 
+import { PageStack } from '@/components/PageStack';
 import { QuestionDialog } from '@/components/QuestionDialog';
 import { ThemeFrame } from '@/components/ThemeFrame';
 import { ToastBar } from '@/components/ToastBar';
@@ -24,7 +25,7 @@ function Routes(): ReactElement {
   useEffect(() => followClock(), []);
   return (
     <>
-      <Stack screenOptions={{ headerShown: false }}>
+      <PageStack>
         <Stack.Protected guard={hasFarm}>
           <Stack.Screen name="(tabs)" />
           <Stack.Screen name="paywall" />
@@ -32,7 +33,7 @@ function Routes(): ReactElement {
         <Stack.Protected guard={!hasFarm}>
           <Stack.Screen name="onboarding" />
         </Stack.Protected>
-      </Stack>
+      </PageStack>
       <ToastBar />
       <QuestionDialog />
       <Chores />

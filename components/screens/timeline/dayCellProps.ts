@@ -1,5 +1,0 @@
-export interface DayCellProps {
-  name: string;
-  disabled: boolean;
-  onPress: () => void;
-}

@@ -1,0 +1,3 @@
+export interface DayCellsProps {
+  cells: { name: string; disabled: boolean; onPress: () => void }[];
+}
