@@ -28,7 +28,8 @@ export const pushRequest = z.object({ records: z.array(sealedRecord) });
 export const pushReply = z.object({ before: z.int(), next: z.int(), generation: z.string() });
 
 export const pullReply = z.object({
-  records: z.array(sealedRecord),
+  // A record that is not what it should be fails to open, and is set aside without holding up the rest.
+  records: z.array(z.object({ id: z.string(), updatedAt: z.string(), deleted: z.boolean(), payload: z.string() })),
   next: z.int(),
   more: z.boolean(),
   generation: z.string(),

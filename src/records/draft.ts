@@ -102,7 +102,7 @@ export class Draft {
     }
     if (this.local) index.set(LOCAL, this.local);
     for (const [bucket, entries] of buckets) index.set(TALLY + bucket, tallyOf(entries, revision));
-    if (index.size > 0) await this.cache.write(index, buckets);
+    if (index.size > 0) await this.cache.write(index, buckets, this.changed);
   }
 
   private async changedBuckets(): Promise<Map<Bucket, Tables['entry'][]>> {

@@ -1,5 +1,8 @@
-const SLICE_MS = 40;
+const SLICE_MS = 20;
 const BETWEEN_LOOKS = 100;
+
+/** Lets the screen and the network have their turn. */
+export const pause = (): Promise<void> => new Promise((resume) => setTimeout(resume, 0));
 
 /** Maps a long list without freezing the screen, and tells how far it is at each pause. */
 export async function inSlices<Item, Result>(
@@ -13,7 +16,7 @@ export async function inSlices<Item, Result>(
     results.push(convert(item, results.length));
     if (results.length % BETWEEN_LOOKS > 0 || performance.now() - since < SLICE_MS) continue;
     onPause?.(results.length);
-    await new Promise((resume) => setTimeout(resume, 0));
+    await pause();
     since = performance.now();
   }
   return results;

@@ -28,18 +28,22 @@ export class RecordCache {
       (bucket) => documents.get(TALLY + bucket) !== this.indexTexts.get(TALLY + bucket),
     );
     const index = this.parseIndex(documents);
-    this.advance({ revision, ...index }, await this.readBuckets(changed, revision, index.tallies));
+    this.adopt({ revision, ...index }, await this.readBuckets(changed, revision, index.tallies));
     this.indexTexts = documents;
   }
 
   async load(wanted: Iterable<Bucket>): Promise<void> {
     const { buckets, revision, tallies } = this.snapshot;
     const missing = [...wanted].filter((bucket) => !buckets.has(bucket));
-    if (missing.length > 0) this.advance({}, await this.readBuckets(missing, revision, tallies));
+    if (missing.length > 0) this.adopt({}, await this.readBuckets(missing, revision, tallies));
   }
 
   /** Memory changes only once the write is on disk. */
-  async write(index: ReadonlyMap<string, Head | Local | Tally>, buckets: Buckets): Promise<void> {
+  async write(
+    index: ReadonlyMap<string, Head | Local | Tally>,
+    buckets: Buckets,
+    changed: ReadonlyMap<string, Row>,
+  ): Promise<void> {
     const texts = new Map([...index].map(([key, document]) => [key, JSON.stringify(document)]));
     const bodies = [...buckets].map(([bucket, entries]): [string, string] => [
       ENTRIES + bucket,
@@ -48,6 +52,7 @@ export class RecordCache {
     await this.database.write(this.snapshot.revision, new Map([...texts, ...bodies]));
     const documents = new Map([...this.indexTexts, ...texts]);
     this.advance({ revision: this.snapshot.revision + 1, ...this.parseIndex(documents) }, buckets);
+    changed.forEach((row, key) => this.rows.set(key, row));
     this.indexTexts = documents;
   }
 
@@ -94,7 +99,8 @@ export class RecordCache {
     return buckets;
   }
 
-  private advance(changes: Partial<Snapshot>, buckets: Buckets): void {
+  /** Takes over what was read, and notes where each record in it is found. */
+  private adopt(changes: Partial<Snapshot>, buckets: Buckets): void {
     const before = this.snapshot;
     if (changes.head && changes.head !== before.head) {
       const rows = headRows(changes.head);
@@ -105,10 +111,15 @@ export class RecordCache {
       for (const { id } of before.buckets.get(bucket) ?? []) this.rows.delete(keyOf('entry', id));
     for (const entries of buckets.values())
       for (const record of entries) this.rows.set(keyOf('entry', record.id), { table: 'entry', record });
+    this.advance(changes, buckets);
+  }
+
+  private advance(changes: Partial<Snapshot>, buckets: Buckets): void {
+    const known = this.snapshot.buckets;
     this.snapshot = {
-      ...before,
+      ...this.snapshot,
       ...changes,
-      buckets: buckets.size > 0 ? new Map([...before.buckets, ...buckets]) : before.buckets,
+      buckets: buckets.size > 0 ? new Map([...known, ...buckets]) : known,
     };
   }
 }

@@ -1,9 +1,11 @@
 import type { SessionMode } from '@/src/protocol/wire';
 import { requireFarm } from '@/src/records/commands/farm';
-import { headRows } from '@/src/records/documents';
+import { headRows, type SyncLink } from '@/src/records/documents';
+import type { Draft } from '@/src/records/draft';
 import type { Command } from '@/src/records/journal';
 import { MOST_LISTED } from '@/src/records/outbox';
 import { bucketRows } from '@/src/records/snapshot';
+import type { Instant } from '@/src/rules/records';
 
 /** Ties the device to an account, and queues all that it holds. */
 export const linkDevice =
@@ -38,3 +40,11 @@ export const linkDevice =
   };
 
 export const unlinkDevice: Command<void> = (draft) => draft.setLocal({ link: null });
+
+const toTheMinute = (instant: Instant | null): string | undefined => instant?.slice(0, 16);
+
+/** Settings shows the minute, so a second sync within it needs no write. */
+export function noteSynced(draft: Draft, link: SyncLink): void {
+  if (link.account === 'available' && toTheMinute(link.lastSyncAt) === toTheMinute(draft.now)) return;
+  draft.setLocal({ link: { ...link, account: 'available', lastSyncAt: draft.now } });
+}

@@ -1,7 +1,7 @@
 import type { PullReply } from '@/src/protocol/wire';
 import { rowKey, type SyncLink } from '@/src/records/documents';
 import type { Draft } from '@/src/records/draft';
-import { inSlices } from '@/src/records/inSlices';
+import { inSlices, pause } from '@/src/records/inSlices';
 import type { Row } from '@/src/rules/records';
 
 import { unseal } from './sealing';
@@ -30,30 +30,38 @@ async function storePage(draft: Draft, link: SyncLink, page: PullReply, opened: 
   });
 }
 
+/** The server has gone back to a backup: it lacks what came since, and its stamps start over. */
+function startOver(draft: Draft, link: SyncLink, generation: string): void {
+  draft.sendEverything();
+  draft.setLocal({ link: { ...link, cursor: 0, generation, setAside: [] } });
+}
+
+async function takePage(session: Session, page: PullReply): Promise<void> {
+  if (page.more) await pause();
+  const opened = await inSlices(page.records, (record) => unseal(record, session.keys.recordKey));
+  if (opened.some((row) => row?.table === 'entry')) await session.journal.loadAll();
+  await session.run((draft, link) => storePage(draft, link, page, opened));
+}
+
 export async function pullChanges(
   session: Session,
   from: SyncLink,
   onProgress: (received: number) => void,
 ): Promise<void> {
-  let { cursor, generation } = from;
+  const fetchPage = (since: number): Promise<PullReply> => session.call((token) => session.api.pull(token, since));
+  let { generation } = from;
   let received = 0;
-  for (let more = true; more;) {
-    const page = await session.call((token) => session.api.pull(token, cursor));
-    const restored = generation !== null && generation !== page.generation;
-    if (restored) {
-      // The server has gone back to a backup: it lacks what came since, and its stamps start over.
-      await session.run((draft, link) => {
-        draft.sendEverything();
-        draft.setLocal({ link: { ...link, cursor: 0, generation: page.generation, setAside: [] } });
-      });
-    } else if (page.records.length > 0 || generation === null) {
-      const opened = await inSlices(page.records, (record) => unseal(record, session.keys.recordKey));
-      if (opened.some((row) => row?.table === 'entry')) await session.journal.loadAll();
-      await session.run((draft, link) => storePage(draft, link, page, opened));
+  for (let coming: Promise<PullReply> | null = fetchPage(from.cursor); coming;) {
+    const page: PullReply = await coming;
+    const restored: boolean = generation !== null && generation !== page.generation;
+    // The next page travels while this one is opened. Should it fail, that is met in the next round.
+    coming = restored ? fetchPage(0) : page.more ? fetchPage(page.next) : null;
+    coming?.catch(() => undefined);
+    if (restored) await session.run((draft, link) => startOver(draft, link, page.generation));
+    else if (page.records.length > 0 || generation === null) {
+      await takePage(session, page);
       onProgress((received += page.records.length));
     }
-    cursor = restored ? 0 : page.next;
     generation = page.generation;
-    more = restored || page.more;
   }
 }

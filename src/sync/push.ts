@@ -1,6 +1,7 @@
-import { WIRE_LIMITS, wireSize, type SealedRecord } from '@/src/protocol/wire';
+import { WIRE_LIMITS, wireSize, type PushReply, type SealedRecord } from '@/src/protocol/wire';
 import { headRows, rowKey, type Bucket } from '@/src/records/documents';
-import { inSlices } from '@/src/records/inSlices';
+import { inSlices, pause } from '@/src/records/inSlices';
+import type { Command } from '@/src/records/journal';
 import type { EverythingMark, Queue } from '@/src/records/outbox';
 import { bucketRows, type Snapshot } from '@/src/records/snapshot';
 import type { Row } from '@/src/rules/records';
@@ -33,14 +34,19 @@ function sealAll({ journal, keys }: Session, rows: readonly Row[]): Promise<Seal
   });
 }
 
-async function send(session: Session, records: readonly SealedRecord[]): Promise<void> {
-  for (const batch of inBatches(records)) {
-    const { before, next, generation } = await session.call((token) => session.api.push(token, batch));
-    await session.run((draft, link) => {
-      // Nothing but this push lies between the cursor and `next`, so there is no need to pull it back.
-      if (before === link.cursor && generation === link.generation) draft.setLocal({ link: { ...link, cursor: next } });
-    });
-  }
+/** `acknowledge` runs once the server has all of them. */
+async function send(session: Session, records: readonly SealedRecord[], acknowledge: Command<void>): Promise<void> {
+  const replies: PushReply[] = [];
+  for (const batch of inBatches(records)) replies.push(await session.call((token) => session.api.push(token, batch)));
+  await session.run(async (draft, link) => {
+    await acknowledge(draft);
+    // Where nothing but a push lies between the cursor and `next`, there is no need to pull it back.
+    const cursor = replies.reduce(
+      (at, { before, next, generation }) => (before === at && generation === link.generation ? next : at),
+      link.cursor,
+    );
+    draft.setLocal({ link: { ...link, cursor } });
+  });
 }
 
 const bucketsLeft = ({ tallies }: Snapshot, { sentThrough }: EverythingMark): Bucket[] =>
@@ -68,10 +74,14 @@ async function pushEverything(session: Session, mark: EverythingMark, onProgress
       parts.push({ rows, through: bucket });
     else Object.assign(last, { rows: last.rows.concat(rows), through: bucket });
   }
-  for (const [index, { rows, through }] of parts.entries()) {
-    await send(session, await sealAll(session, rows));
-    await session.run((draft) => draft.outbox.advance(mark, index < parts.length - 1 && through ? through : 'done'));
+  let sealed = await sealAll(session, parts[0].rows);
+  for (const [index, { through }] of parts.entries()) {
+    const next = parts.at(index + 1);
+    // The next part is sealed while the server stores this one.
+    const sealingNext = pause().then(() => sealAll(session, next?.rows ?? []));
+    await send(session, sealed, (draft) => draft.outbox.advance(mark, next && through ? through : 'done'));
     onProgress();
+    sealed = await sealingNext;
   }
 }
 
@@ -82,8 +92,7 @@ async function pushKeys(session: Session, keys: string[]): Promise<void> {
     await draft.outbox.remove(keys.filter((_key, index) => !found[index]));
     return found.filter((row) => row !== undefined);
   });
-  await send(session, await sealAll(session, rows));
-  await session.run(async (draft) => {
+  await send(session, await sealAll(session, rows), async (draft) => {
     const current = await draft.find(rows.map(rowKey));
     // What was edited during the push stays queued.
     await draft.outbox.remove(

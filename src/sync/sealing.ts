@@ -1,5 +1,5 @@
 import { xchacha20poly1305 } from '@noble/ciphers/chacha.js';
-import { fromByteArray, toByteArray } from 'base64-js';
+import { toByteArray } from 'base64-js';
 import * as z from 'zod/mini';
 
 import type { SealedRecord } from '@/src/protocol/wire';
@@ -29,30 +29,44 @@ const encoder = new TextEncoder();
 const decoder = new TextDecoder();
 
 /** Ties the ciphertext to what the server can see, so that it cannot swap, backdate or delete a record. */
-const associatedData = ({ id, updatedAt, deleted }: Omit<SealedRecord, 'payload'>): Uint8Array =>
+const associatedData = ({ id, updatedAt, deleted }: SealedRecord): Uint8Array =>
   encoder.encode(JSON.stringify([id, updatedAt, deleted]));
 
+/** Every byte costs time on a phone, so the content leaves out what is visible anyway, and empty fields. */
+function contentOf(record: Row['record']): string {
+  const content: Record<string, unknown> = {};
+  for (const field in record) {
+    const value = record[field as keyof typeof record];
+    if (value !== null && field !== 'updatedAt' && field !== 'deleted') content[field] = value;
+  }
+  return JSON.stringify(content);
+}
+
 export function seal(row: Row, key: Uint8Array, nonce: Uint8Array): SealedRecord {
-  const visible = { id: rowKey(row), updatedAt: row.record.updatedAt, deleted: isDeleted(row.record) };
-  const plain = encoder.encode(JSON.stringify(row.record));
+  const sealed = { id: rowKey(row), updatedAt: row.record.updatedAt, deleted: isDeleted(row.record), payload: '' };
+  const plain = encoder.encode(contentOf(row.record));
   const payload = new Uint8Array(NONCE_BYTES + plain.length + TAG_BYTES);
   payload.set(nonce);
-  xchacha20poly1305(key, nonce, associatedData(visible)).encrypt(plain, payload.subarray(NONCE_BYTES));
-  return { ...visible, payload: fromByteArray(payload) };
+  xchacha20poly1305(key, nonce, associatedData(sealed)).encrypt(plain, payload.subarray(NONCE_BYTES));
+  sealed.payload = btoa(Reflect.apply(String.fromCharCode, null, payload) as string);
+  return sealed;
 }
 
 /** Gives null for a record that does not open or is not valid. */
 export function unseal(sealed: SealedRecord, key: Uint8Array): Row | null {
-  let content: unknown;
+  let content: object;
   try {
     const payload = toByteArray(sealed.payload);
     const cipher = xchacha20poly1305(key, payload.subarray(0, NONCE_BYTES), associatedData(sealed));
-    content = JSON.parse(decoder.decode(cipher.decrypt(payload.subarray(NONCE_BYTES))));
+    content = Object.assign(JSON.parse(decoder.decode(cipher.decrypt(payload.subarray(NONCE_BYTES)))) as object, {
+      updatedAt: sealed.updatedAt,
+      deleted: sealed.deleted,
+    });
   } catch {
     return null;
   }
   const [table] = sealed.id.split(':', 1);
   const record = SCHEMAS.get(table)?.safeParse(content).data;
   const row = record && ({ table, record } as Row);
-  return row && rowKey(row) === sealed.id && record.updatedAt === sealed.updatedAt ? row : null;
+  return row && rowKey(row) === sealed.id ? row : null;
 }

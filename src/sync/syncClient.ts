@@ -3,7 +3,7 @@ import type { SyncLink } from '@/src/records/documents';
 import { inTurn } from '@/src/records/inTurn';
 import type { Journal } from '@/src/records/journal';
 
-import { linkDevice, unlinkDevice } from './linkCommands';
+import { linkDevice, noteSynced, unlinkDevice } from './linkCommands';
 import { pullChanges } from './pull';
 import { pendingCount, pushChanges } from './push';
 import { safeAddress } from './serverAddress';
@@ -77,9 +77,7 @@ export class SyncClient {
           const session = await this.sessionFor(link);
           await pullChanges(session, link, onProgress);
           await pushChanges(session, onProgress);
-          await session.run((draft, latest) =>
-            draft.setLocal({ link: { ...latest, account: 'available', lastSyncAt: draft.now } }),
-          );
+          await session.run(noteSynced);
         });
       }),
     );

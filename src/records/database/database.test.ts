@@ -72,6 +72,14 @@ describe.each(Object.entries(STORES))('%s', (_name, { open, upgrade, version }) 
   });
 });
 
+test('erasing leaves no trace in the files of SQLite', async () => {
+  const place = freshPlace();
+  const database = await STORES.SQLite.open(place);
+  await database.write(0, documents({ a: 'a private note' }));
+  await database.erase();
+  expect([place, `${place}-wal`].map((file) => readFileSync(file, 'latin1')).join()).not.toContain('private');
+});
+
 test('a file that SQLite cannot read is not overwritten', async () => {
   const place = freshPlace();
   writeFileSync(place, 'damaged '.repeat(200));

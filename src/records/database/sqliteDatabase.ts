@@ -20,7 +20,7 @@ const MIGRATIONS: readonly string[] = [
 export async function openSqliteDatabase(connection: SqliteConnection): Promise<Database> {
   const [{ user_version: version }] = await connection.getAllAsync<{ user_version: number }>('PRAGMA user_version', []);
   if (version > MIGRATIONS.length) throw new NewerDatabase(`Schema version ${version}`);
-  await connection.execAsync('PRAGMA synchronous = FULL; PRAGMA secure_delete = ON;');
+  await connection.execAsync('PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA secure_delete = ON;');
   if (version < MIGRATIONS.length) {
     await connection.withTransactionAsync(() =>
       connection.execAsync(`${MIGRATIONS.slice(version).join('\n')} PRAGMA user_version = ${MIGRATIONS.length};`),
@@ -48,9 +48,12 @@ export async function openSqliteDatabase(connection: SqliteConnection): Promise<
         for (const document of documents)
           await connection.runAsync('REPLACE INTO documents (key, body) VALUES (?, ?)', document);
       }),
-    erase: () =>
-      connection.withTransactionAsync(() =>
+    async erase() {
+      await connection.withTransactionAsync(() =>
         connection.execAsync('DELETE FROM documents; UPDATE revision SET value = value + 1;'),
-      ),
+      );
+      // The write-ahead log would still hold the old pages.
+      await connection.execAsync('PRAGMA wal_checkpoint(TRUNCATE)');
+    },
   };
 }
