@@ -32,7 +32,7 @@ export function AppText({
     <Text
       {...(heading && { role: 'heading', 'aria-level': heading })}
       android_hyphenationFrequency="normal"
-      className={`${SIZES[size]} ${FACES[face]} ${TONES[tone]} tabular-nums web:min-w-0 web:max-w-full ${className}`}
+      className={`${SIZES[size]} ${FACES[face]} ${TONES[tone]} web:min-w-0 web:max-w-full ${className}`}
       {...rest}
     />
   );

@@ -23,8 +23,8 @@ const zurichClock = new Intl.DateTimeFormat('en-GB', {
 
 /** The date and time that a clock in Switzerland shows at an instant. */
 export function wallClock(epochMs: number): { date: CalendarDate; time: string } {
-  const part = Object.fromEntries(zurichClock.formatToParts(epochMs).map(({ type, value }) => [type, value]));
-  return { date: `${part.year}-${part.month}-${part.day}`, time: `${part.hour}:${part.minute}` };
+  const [day, month, year, hour, minute] = zurichClock.format(epochMs).match(/\d+/g) ?? [];
+  return { date: `${year}-${month}-${day}`, time: `${hour}:${minute}` };
 }
 
 export const twoDigits = (value: number): string => String(value).padStart(2, '0');

@@ -1,0 +1,214 @@
+import { afterEach, beforeEach, expect, jest, test } from '@jest/globals';
+import { getDocumentAsync } from 'expo-document-picker';
+import { File } from 'expo-file-system';
+import { selectionAsync } from 'expo-haptics';
+import { phone } from 'expo-notifications';
+import { printToFileAsync } from 'expo-print';
+import { act, fireEvent, renderRouter, screen, waitFor } from 'expo-router/testing-library';
+import { keychain } from 'expo-secure-store';
+import { shareAsync } from 'expo-sharing';
+import { sqlite } from 'expo-sqlite';
+import { Platform } from 'react-native';
+
+import { importBackup } from '@/src/backup/mergeBackup';
+import { eraseThisDevice } from '@/src/hooks/dataActions';
+import { device } from '@/src/records/device';
+import { journal } from '@/src/records/deviceJournal';
+import { readToday } from '@/src/shell/clock';
+import { queries } from '@/src/shell/queries';
+import { http } from '@/src/sync/httpApi';
+import { everyDay, FARM, farmWith } from '@/src/testing/fixtures';
+import { MemoryServer } from '@/src/testing/memoryServer';
+import { allEntries } from '@/src/testing/testDevice';
+
+// In the fake time of the router's test library.
+const PATIENCE = { timeout: 60_000 };
+
+const find = (role, name) => screen.findByRole(role, { name }, PATIENCE);
+const press = async (role, name) => fireEvent.press(await find(role, name));
+const tap = (name) => press('button', name);
+const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label, {}, PATIENCE), text);
+const sees = async (text) => expect(await screen.findByText(text, {}, PATIENCE)).toBeTruthy();
+const soon = (check) => waitFor(check, PATIENCE);
+
+async function open(now, records?) {
+  jest.spyOn(device, 'now').mockReturnValue(Date.parse(now));
+  readToday();
+  if (records) {
+    await journal.run((draft) => {
+      draft.edit('farm', FARM);
+      draft.edit('premium', { id: 'premium', active: true });
+    });
+    await journal.run(importBackup(farmWith(records), false));
+  }
+  renderRouter('./app');
+  await screen.findAllByRole('heading', {}, PATIENCE);
+  // No thumb is faster than the chores that start behind the first screen.
+  await act(() => jest.advanceTimersByTimeAsync(500));
+}
+
+async function pick(label, instant) {
+  await tap(label);
+  const picker = screen.UNSAFE_getByType('DateTimePicker');
+  expect(picker.props.timeZoneName).toBe('UTC');
+  act(() => picker.props.onChange({ type: 'set' }, new Date(instant)));
+  if (Platform.OS === 'ios') await tap('Done');
+}
+
+beforeEach(async () => {
+  await eraseThisDevice();
+  Object.assign(phone, { answer: 'granted', status: 'undetermined' });
+  jest.clearAllMocks();
+});
+
+afterEach(() => queries.clear());
+
+test('from Onboarding to the first outing, with the date and time picked', async () => {
+  await open('2027-07-02T07:00:00Z');
+  await type('Farm name', 'Sonnenhof');
+  await tap('Continue');
+  await tap('Add your first animal category');
+  await type('Name', 'Dairy cows');
+  expect(phone.status).toBe('undetermined');
+  await tap('Save');
+  await find('button', 'Dairy cows: 0 of 26 days, On track, 30 days left');
+  await soon(() => expect(phone.status).toBe('granted'));
+
+  await press('tab', 'Log an outing');
+  await tap('Add location');
+  await type('Name', 'Lower meadow');
+  await type('Altitude (m)', '620');
+  await tap('Save');
+  await pick('Date', '2027-07-01T12:00:00Z');
+  await pick('Start', '2000-01-01T07:30:00Z');
+  await tap('Save');
+  await find('button', 'Dairy cows: 1 of 26 days, On track, 30 days left');
+  expect(
+    JSON.parse(sqlite.prepare("SELECT body FROM documents WHERE key = 'entries/2027-07'").pluck().get()),
+  ).toMatchObject([{ date: '2027-07-01', start: '07:30' }]);
+});
+
+test('a quick action ticks, puts off the warning, and can be undone', async () => {
+  phone.status = 'granted';
+  await open('2027-06-11T08:00:00Z', { entries: everyDay('2027-06-01', '2027-06-10') });
+  const firstWarning = () =>
+    [...phone.scheduled.values()].sort((one, other) => one.trigger.date - other.trigger.date)[0];
+  await soon(() =>
+    expect(firstWarning()).toMatchObject({
+      content: { body: "This month's minimum is at risk: Dairy cows" },
+      trigger: { type: 'date', date: Date.parse('2027-06-12T05:00:00Z') },
+    }),
+  );
+  await tap('Dairy cows → Lower meadow, now');
+  await find('button', /^Dairy cows: 11 of 26/);
+  expect(selectionAsync).toHaveBeenCalledTimes(1);
+  await soon(() => expect(firstWarning().trigger.date).toBe(Date.parse('2027-06-13T05:00:00Z')));
+  await tap('Undo');
+  await find('button', /^Dairy cows: 10 of 26/);
+});
+
+test('reminders follow Settings, a refusal is shown, and a tapped one opens the Dashboard', async () => {
+  phone.status = 'granted';
+  await open('2027-06-11T08:00:00Z', { entries: everyDay('2027-06-01', '2027-06-10') });
+  await press('tab', 'Settings');
+  await pick('Reminder time', '2000-01-01T18:30:00Z');
+  await soon(() =>
+    expect(phone.scheduled.get('at-risk-2027-06-12')?.trigger.date).toBe(Date.parse('2027-06-12T16:30:00Z')),
+  );
+  const flip = async (value) => fireEvent(await screen.findByLabelText('Warning notifications'), 'valueChange', value);
+  await flip(false);
+  await soon(() => expect(phone.scheduled.size).toBe(0));
+  Object.assign(phone, { status: 'undetermined', answer: 'denied' });
+  await flip(true);
+  await sees(/does not allow notifications/);
+  act(() => phone.open());
+  await soon(() => expect(screen).toHavePathname('/'));
+});
+
+test('a Timeline cell opens its entry, which can be deleted', async () => {
+  await open('2027-07-20T08:00:00Z', { entries: everyDay('2027-07-01', '2027-07-02') });
+  await press('tab', 'Timeline');
+  await tap('Dairy cows, 02.07.2027: Pasture');
+  await tap('Delete entry');
+  await find('button', 'Dairy cows, 02.07.2027: No outing');
+  await tap('Previous month');
+  await sees('No outings recorded');
+});
+
+test('the report is printed on A4 and handed to the share sheet, and a failure is shown', async () => {
+  await open('2027-07-20T08:00:00Z', { entries: everyDay('2027-07-01', '2027-07-14') });
+  await tap(/Reports/);
+  await sees('May 2027');
+  for (const times of [1, 2]) {
+    await tap('Generate PDF');
+    await soon(() => expect(shareAsync).toHaveBeenCalledTimes(times));
+  }
+  expect(printToFileAsync).toHaveBeenCalledWith(expect.objectContaining({ width: 595, height: 842 }));
+  const [uri, options] = shareAsync.mock.calls[1];
+  expect([uri.split('/').pop(), options.mimeType]).toEqual([
+    'Outing-journal-Sonnenhof-Summer-2027.pdf',
+    'application/pdf',
+  ]);
+  expect(Buffer.from(await new File(uri).bytes()).toString()).toContain('<td>July 2027</td><td>14</td>');
+
+  jest.spyOn(console, 'error').mockImplementationOnce(() => undefined);
+  printToFileAsync.mockRejectedValueOnce(new Error('No printer service'));
+  await tap('Generate PDF');
+  await sees(/could not be read, written or shared/);
+  await tap('Close');
+});
+
+test('a shared backup comes back through the picker after "Delete all data", and a cancelled picker does nothing', async () => {
+  phone.status = 'granted';
+  const entries = everyDay('2027-07-01', '2027-07-16');
+  await open('2027-07-20T08:00:00Z', { entries });
+  await press('tab', 'Settings');
+  await tap(/Export all data/);
+  await soon(() =>
+    expect(shareAsync).toHaveBeenCalledWith(
+      expect.stringMatching(/pasture-backup-2027-07-20\.zip$/),
+      expect.objectContaining({ mimeType: 'application/zip' }),
+    ),
+  );
+  const shared = new File(shareAsync.mock.calls[0][0]);
+  const kept = new File(shared, '../../kept.zip');
+  kept.write(await shared.bytes());
+
+  await soon(() => expect(phone.scheduled.size).toBeGreaterThan(0));
+  await tap(/Delete all data/);
+  await type('Farm name', 'sonnenhof ');
+  fireEvent.press(screen.getAllByRole('button', { name: 'Delete all data' }).at(-1));
+  await find('button', 'Continue');
+  await soon(() => expect([phone.scheduled.size, shared.exists]).toEqual([0, false]));
+
+  await type('Farm name', 'New');
+  await tap('Continue');
+  await press('tab', 'Settings');
+  getDocumentAsync.mockResolvedValueOnce({ canceled: true, assets: null });
+  await tap(/Import a backup/);
+  await act(async () => undefined);
+  expect(screen.queryByText(/Nothing was imported|New records|went wrong/)).toBeNull();
+  getDocumentAsync.mockResolvedValueOnce({ canceled: false, assets: [{ uri: kept.uri, name: 'kept.zip' }] });
+  await tap(/Import a backup/);
+  await tap('Import');
+  await sees('19 records imported');
+  expect(await allEntries(journal)).toEqual(entries);
+});
+
+test('an account keeps its code in the secure store, and the queue is sent', async () => {
+  const server = new MemoryServer();
+  jest.spyOn(http, 'request').mockImplementation(async ({ url, data, params, headers }) => {
+    const token = headers?.Authorization.split(' ')[1];
+    if (url === '/auth/session') return { status: 200, data: { token: await server.session(data.mode, data.secret) } };
+    return { status: 200, data: await (data ? server.push(token, data.records) : server.pull(token, params.since)) };
+  });
+  const push = jest.spyOn(server, 'push');
+  await open('2027-07-20T08:00:00Z', { entries: everyDay('2027-07-01', '2027-07-03') });
+  await press('tab', 'Settings');
+  await tap(/Create sync account/);
+  await type('Server address', 'http://localhost:8080');
+  fireEvent.press(screen.getAllByRole('button', { name: 'Create sync account' }).at(-1));
+  await sees('20.07.2027 10:00');
+  await sees(keychain.get('sync-code'));
+  expect(push.mock.calls.flatMap(([, records]) => records)).toHaveLength(8);
+});
