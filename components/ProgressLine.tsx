@@ -3,11 +3,11 @@ import Bar from 'react-native-progress/Bar';
 
 import { usePalette } from '@/src/hooks/usePalette';
 
-export function ProgressLine({ share, colour }: { share: number; colour?: string }): ReactElement {
+export function ProgressLine({ share, colour }: { share: number | 'busy'; colour?: string }): ReactElement {
   const { ink, rule } = usePalette();
   return (
     <Bar
-      progress={share}
+      {...(share === 'busy' ? { indeterminate: true } : { progress: share })}
       width={null}
       height={6}
       animated={false}

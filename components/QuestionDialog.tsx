@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -9,6 +9,22 @@ import { AppText } from './AppText';
 import { Button } from './Button';
 import { DialogFrame } from './DialogFrame';
 import { ListRow } from './ListRow';
+
+const DOUBLE_TAP_MS = 400;
+
+/** The second tap of a double tap lands where the dialog has just appeared. It must not answer. */
+function AfterDoubleTap({ children }: { children: ReactNode }): ReactElement {
+  const [waiting, setWaiting] = useState(true);
+  useEffect(() => {
+    const timer = setTimeout(() => setWaiting(false), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return (
+    <View pointerEvents={waiting ? 'none' : 'auto'} className="gap-2">
+      {children}
+    </View>
+  );
+}
 
 export function QuestionDialog(): ReactElement | null {
   const t = useTranslate();
@@ -22,7 +38,7 @@ export function QuestionDialog(): ReactElement | null {
           {message}
         </AppText>
       )}
-      <View className="gap-2">
+      <AfterDoubleTap key={title}>
         {answers.map(({ value, label, detail, look }) =>
           detail === undefined ? (
             <Button key={value} label={label} look={look} onPress={() => settle(value)} />
@@ -35,7 +51,7 @@ export function QuestionDialog(): ReactElement | null {
           label={cancelLabel ?? t(answers.length > 0 ? 'common.cancel' : 'common.close')}
           onPress={() => settle(null)}
         />
-      </View>
+      </AfterDoubleTap>
     </DialogFrame>
   );
 }

@@ -92,3 +92,14 @@ test("typed text is not lost without a question, also on the browser's Back", as
   await farmer.seesScreen('Locations');
   await expect(farmer.page).toHaveURL(/\/locations$/);
 });
+
+test('the second tap of a double tap cannot answer a dialog', async ({ farmer }) => {
+  await farmer.open('2027-07-20', { entries: [entry('2027-07-01')] }, { path: '/categories/edit?id=cows' });
+  await farmer.button('Delete').waitFor();
+  await farmer.page.clock.pauseAt('2027-07-20T12:00Z');
+  await farmer.button('Delete').dispatchEvent('click');
+  await farmer.dialog().getByRole('button', { name: 'Delete' }).click({ force: true });
+  await farmer.page.clock.resume();
+  await farmer.answer('Cancel');
+  expect((await farmer.exportAll()).entries).toHaveLength(1);
+});

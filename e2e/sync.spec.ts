@@ -93,20 +93,16 @@ test('without a connection, "Delete all data" says so and offers to erase this d
   await tablet.seesPending(0);
 });
 
-test('another server that loses the account shows it as missing, and takes the upload again', async ({ farmer }) => {
-  const first = await startServer();
-  await farmer.open(TODAY, RECORDS, { path: '/settings' });
-  await farmer.tap('Create sync account');
-  await farmer.field('Server address').fill(first.url);
-  await farmer.answer('Create sync account');
-  await farmer.seesPending(0);
-  await first.stop();
-
-  const blank = await startServer({ port: Number(new URL(first.url).port) });
+test('a server at a new address shows the account as missing, and takes the upload again', async ({ farmer }) => {
+  await farmer.open(TODAY, RECORDS);
+  await farmer.createAccount();
+  const blank = await startServer();
   try {
-    await farmer.log();
+    await farmer.tap(/^Server address/);
+    await farmer.field('Server address').fill(blank.url);
+    await farmer.answer('Save');
     await farmer.sees('Account missing');
-    await farmer.seesPending(1);
+    await farmer.seesPending(5);
     await farmer.tap('Upload again');
     await farmer.seesPending(0);
     await expect(farmer.text('Account missing')).toBeHidden();

@@ -8,11 +8,10 @@ import { COLOURS } from '@/constants/theme';
 
 import { launchOptions } from './chromium.mjs';
 
-const ICONS =
-  `alert-outline archive-outline arrow-right bell-outline bird calendar-blank-outline calendar-month calendar-month-outline
+const ICONS = `alert-outline bird calendar-blank-outline calendar-month calendar-month-outline
   chart-bar check chevron-down chevron-left chevron-right circle-outline clock-outline close cloud-off-outline cloud-sync-outline cog
-  cog-outline content-copy cow fence file-document-outline grass home home-outline horse image-filter-hdr infinity information-outline
-  map-marker-outline minus palette-outline paw pig plus repeat sheep star-outline trash-can-outline tray-arrow-down tray-arrow-up
+  cog-outline cow fence file-document-outline grass home home-outline horse image-filter-hdr infinity information-outline
+  map-marker-outline palette-outline paw pig plus repeat sheep star-outline trash-can-outline tray-arrow-down tray-arrow-up
   trending-up barn`.split(/\s+/);
 
 const LATIN = [

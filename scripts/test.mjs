@@ -40,7 +40,10 @@ const waiting = [
   exportForPhones,
   quietly('npx jest'),
   quietly('npx vitest run --reporter=dot'),
-  quietly('npx prettier --check . && npx eslint --max-warnings 0 . && npx tsc --noEmit'),
+  // "customize" writes the types of the routes.
+  quietly(
+    'npx prettier --check . && npx eslint --max-warnings 0 . && npx expo customize tsconfig.json && npx tsc --noEmit',
+  ),
 ];
 
 const failures = [];

@@ -11,7 +11,7 @@ import { sqlite } from 'expo-sqlite';
 import { Platform } from 'react-native';
 
 import { importBackup } from '@/src/backup/mergeBackup';
-import { eraseThisDevice } from '@/src/hooks/dataActions';
+import { eraseThisDevice } from '@/src/hooks/eraseActions';
 import { device } from '@/src/records/device';
 import { journal } from '@/src/records/deviceJournal';
 import { readToday } from '@/src/shell/clock';
@@ -155,6 +155,7 @@ test('the report is printed on A4 and handed to the share sheet, and a failure i
   printToFileAsync.mockRejectedValueOnce(new Error('No printer service'));
   await tap('Generate PDF');
   await sees(/could not be read, written or shared/);
+  await act(() => jest.advanceTimersByTimeAsync(500));
   await tap('Close');
 });
 

@@ -17,3 +17,9 @@ export function reportFailedWrite(error: unknown): void {
     message: t(STORAGE_FULL.test(String(error)) ? 'failure.storageFull' : 'failure.storageRefused'),
   });
 }
+
+export function reportFailedFile(error: unknown): void {
+  console.error(error);
+  const t = currentTranslator();
+  void ask({ title: t('failure.title'), message: t('failure.file') });
+}

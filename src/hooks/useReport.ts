@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { reportFailedFile } from '@/src/feedback/failures';
 import { periodTitle } from '@/src/i18n/phrases';
 import { reportOn, type CategoryReport } from '@/src/reports/report';
 import { reportHtml } from '@/src/reports/reportHtml';
@@ -9,7 +10,6 @@ import { readToday } from '@/src/shell/clock';
 import { files } from '@/src/shell/files';
 import { safeFileName } from '@/src/shell/filesApi';
 
-import { reportFailedExport } from './dataActions';
 import { useAction } from './useAction';
 import { useEntries, useFarm, useRoster } from './useRecords';
 import { useToday } from './useToday';
@@ -47,7 +47,7 @@ export function useReport(): ReportState {
     const name = safeFileName(`${t('report.heading')} ${farm.name} ${periodTitle(t, period)}`);
     await files
       .sharePdf(name, reportHtml(t, { farm, period, today: readToday(), reports, locations }))
-      .catch(reportFailedExport);
+      .catch(reportFailedFile);
   });
   return { period, setPeriod, categoryIds, setCategoryIds, reports, print };
 }

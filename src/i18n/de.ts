@@ -345,6 +345,8 @@ export const de: Catalogue = {
   'sync.copied': 'Code kopiert',
   'sync.notCopied': 'Der Code liess sich nicht kopieren. Schreiben Sie ihn ab.',
   'sync.server': 'Server-Adresse',
+  'sync.move': 'Server-Adresse ändern',
+  'sync.moveAbout': 'Der Sync-Code bleibt gleich. Ändern Sie die Adresse auch auf Ihren anderen Geräten.',
   'sync.last': 'Zuletzt synchronisiert',
   'sync.never': 'Noch nie',
   'sync.running': 'Läuft …',

@@ -339,6 +339,8 @@ export const en = {
   'sync.copied': 'Code copied',
   'sync.notCopied': 'The code could not be copied. Write it down.',
   'sync.server': 'Server address',
+  'sync.move': 'Change server address',
+  'sync.moveAbout': 'The sync code stays the same. Change the address on your other devices too.',
   'sync.last': 'Last sync',
   'sync.never': 'Not yet',
   'sync.running': 'Syncing…',

@@ -350,6 +350,8 @@ export const fr: Catalogue = {
   'sync.copied': 'Code copié',
   'sync.notCopied': 'Le code n’a pas pu être copié. Notez-le.',
   'sync.server': 'Adresse du serveur',
+  'sync.move': 'Changer l’adresse du serveur',
+  'sync.moveAbout': 'Le code reste le même. Changez aussi l’adresse sur vos autres appareils.',
   'sync.last': 'Dernière synchronisation',
   'sync.never': 'Pas encore',
   'sync.running': 'En cours…',

@@ -344,6 +344,8 @@ export const it: Catalogue = {
   'sync.copied': 'Codice copiato',
   'sync.notCopied': 'Non è stato possibile copiare il codice. Lo annoti.',
   'sync.server': 'Indirizzo del server',
+  'sync.move': 'Cambia l’indirizzo del server',
+  'sync.moveAbout': 'Il codice resta lo stesso. Cambi l’indirizzo anche sugli altri dispositivi.',
   'sync.last': 'Ultima sincronizzazione',
   'sync.never': 'Non ancora',
   'sync.running': 'In corso…',

@@ -345,6 +345,8 @@ export const rm: Catalogue = {
   'sync.copied': 'Code copià',
   'sync.notCopied': 'Il code n’ha betg pudì vegnir copià. Nudai el.',
   'sync.server': 'Adressa dal server',
+  'sync.move': 'Midar l’adressa dal server',
+  'sync.moveAbout': 'Il code resta il medem. Midai l’adressa er sin Voss auters apparats.',
   'sync.last': 'Ultima sincronisaziun',
   'sync.never': 'Anc mai',
   'sync.running': 'En lavur…',

@@ -49,7 +49,7 @@ export interface Local {
 
 /** A month, or `PURGED` for the tombstones, which have no date. */
 export type Bucket = Month;
-export const PURGED: Bucket = 'purged';
+const PURGED: Bucket = 'purged';
 
 export const bucketOf = (entry: Tables['entry']): Bucket => (isTombstone(entry) ? PURGED : monthOf(entry.date));
 

@@ -27,7 +27,7 @@ export function wallClock(epochMs: number): { date: CalendarDate; time: string }
   return { date: `${year}-${month}-${day}`, time: `${hour}:${minute}` };
 }
 
-export const twoDigits = (value: number): string => String(value).padStart(2, '0');
+const twoDigits = (value: number): string => String(value).padStart(2, '0');
 
 export const monthOf = (date: CalendarDate): Month => date.slice(0, 7);
 export const yearOf = (dateOrMonth: string): number => Number(dateOrMonth.slice(0, 4));

@@ -50,7 +50,7 @@ const note = z.pipe(
 const WHOLE = /^(\d+|\d{1,3}(['’‘`´\s]\d{3})+)$/;
 
 /** Reads `1'850` and `12,5`. "1.850" might mean either, so three decimals are not a number here. */
-export function readNumber(typed: string, decimals: boolean): number {
+function readNumber(typed: string, decimals: boolean): number {
   const [whole, fraction, ...rest] = typed.trim().split(/[.,]/);
   if (!WHOLE.test(whole) || rest.length > 0) return NaN;
   if (fraction !== undefined && !(decimals && /^\d{1,2}$/.test(fraction))) return NaN;

@@ -17,7 +17,7 @@ import type { Entry, Region } from './records';
 dayjs.extend(timezone);
 
 /** iOS keeps 64 notifications. */
-export const PLAN_DAYS = 30;
+const PLAN_DAYS = 30;
 
 export interface Reminder<C = TrackedCategory> {
   date: CalendarDate;

@@ -48,6 +48,11 @@ export class SyncClient {
     await this.journal.run(linkDevice(link.server, 'create'));
   }
 
+  /** Keeps the code. A server that does not know the account then shows it as missing. */
+  async moveTo(server: string): Promise<void> {
+    await this.journal.run(linkDevice(safeAddress(server), 'create'));
+  }
+
   async turnOff(): Promise<void> {
     await this.journal.run(unlinkDevice);
     await this.journal.outbox.clear();
@@ -57,7 +62,7 @@ export class SyncClient {
   /** Resolves only once the server holds nothing of the farm. */
   async deleteSyncedCopy(): Promise<void> {
     const link = await this.currentLink();
-    if (!link) return;
+    if (!link || link.account === 'deleted') return;
     const { api, keys } = await this.sessionFor(link);
     try {
       // "create" also where the server has lost the account, so that no other device can upload it again.

@@ -10,7 +10,7 @@ export const anyDay: fc.Arbitrary<CalendarDate> = fc
   .map((offset) => addDays('2026-01-01', offset));
 
 /** Entries of the cows and heifers from 45 days before a day to 5 after it, some of them deleted. */
-export function entriesAround(day: CalendarDate): fc.Arbitrary<Entry[]> {
+function entriesAround(day: CalendarDate): fc.Arbitrary<Entry[]> {
   const one = fc.record({
     offset: fc.integer({ min: -45, max: 5 }),
     categoryId: fc.constantFrom(COWS.id, COWS.id, HEIFERS.id),

@@ -3,7 +3,7 @@ import { datesFrom, type CalendarDate } from '@/src/rules/calendar';
 import type { TrackedCategory } from '@/src/rules/monthStatus';
 import type { Category, Entry, Farm, Location } from '@/src/rules/records';
 
-export const LONG_AGO = '2016-01-01T06:00:00.000Z';
+const LONG_AGO = '2016-01-01T06:00:00.000Z';
 
 export const FARM: Farm = { id: 'farm', name: 'Sonnenhof', region: 'valley', createdAt: LONG_AGO, updatedAt: LONG_AGO };
 

@@ -24,10 +24,9 @@ export function scratchFolder(): string {
 /** Starts a server, by default the built one, on a free port of this machine and waits for its address. */
 export async function startServer({
   dataDir = scratchFolder(),
-  port = 0,
   script = 'dist/server.js',
 } = {}): Promise<ServerProcess> {
-  const env = { ...process.env, HOST: '127.0.0.1', PORT: String(port), DATA_DIR: dataDir, SIGNUPS_PER_HOUR: '1000' };
+  const env = { ...process.env, HOST: '127.0.0.1', PORT: '0', DATA_DIR: dataDir, SIGNUPS_PER_HOUR: '1000' };
   const child = spawn(process.execPath, [script], { env, stdio: ['ignore', 'pipe', 'pipe'] });
   const exited = once(child, 'exit') as Promise<[number | null]>;
   let output = '';

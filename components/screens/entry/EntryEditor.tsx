@@ -12,7 +12,7 @@ import type { EntryInput } from '@/src/rules/forms';
 import type { Entry } from '@/src/rules/records';
 
 import { CategoryEditor } from '../herd/CategoryEditor';
-import { inlineHost } from '../herd/editorHost';
+import { inlineHost } from '@/src/hooks/editorHost';
 import { LocationEditor } from '../herd/LocationEditor';
 import { DayFields } from './DayFields';
 import { DetailFields } from './DetailFields';

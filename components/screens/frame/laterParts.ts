@@ -1,7 +1,8 @@
 export { SeasonCharts } from '../dashboard/SeasonCharts';
 export { EntryScreen, LogScreen } from '../entry/EntryScreens';
 export { CategoryScreen, LocationScreen } from '../herd/EditorScreens';
-export { CategoriesScreen, LocationsScreen } from '../herd/HerdLists';
+export { CategoriesScreen } from '../herd/CategoriesScreen';
+export { LocationsScreen } from '../herd/LocationsScreen';
 export { PaywallScreen } from '../reports/PaywallScreen';
 export { ReportsScreen } from '../reports/ReportsScreen';
 export { FarmScreen } from '../settings/FarmScreen';

@@ -19,8 +19,8 @@ import { namesTaken } from '@/src/rules/names';
 import { SCHEMES, SPECIES, type Category, type Species } from '@/src/rules/records';
 
 import { ColourField } from './ColourField';
-import type { EditorHost } from './editorHost';
-import { EditorScreen } from './EditorScreen';
+import type { EditorHost } from '@/src/hooks/editorHost';
+import { EditorScreen } from '@/components/EditorScreen';
 
 const PRESETS = Object.values(CATEGORY_COLOURS);
 

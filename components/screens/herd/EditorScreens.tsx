@@ -5,7 +5,7 @@ import { useRoster } from '@/src/hooks/useRecords';
 
 import { NotFoundScreen } from '../frame/NotFoundScreen';
 import { CategoryEditor } from './CategoryEditor';
-import { useScreenHost } from './editorHost';
+import { useScreenHost } from '@/src/hooks/editorHost';
 import { LocationEditor } from './LocationEditor';
 
 /** The record that the address names, as it was when the screen opened. Without an id the form adds one. */

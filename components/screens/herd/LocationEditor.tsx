@@ -17,8 +17,8 @@ import { locationForm, type LocationInput, type LocationValues } from '@/src/rul
 import { namesTaken } from '@/src/rules/names';
 import { LOCATION_TYPES, type Location } from '@/src/rules/records';
 
-import type { EditorHost } from './editorHost';
-import { EditorScreen } from './EditorScreen';
+import type { EditorHost } from '@/src/hooks/editorHost';
+import { EditorScreen } from '@/components/EditorScreen';
 
 function openingValues(location: Location | undefined): LocationInput {
   if (!location) return { name: '', type: 'valley_pasture', altitudeM: '', areaAres: '', note: '', archived: false };

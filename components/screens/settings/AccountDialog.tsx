@@ -8,7 +8,6 @@ import { Notice } from '@/components/Notice';
 import { TextField } from '@/components/TextField';
 import { useSnapshot } from '@/src/hooks/useRecords';
 import { useTranslate } from '@/src/hooks/useTranslate';
-import type { SessionMode } from '@/src/protocol/wire';
 import { queries } from '@/src/shell/queries';
 import { syncClient } from '@/src/sync/deviceSync';
 import { problemOf } from '@/src/sync/syncApi';
@@ -16,14 +15,26 @@ import { defaultServer } from '@/src/sync/syncDevice';
 
 import { syncErrorText } from './syncErrorText';
 
-/** Creates an account on a server, or joins one by its code. */
-export function AccountDialog({ mode, onClose }: { mode: SessionMode; onClose: () => void }): ReactElement {
+const STEPS = {
+  create: { title: 'sync.create', confirm: 'sync.create', run: (server: string) => syncClient.createAccount(server) },
+  join: {
+    title: 'sync.enter',
+    confirm: 'sync.join',
+    run: (server: string, code: string) => syncClient.join(server, code),
+  },
+  move: { title: 'sync.move', confirm: 'common.save', run: (server: string) => syncClient.moveTo(server) },
+} as const;
+
+export type AccountStep = keyof typeof STEPS;
+
+/** Creates an account on a server, joins one by its code, or follows one to a new address. */
+export function AccountDialog({ mode, onClose }: { mode: AccountStep; onClose: () => void }): ReactElement {
   const t = useTranslate();
   const [server, setServer] = useState(useSnapshot(({ local }) => local.link?.server) ?? defaultServer());
   const [code, setCode] = useState('');
   const { mutate, error, isPending } = useMutation(
     {
-      mutationFn: () => (mode === 'create' ? syncClient.createAccount(server) : syncClient.join(server, code)),
+      mutationFn: () => STEPS[mode].run(server, code),
       onSuccess: onClose,
     },
     queries,
@@ -33,8 +44,8 @@ export function AccountDialog({ mode, onClose }: { mode: SessionMode; onClose: (
   const field = problem === 'unsafe_address' ? 'server' : problem === 'mistyped_code' ? 'code' : null;
 
   return (
-    <DialogFrame title={t(mode === 'create' ? 'sync.create' : 'sync.enter')} onClose={onClose}>
-      <AppText tone="secondary">{t(mode === 'create' ? 'sync.createAbout' : 'sync.joinAbout')}</AppText>
+    <DialogFrame title={t(STEPS[mode].title)} onClose={onClose}>
+      <AppText tone="secondary">{t(`sync.${mode}About`)}</AppText>
       {mode === 'join' && (
         <TextField
           label={t('sync.code')}
@@ -55,11 +66,7 @@ export function AccountDialog({ mode, onClose }: { mode: SessionMode; onClose: (
         onChange={setServer}
       />
       {text && !field && <Notice problem text={text} />}
-      <Button
-        label={t(mode === 'create' ? 'sync.create' : 'sync.join')}
-        disabled={isPending}
-        onPress={() => mutate()}
-      />
+      <Button label={t(STEPS[mode].confirm)} disabled={isPending} onPress={() => mutate()} />
       <Button look="outline" label={t('common.cancel')} onPress={onClose} />
     </DialogFrame>
   );

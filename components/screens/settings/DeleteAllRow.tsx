@@ -4,7 +4,7 @@ import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { DialogFrame } from '@/components/DialogFrame';
 import { TextField } from '@/components/TextField';
-import { deleteAllData } from '@/src/hooks/dataActions';
+import { deleteAllData } from '@/src/hooks/eraseActions';
 import { useAction } from '@/src/hooks/useAction';
 import { useProgress } from '@/src/hooks/useProgress';
 import { useFarm, useSnapshot } from '@/src/hooks/useRecords';
@@ -43,7 +43,7 @@ export function DeleteAllRow(): ReactElement {
   const [share, track] = useProgress();
   const erase = useAction(() =>
     track((onProgress) => {
-      onProgress(0.5);
+      onProgress('busy');
       return deleteAllData();
     }),
   );

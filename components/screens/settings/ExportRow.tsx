@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { exportAllData, reportFailedExport } from '@/src/hooks/dataActions';
+import { reportFailedFile } from '@/src/feedback/failures';
+import { exportAllData } from '@/src/hooks/backupActions';
 import { useAction } from '@/src/hooks/useAction';
 import { useProgress } from '@/src/hooks/useProgress';
 import { useTranslate } from '@/src/hooks/useTranslate';
@@ -10,7 +11,7 @@ import { TaskRow } from './TaskRow';
 export function ExportRow(): ReactElement {
   const t = useTranslate();
   const [share, track] = useProgress();
-  const run = useAction(() => track(exportAllData).catch(reportFailedExport));
+  const run = useAction(() => track(exportAllData).catch(reportFailedFile));
   return (
     <TaskRow
       icon="tray-arrow-up"

@@ -4,8 +4,8 @@ import { useTranslate } from '@/src/hooks/useTranslate';
 import { saveFarm } from '@/src/records/commands/farm';
 import { journal } from '@/src/records/deviceJournal';
 
-import { useScreenHost } from '../herd/editorHost';
-import { EditorScreen } from '../herd/EditorScreen';
+import { useScreenHost } from '@/src/hooks/editorHost';
+import { EditorScreen } from '@/components/EditorScreen';
 import { FarmFields, useFarmForm } from './FarmFields';
 
 export function FarmScreen(): ReactElement {

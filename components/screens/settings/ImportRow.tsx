@@ -8,8 +8,9 @@ import { SwitchRow } from '@/components/SwitchRow';
 import { ValueRow } from '@/components/ValueRow';
 import type { FarmRecords } from '@/src/backup/backupFormat';
 import { importBackup, previewImport, type ImportCounts } from '@/src/backup/mergeBackup';
+import { reportFailedFile } from '@/src/feedback/failures';
 import { showToast } from '@/src/feedback/toasts';
-import { pickBackup, reportFailedExport } from '@/src/hooks/dataActions';
+import { pickBackup } from '@/src/hooks/backupActions';
 import { useAction } from '@/src/hooks/useAction';
 import { useProgress } from '@/src/hooks/useProgress';
 import { useTranslate } from '@/src/hooks/useTranslate';
@@ -59,13 +60,13 @@ export function ImportRow(): ReactElement {
     track(async (onProgress) => {
       const file = await pickBackup(onProgress);
       if (file) setChecked({ file, counts: await journal.run(previewImport(file)) });
-    }).catch(reportFailedExport),
+    }).catch(reportFailedFile),
   );
   const close = useAction(async (bringBack: boolean | null) => {
     setChecked(null);
     if (!checked || bringBack === null) return;
     await track(async (onProgress) => {
-      onProgress(0.9);
+      onProgress('busy');
       showToast(t('backup.imported', { count: await journal.run(importBackup(checked.file, bringBack)) }));
     });
   });

@@ -9,20 +9,19 @@ import { ListRow } from '@/components/ListRow';
 import { Notice } from '@/components/Notice';
 import { ValueRow } from '@/components/ValueRow';
 import { ask } from '@/src/feedback/questions';
-import { eraseThisDevice } from '@/src/hooks/dataActions';
+import { eraseThisDevice } from '@/src/hooks/eraseActions';
 import { useAction } from '@/src/hooks/useAction';
 import { useSnapshot } from '@/src/hooks/useRecords';
 import { syncNow, useSyncStatus } from '@/src/hooks/useSync';
 import { useTranslate } from '@/src/hooks/useTranslate';
 import { instantTitle } from '@/src/i18n/dates';
 import { groupedNumber } from '@/src/i18n/phrases';
-import type { SessionMode } from '@/src/protocol/wire';
 import type { SyncLink } from '@/src/records/documents';
 import { queries } from '@/src/shell/queries';
 import { syncClient } from '@/src/sync/deviceSync';
 import { problemOf } from '@/src/sync/syncApi';
 
-import { AccountDialog } from './AccountDialog';
+import { AccountDialog, type AccountStep } from './AccountDialog';
 import { ExportRow } from './ExportRow';
 import { SyncCode } from './SyncCode';
 import { syncErrorText } from './syncErrorText';
@@ -55,7 +54,7 @@ function DeletedElsewhere(): ReactElement {
   );
 }
 
-function SyncStatus({ link, onEnterCode }: { link: SyncLink; onEnterCode: () => void }): ReactElement {
+function SyncStatus({ link, onStep }: { link: SyncLink; onStep: (step: AccountStep) => void }): ReactElement {
   const t = useTranslate();
   const { pending, running, received, error } = useSyncStatus(link);
   const turnOff = useAction(async () => {
@@ -71,7 +70,7 @@ function SyncStatus({ link, onEnterCode }: { link: SyncLink; onEnterCode: () => 
   const busy = received > 0 ? t('sync.receiving', { received: groupedNumber(received) }) : t('sync.running');
   return (
     <Group>
-      {link.account === 'missing' && <MissingAccount onEnterCode={onEnterCode} />}
+      {link.account === 'missing' && <MissingAccount onEnterCode={() => onStep('join')} />}
       {error && problemOf(error) !== 'unauthorized' && <Notice text={syncErrorText(t, error)} />}
       <ValueRow
         label={t('sync.last')}
@@ -79,7 +78,7 @@ function SyncStatus({ link, onEnterCode }: { link: SyncLink; onEnterCode: () => 
       />
       <ValueRow label={t('sync.pending')} value={pending === undefined ? '' : groupedNumber(pending)} />
       {link.setAside.length > 0 && <ValueRow label={t('sync.setAside')} value={groupedNumber(link.setAside.length)} />}
-      <ValueRow label={t('sync.server')} value={link.server} />
+      <ListRow ruled={false} title={t('sync.server')} detail={link.server} onPress={() => onStep('move')} />
       <SyncCode linkId={link.id} />
       <View className="gap-2">
         <Button look="outline" label={t('sync.now')} onPress={() => void syncNow()} />
@@ -92,7 +91,7 @@ function SyncStatus({ link, onEnterCode }: { link: SyncLink; onEnterCode: () => 
 export function SyncGroup(): ReactElement {
   const t = useTranslate();
   const link = useSnapshot(({ local }) => local.link);
-  const [dialog, setDialog] = useState<SessionMode | null>(null);
+  const [dialog, setDialog] = useState<AccountStep | null>(null);
   return (
     <>
       {!link && (
@@ -102,12 +101,7 @@ export function SyncGroup(): ReactElement {
           <ListRow ruled={false} icon="cloud-sync-outline" title={t('sync.enter')} onPress={() => setDialog('join')} />
         </Group>
       )}
-      {link &&
-        (link.account === 'deleted' ? (
-          <DeletedElsewhere />
-        ) : (
-          <SyncStatus link={link} onEnterCode={() => setDialog('join')} />
-        ))}
+      {link && (link.account === 'deleted' ? <DeletedElsewhere /> : <SyncStatus link={link} onStep={setDialog} />)}
       {dialog && <AccountDialog mode={dialog} onClose={() => setDialog(null)} />}
     </>
   );

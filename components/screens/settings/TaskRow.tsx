@@ -3,14 +3,20 @@ import { View } from 'react-native';
 
 import { ListRow } from '@/components/ListRow';
 import { ProgressLine } from '@/components/ProgressLine';
+import type { Progress } from '@/src/hooks/useProgress';
 
 /** A row that shows how far its task is. */
-export function TaskRow({ share, ...row }: ComponentProps<typeof ListRow> & { share: number | null }): ReactElement {
+export function TaskRow({ share, ...row }: ComponentProps<typeof ListRow> & { share: Progress | null }): ReactElement {
   return (
     <>
       <ListRow ruled={false} {...row} />
       {share !== null && (
-        <View role="progressbar" aria-label={row.title} aria-valuenow={Math.round(share * 100)} className="pt-2">
+        <View
+          role="progressbar"
+          aria-label={row.title}
+          aria-valuenow={share === 'busy' ? undefined : Math.round(share * 100)}
+          className="pt-2"
+        >
           <ProgressLine share={share} />
         </View>
       )}

@@ -1,13 +1,13 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
 
-import { Button } from '@/components/Button';
-import { SaveFooter } from '@/components/SaveFooter';
-import { Screen } from '@/components/Screen';
+import { Button } from './Button';
+import { SaveFooter } from './SaveFooter';
+import { Screen } from './Screen';
 import { useAction } from '@/src/hooks/useAction';
 import { useTranslate } from '@/src/hooks/useTranslate';
 
-import type { EditorHost } from './editorHost';
+import type { EditorHost } from '@/src/hooks/editorHost';
 
 interface Props<Input extends FieldValues, Values> {
   title: string;

@@ -5,26 +5,18 @@ import { BackupRefused, refuse, type RefusalCause } from '@/src/backup/refusal';
 import { unpackBackup } from '@/src/backup/unpackBackup';
 import { currentTranslator } from '@/src/feedback/failures';
 import { ask } from '@/src/feedback/questions';
-import { hideToast } from '@/src/feedback/toasts';
 import { groupedNumber } from '@/src/i18n/phrases';
 import type { Translate } from '@/src/i18n/translate';
 import { journal } from '@/src/records/deviceJournal';
-import { preferences, resetPreferences } from '@/src/records/preferences';
-import { reminders } from '@/src/reminders/deviceReminders';
+import { preferences } from '@/src/records/preferences';
 import { LIMITS } from '@/src/rules/limits';
 import { readToday } from '@/src/shell/clock';
 import { files } from '@/src/shell/files';
-import { syncClient } from '@/src/sync/deviceSync';
 
 type OnProgress = (share: number) => void;
 
-export function reportFailedExport(error: unknown): void {
-  console.error(error);
-  const t = currentTranslator();
-  void ask({ title: t('failure.title'), message: t('failure.file') });
-}
-
 export async function exportAllData(onProgress: OnProgress): Promise<void> {
+  onProgress(0);
   const t = currentTranslator();
   const { notifyEnabled, notifyTime } = preferences.getState();
   const backup = backupOf(
@@ -65,24 +57,4 @@ export async function pickBackup(onProgress: OnProgress): Promise<FarmRecords | 
     void ask({ title: t('refusal.title'), message: refusalText(t, error.why) });
     return null;
   }
-}
-
-export async function eraseThisDevice(): Promise<void> {
-  hideToast();
-  await journal.erase();
-  await Promise.all([syncClient.vault.clear(), reminders?.clear(), resetPreferences()]);
-  files.forgetCopies();
-}
-
-/** The server goes first: once the code is erased here, nothing could delete the synced copy. */
-export async function deleteAllData(): Promise<void> {
-  try {
-    await syncClient.deleteSyncedCopy();
-  } catch (error) {
-    console.warn(error);
-    const t = currentTranslator();
-    const answers = [{ value: 'erase', label: t('erase.deviceOnly'), look: 'danger' as const }];
-    if (!(await ask({ title: t('erase.offlineTitle'), message: t('erase.offline'), answers }))) return;
-  }
-  await eraseThisDevice();
 }

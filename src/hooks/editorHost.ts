@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { goBack, mayDiscard, useLeave } from '@/src/hooks/useLeave';
+import { goBack, mayDiscard, useLeave } from './useLeave';
 
 /** Where a category's or location's form stands: on a screen of its own, or inside the entry form. */
 export interface EditorHost {

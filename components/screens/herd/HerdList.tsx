@@ -1,0 +1,75 @@
+import { router } from 'expo-router';
+import type { ReactElement, ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { Screen } from '@/components/Screen';
+import { Section } from '@/components/Section';
+import { onSpaceKey } from '@/components/spaceKey';
+import { useTranslate } from '@/src/hooks/useTranslate';
+
+const LISTS = {
+  category: { address: '/categories', form: '/categories/edit', icon: 'cow' },
+  location: { address: '/locations', form: '/locations/edit', icon: 'map-marker-outline' },
+} as const;
+
+type List = keyof typeof LISTS;
+
+function ListSwitch({ current }: { current: List }): ReactElement {
+  const t = useTranslate();
+  return (
+    <View role="tablist" className="flex-row flex-wrap rounded-dialog bg-fill p-0.5">
+      {(['category', 'location'] as const).map((list) => {
+        const selected = list === current;
+        const open = (): void => (selected ? undefined : router.replace(LISTS[list].address));
+        return (
+          <Pressable
+            key={list}
+            role="tab"
+            aria-selected={selected}
+            onPress={open}
+            {...onSpaceKey(open)}
+            className={`min-h-target grow basis-[7rem] items-center justify-center rounded-dialog active:opacity-70 ${selected ? 'bg-ink' : ''}`}
+          >
+            <AppText face="label" tone={selected ? 'page' : 'secondary'}>
+              {t(`${list}.list`)}
+            </AppText>
+          </Pressable>
+        );
+      })}
+    </View>
+  );
+}
+
+export function HerdList<R extends { archived: boolean }>({
+  list,
+  records,
+  row,
+}: {
+  list: List;
+  records: readonly R[];
+  row: (record: R) => ReactNode;
+}): ReactElement {
+  const t = useTranslate();
+  const add = <Button icon="plus" label={t(`${list}.add`)} onPress={() => router.push(LISTS[list].form)} />;
+  const active = records.filter(({ archived }) => !archived);
+  const archived = records.filter((record) => record.archived);
+  return (
+    <Screen
+      title={t(`${list}.list`)}
+      context={t('herd.counts', { active: active.length, archived: archived.length })}
+      footer={records.length > 0 && add}
+    >
+      <ListSwitch current={list} />
+      {records.length === 0 && (
+        <EmptyState icon={LISTS[list].icon} text={t(`${list}.none`)}>
+          {add}
+        </EmptyState>
+      )}
+      {active.length > 0 && <Section label={t('herd.active')}>{active.map(row)}</Section>}
+      {archived.length > 0 && <Section label={t('status.archived')}>{archived.map(row)}</Section>}
+    </Screen>
+  );
+}
