@@ -1,30 +1,14 @@
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
+import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import { openQuestions } from '@/src/feedback/questions';
 import { useTranslate } from '@/src/hooks/useTranslate';
 
+import { AfterDoubleTap } from './AfterDoubleTap';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { DialogFrame } from './DialogFrame';
 import { ListRow } from './ListRow';
-
-const DOUBLE_TAP_MS = 400;
-
-/** The second tap of a double tap lands where the dialog has just appeared. It must not answer. */
-function AfterDoubleTap({ children }: { children: ReactNode }): ReactElement {
-  const [waiting, setWaiting] = useState(true);
-  useEffect(() => {
-    const timer = setTimeout(() => setWaiting(false), DOUBLE_TAP_MS);
-    return () => clearTimeout(timer);
-  }, []);
-  return (
-    <View pointerEvents={waiting ? 'none' : 'auto'} className="gap-2">
-      {children}
-    </View>
-  );
-}
 
 export function QuestionDialog(): ReactElement | null {
   const t = useTranslate();

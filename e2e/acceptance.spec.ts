@@ -125,7 +125,7 @@ test('10. Quick action', async ({ farmer }) => {
   await farmer.sees('Out today');
   await farmer.tap('Undo');
   await farmer.seesCard('Dairy cows', '5 of 26 days');
-  await farmer.page.reload();
+  await farmer.reload();
   await farmer.seesCard('Dairy cows', '5 of 26 days');
 });
 

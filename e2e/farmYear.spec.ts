@@ -99,7 +99,7 @@ test('a farm year, from a start in mid-July to the next June', async ({ farmer }
     await farmer.seesCard('Dairy cows', '0 of 26 days, On track');
     await farmer.waitUntil('2028-06-30');
     await farmer.log({ location: 'Lower meadow', date: '2028-05-02', until: '2028-06-30' });
-    await farmer.page.reload();
+    await farmer.reload();
     await farmer.seesCard('Heifers', '30 of 26 days, Met');
   });
 

@@ -22,7 +22,7 @@ test('a new farm logs without a network, adds what is missing from the form, and
   await farmer.seesCard('Dairy cows', '1 of 26 days, On track, 31 days left');
 
   await farmer.page.context().setOffline(false);
-  await farmer.page.reload();
+  await farmer.reload();
   await farmer.seesCard('Dairy cows', '1 of 26 days');
   expect(await farmer.exportAll()).toMatchObject({
     entries: [{ note: 'First day out', kind: 'pasture', source: 'manual' }],
@@ -64,8 +64,21 @@ test('a double tap saves once, on Save and on a quick action', async ({ farmer }
   await farmer.seesCard('Dairy cows', '4 of 26');
   await farmer.button(COWS_NOW).dblclick();
   await farmer.seesCard('Dairy cows', '5 of 26');
-  await farmer.page.reload();
+  await farmer.reload();
   expect((await farmer.exportAll()).entries).toHaveLength(5);
+});
+
+test("a double tap on a new location's Save does not save the entry behind it", async ({ farmer }) => {
+  await farmer.open('2027-07-20', {}, { path: '/log' });
+  await farmer.tap('Add location');
+  await farmer.field('Name').fill('Alp');
+  await farmer.field('Altitude (m)').fill('1850');
+  await farmer.page.clock.pauseAt('2027-07-20T12:00Z');
+  await farmer.button('Save').dispatchEvent('click');
+  await farmer.seesScreen('New entry');
+  await farmer.button('Save').click({ force: true });
+  await farmer.page.clock.resume();
+  expect((await farmer.exportAll()).entries).toEqual([]);
 });
 
 test('the plus opens afresh with the last save, and the kind follows the location until it is picked', async ({
@@ -149,7 +162,7 @@ test('a forgotten day is named, leads to its form, and the notice can be dismiss
   await farmer.sees('No entry for this day.');
   await farmer.tap('Dismiss');
   await expect(farmer.text('No entry for this day.')).toBeHidden();
-  await farmer.page.reload();
+  await farmer.reload();
   await farmer.seesCard('Dairy cows', '2 of 26');
   await expect(farmer.button('Mo 19.07.2027')).toBeHidden();
 });

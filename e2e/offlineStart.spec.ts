@@ -22,6 +22,7 @@ test('after one visit, the app starts, logs and opens every tab without its serv
   await (await page.context().newCDPSession(page)).send('Network.clearBrowserCache');
   await page.reload();
   await farmer.log();
+  await farmer.reload();
   await farmer.seesCard('Dairy cows', '2 of 26');
   for (const [tab, title] of [
     ['Categories and locations', 'Categories'],
@@ -29,6 +30,7 @@ test('after one visit, the app starts, logs and opens every tab without its serv
     ['Settings', 'Settings'],
   ]) {
     await farmer.tab(tab);
+    await expect(page).toHaveURL(`${server.url}/${title.toLowerCase()}`);
     await page.reload();
     await farmer.seesScreen(title);
   }
@@ -64,7 +66,7 @@ test('an update waits for open tabs, leaves their form alone, and keeps the reco
     await expect(farmer.field('Note')).toHaveValue('Half typed');
     await farmer.tap('Save');
     await farmer.seesCard('Dairy cows', '2 of 26');
-    await page.reload();
+    await farmer.reload();
     await farmer.tab('Timeline');
     await farmer.seesScreen('Timeline');
     await page.close();

@@ -21,7 +21,7 @@ test.describe('on a French device', () => {
     await farmer.field('Num').fill('Vatgas');
     await farmer.tap('Memorisar');
     await farmer.card('Vatgas').waitFor();
-    await farmer.page.reload();
+    await farmer.reload();
     await farmer.sees('Fanadur 2027 · Stad');
     await farmer.seesCard('Vatgas', '0 da 26 dis, Betg cuntanschì, anc 1 di$');
     await expect(farmer.page.locator('html')).toHaveAttribute('lang', 'rm');
@@ -75,7 +75,7 @@ test('the entry limit opens the Paywall, a store error changes nothing, and a la
   await expect(farmer.role('img', /^Dairy cows\. May: 31 of 26 days, a year before 0; June: 30 of 26/)).toBeVisible();
 
   await setStore(farmer, { premium: false });
-  await farmer.page.reload();
+  await farmer.reload();
   await farmer.sees('0 free entries left.');
   await expect(farmer.role('img', /^Dairy cows\./)).toBeHidden();
   await farmer.page.goto(`${farmer.url}/reports`);

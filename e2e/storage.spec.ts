@@ -45,7 +45,7 @@ test('records from a newer version are left alone', async ({ farmer }) => {
     () =>
       new Promise((done) => (indexedDB.open('pasture-log', 2).onsuccess = ({ target }) => done(target.result.close()))),
   );
-  await farmer.page.reload();
+  await farmer.reload();
   await farmer.sees('saved by a newer version');
   expect(await farmer.stored()).toEqual(before);
 });
@@ -64,7 +64,7 @@ test('unreadable records give an error screen, and open again once they can be r
       return old;
     }, text);
   const whole = await swapMonth('[{"id":');
-  await farmer.page.reload();
+  await farmer.reload();
   await farmer.sees('Your records have not been changed.');
   expect(await swapMonth(whole)).toBe('[{"id":');
   await farmer.tap('Try again');
@@ -79,7 +79,7 @@ test('ten years of six categories are all there after a restart', async ({ farme
   await farmer.pickBackup(JSON.stringify({ schemaVersion: 1, ...records }));
   await farmer.answer('Import');
   await farmer.sees('21912 records imported');
-  await farmer.page.reload();
+  await farmer.reload();
   const ids = ({ entries }) =>
     entries
       .map(({ id }) => id)

@@ -44,7 +44,7 @@ test("a hotel's sign-in page acknowledges nothing, and the queue outlives a rest
   );
   await farmer.log();
   await farmer.sees('What answered is not a sync server.');
-  await farmer.page.reload();
+  await farmer.reload();
   await farmer.seesPending(1);
   await farmer.page.unrouteAll();
   await farmer.tap('Sync now');

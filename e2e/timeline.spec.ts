@@ -45,7 +45,7 @@ test('from 31 January 2028 the next month is February, with 29 days, and its add
   await farmer.tap('Next month');
   await expect(cell(farmer, '..\\.02\\.2028')).toHaveCount(29);
   await expect(farmer.page).toHaveURL(/\/timeline\?month=2028-02$/);
-  await farmer.page.reload();
+  await farmer.reload();
   await seesMonth(farmer, 'February 2028');
   await farmer.page.goBack();
   await farmer.seesScreen('Sonnenhof');

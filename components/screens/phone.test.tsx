@@ -81,6 +81,7 @@ test('from Onboarding to the first outing, with the date and time picked', async
   await tap('Save');
   await pick('Date', '2027-07-01T12:00:00Z');
   await pick('Start', '2000-01-01T07:30:00Z');
+  await act(() => jest.advanceTimersByTimeAsync(500));
   await tap('Save');
   await find('button', 'Dairy cows: 1 of 26 days, On track, 30 days left');
   expect(

@@ -48,6 +48,12 @@ export class Farmer {
     await clock.fastForward(instant(at).getTime() - (await this.page.evaluate(() => Date.now())));
   }
 
+  /** The address follows a moment after a form has closed. */
+  async reload() {
+    await expect(this.page).not.toHaveURL(/\/(log|new-category|catch-up)\b/);
+    await this.page.reload();
+  }
+
   async onboard(name = 'Sonnenhof') {
     await this.field('Farm name').fill(name);
     await this.tap('Continue');

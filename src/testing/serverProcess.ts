@@ -14,7 +14,12 @@ export interface ServerProcess {
 }
 
 const scratchFolders: string[] = [];
-process.on('exit', () => scratchFolders.forEach((folder) => rmSync(folder, { recursive: true, force: true })));
+
+export function removeScratchFolders(): void {
+  for (const folder of scratchFolders.splice(0)) rmSync(folder, { recursive: true, force: true });
+}
+
+process.on('exit', removeScratchFolders);
 
 export function scratchFolder(): string {
   scratchFolders.push(mkdtempSync(path.join(tmpdir(), 'pasture-log-')));

@@ -1,6 +1,7 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { useFormState } from 'react-hook-form';
 
+import { AfterDoubleTap } from '@/components/AfterDoubleTap';
 import { Button } from '@/components/Button';
 import { SaveFooter } from '@/components/SaveFooter';
 import { Screen } from '@/components/Screen';
@@ -34,6 +35,7 @@ export function EntryEditor({ values, entry, onUnsaved, onDone, onBack }: Props)
   const { isDirty, errors, isSubmitted } = useFormState({ control });
   // A missing category or location is added in this screen's place, so the form keeps what was typed.
   const [adding, setAdding] = useState<'category' | 'location' | null>(null);
+  const [cameBack, setCameBack] = useState(false);
   const unsaved = isDirty || adding !== null;
   useEffect(() => onUnsaved(unsaved), [onUnsaved, unsaved]);
 
@@ -42,15 +44,17 @@ export function EntryEditor({ values, entry, onUnsaved, onDone, onBack }: Props)
     if (id && adding === 'location') setValue('locationId', id, asEdit);
     if (id && adding === 'category') setValue('categoryIds', entry ? [id] : [...getValues('categoryIds'), id], asEdit);
     setAdding(null);
+    setCameBack(true);
   });
   if (adding) return adding === 'category' ? <CategoryEditor host={host} /> : <LocationEditor host={host} />;
 
+  const footer = <SaveFooter invalid={Object.keys(errors).length > 0} onSave={state.save} />;
   return (
     <Screen
       title={t(entry ? 'entry.edit' : 'entry.new')}
       context={t('entry.todayIs', { day: dayTitle(t.language, today) })}
       onBack={onBack}
-      footer={<SaveFooter invalid={Object.keys(errors).length > 0} onSave={state.save} />}
+      footer={cameBack ? <AfterDoubleTap>{footer}</AfterDoubleTap> : footer}
     >
       <TripFields state={state} opened={values} single={!!entry} onAdd={setAdding} />
       <DayFields state={state} singleDay={!!entry} />

@@ -67,12 +67,17 @@ export function LogScreen(): ReactElement | null {
   const focused = useIsFocused();
   const [unsaved, setUnsaved] = useState(false);
   const wasFocused = useAfterPaint(focused, false);
+  // The form lingers until the next screen is drawn. Coming back before that must not find the saved one.
+  const [visit, setVisit] = useState({ focused, serial: 0 });
+  if (visit.focused !== focused) setVisit({ focused, serial: visit.serial + Number(focused && !unsaved) });
   useLeave(unsaved);
   const finish = (): void => {
     setUnsaved(false);
     goBack();
   };
-  return focused || wasFocused || unsaved ? <OpenedEditor onUnsaved={setUnsaved} onDone={finish} /> : null;
+  return focused || wasFocused || unsaved ? (
+    <OpenedEditor key={visit.serial} onUnsaved={setUnsaved} onDone={finish} />
+  ) : null;
 }
 
 /** An entry or a prefilled form, pushed from the Dashboard or the Timeline. */
