@@ -5,7 +5,7 @@ import { BackupRefused, refuse, type RefusalCause } from '@/src/backup/refusal';
 import { unpackBackup } from '@/src/backup/unpackBackup';
 import { currentTranslator } from '@/src/feedback/failures';
 import { ask } from '@/src/feedback/questions';
-import { groupedNumber } from '@/src/i18n/phrases';
+import { groupedNumber, joinPhrases } from '@/src/i18n/phrases';
 import type { Translate } from '@/src/i18n/translate';
 import { journal } from '@/src/records/deviceJournal';
 import { preferences } from '@/src/records/preferences';
@@ -31,9 +31,10 @@ export async function exportAllData(onProgress: OnProgress): Promise<void> {
 function refusalText(t: Translate, why: RefusalCause): string {
   if (why.cause === 'version') return t('refusal.version', { version: why.version });
   if ('list' in why) {
-    const record = [t(`refusal.record.${why.list}`, { position: why.position }), why.name && `(${why.name})`]
-      .join(' ')
-      .trim();
+    const record = joinPhrases(
+      t(`refusal.record.${why.list}`, { position: why.position }),
+      why.name && `(${why.name})`,
+    );
     return t(`refusal.${why.cause}`, { record, field: why.field });
   }
   return t(`refusal.${why.cause}`, {

@@ -9,6 +9,9 @@ import type { Translate } from './translate';
 
 export const joinFacts = (...facts: (string | false | null | undefined)[]): string => facts.filter(Boolean).join(' · ');
 
+export const joinPhrases = (...phrases: (string | false | null | undefined)[]): string =>
+  phrases.filter(Boolean).join(' ');
+
 /** "14/26", or "14" where no minimum applies. */
 export const countText = ({ achieved, required, status }: MonthStatus): string =>
   isRated(status) ? `${achieved}/${required}` : String(achieved);

@@ -1,4 +1,4 @@
-import type { Month } from '@/src/rules/calendar';
+import { wallClock, type CalendarDate, type Month } from '@/src/rules/calendar';
 import type { Entry, Instant, Row, Table, Tables, Tombstone } from '@/src/rules/records';
 import { editStamp } from '@/src/rules/stamps';
 
@@ -30,6 +30,10 @@ export class Draft {
 
   get snapshot(): Snapshot {
     return this.cache.snapshot;
+  }
+
+  get today(): CalendarDate {
+    return wallClock(Date.parse(this.now)).date;
   }
 
   freshId(): string {

@@ -1,7 +1,7 @@
 import type { Month } from '@/src/rules/calendar';
 import { isLive, type Entry, type Row, type Tables } from '@/src/rules/records';
 
-import { headOf, type Bucket, type Head, type Local, type Tally } from './documents';
+import { headOf, headRows, type Bucket, type Head, type Local, type Tally } from './documents';
 
 /** What is on disk at one revision, as far as it has been read. Parts that did not change keep their identity. */
 export interface Snapshot {
@@ -44,3 +44,9 @@ export const liveEntries = (snapshot: Snapshot, months: readonly Month[]): Entry
 /** Deleted and purged entries too. */
 export const bucketRows = ({ buckets }: Snapshot, bucket: Bucket): Row[] =>
   (buckets.get(bucket) ?? []).map((record) => ({ table: 'entry', record }));
+
+/** Of a snapshot with every month read. */
+export const everyRow = (snapshot: Snapshot): Row[] => [
+  ...headRows(snapshot.head),
+  ...[...snapshot.tallies.keys()].flatMap((bucket) => bucketRows(snapshot, bucket)),
+];

@@ -1,10 +1,10 @@
 import type { SessionMode } from '@/src/protocol/wire';
 import { requireFarm } from '@/src/records/commands/farm';
-import { headRows, type SyncLink } from '@/src/records/documents';
+import type { SyncLink } from '@/src/records/documents';
 import type { Draft } from '@/src/records/draft';
 import type { Command } from '@/src/records/journal';
 import { MOST_LISTED } from '@/src/records/outbox';
-import { bucketRows } from '@/src/records/snapshot';
+import { everyRow } from '@/src/records/snapshot';
 import type { Instant } from '@/src/rules/records';
 
 /** Ties the device to an account, and queues all that it holds. */
@@ -26,14 +26,10 @@ export const linkDevice =
       },
     });
 
-    const { head, tallies } = draft.snapshot;
+    const { tallies } = draft.snapshot;
     // Listing a few records spares a joining device from sending back all that it is about to pull.
     if ([...tallies.values()].reduce((sum, { size }) => sum + size, 0) > MOST_LISTED) draft.sendEverything();
-    else {
-      const whole = await draft.whole();
-      for (const row of [...headRows(head), ...[...tallies.keys()].flatMap((bucket) => bucketRows(whole, bucket))])
-        draft.put(row);
-    }
+    else for (const row of everyRow(await draft.whole())) draft.put(row);
 
     // Backdated, this device's name and region lose to those of the farm it joins.
     if (mode === 'join') draft.put({ table: 'farm', record: { ...farm, updatedAt: new Date(0).toISOString() } });

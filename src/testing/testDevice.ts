@@ -5,10 +5,9 @@ import Sqlite from 'better-sqlite3';
 import type { FarmRecords } from '@/src/backup/backupFormat';
 import { importBackup } from '@/src/backup/mergeBackup';
 import { openSqliteDatabase } from '@/src/records/database/sqliteDatabase';
-import { headRows } from '@/src/records/documents';
 import { Journal } from '@/src/records/journal';
 import { NO_OTHER_TABS, type KeyValueStorage, type Platform } from '@/src/records/platform';
-import { bucketRows, liveEntries } from '@/src/records/snapshot';
+import { everyRow, liveEntries } from '@/src/records/snapshot';
 import type { Entry, Row } from '@/src/rules/records';
 import type { Vault } from '@/src/sync/syncClient';
 
@@ -63,9 +62,5 @@ export async function allEntries(journal: Journal): Promise<Entry[]> {
 
 /** Deleted and purged ones too. */
 export async function allRows(journal: Journal): Promise<Row[]> {
-  const snapshot = await journal.loadAll();
-  return [
-    ...headRows(snapshot.head),
-    ...[...snapshot.tallies.keys()].flatMap((bucket) => bucketRows(snapshot, bucket)),
-  ];
+  return everyRow(await journal.loadAll());
 }

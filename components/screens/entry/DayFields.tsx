@@ -9,6 +9,7 @@ import { useFormField } from '@/src/hooks/useFormField';
 import { useToday } from '@/src/hooks/useToday';
 import { useTranslate } from '@/src/hooks/useTranslate';
 import { dayTitle } from '@/src/i18n/dates';
+import { joinPhrases } from '@/src/i18n/phrases';
 import { isCalendarDate } from '@/src/rules/calendar';
 import { earliestDate } from '@/src/rules/forms';
 
@@ -56,12 +57,10 @@ export function DayFields({
       {!singleDay && <SwitchRow label={t('entry.severalDays')} {...severalDays} />}
       {forecast && (
         <Notice
-          text={[
+          text={joinPhrases(
             t('entry.willSave', { count: forecast.fresh }),
-            forecast.skipped > 0 ? t('entry.willSkip', { count: forecast.skipped }) : '',
-          ]
-            .join(' ')
-            .trim()}
+            forecast.skipped > 0 && t('entry.willSkip', { count: forecast.skipped }),
+          )}
         />
       )}
     </>

@@ -11,6 +11,7 @@ import { useFormField } from '@/src/hooks/useFormField';
 import { useRoster } from '@/src/hooks/useRecords';
 import { useToday } from '@/src/hooks/useToday';
 import { useTranslate } from '@/src/hooks/useTranslate';
+import { joinPhrases } from '@/src/i18n/phrases';
 import type { ShownCategory } from '@/src/records/roster';
 import { yearOf } from '@/src/rules/calendar';
 import { categoryForm, type CategoryInput, type CategoryValues } from '@/src/rules/forms';
@@ -96,12 +97,10 @@ export function CategoryEditor({ category, host }: { category?: ShownCategory; h
       {counts.value && offered.length > 1 && (
         <OneChoice
           label={t('category.minimum')}
-          hint={[
-            offered.includes('daily') ? t('category.dailyHint') : t('category.contributionHint'),
-            category ? t('category.fromYear', { year }) : '',
-          ]
-            .join(' ')
-            .trim()}
+          hint={joinPhrases(
+            t(offered.includes('daily') ? 'category.dailyHint' : 'category.contributionHint'),
+            category && t('category.fromYear', { year }),
+          )}
           options={offered.map((value) => ({ value, label: t(`scheme.${value}`) }))}
           {...scheme}
         />

@@ -9,6 +9,7 @@ import { useAction } from '@/src/hooks/useAction';
 import { useProgress } from '@/src/hooks/useProgress';
 import { useFarm, useSnapshot } from '@/src/hooks/useRecords';
 import { useTranslate } from '@/src/hooks/useTranslate';
+import { joinPhrases } from '@/src/i18n/phrases';
 import { sameName } from '@/src/rules/names';
 
 import { TaskRow } from './TaskRow';
@@ -22,7 +23,7 @@ function ConfirmByName({ onClose }: { onClose: (confirmed: boolean) => void }): 
   const matches = sameName(typed, name);
   return (
     <DialogFrame title={t('erase.title')} onClose={() => onClose(false)}>
-      <AppText tone="secondary">{[t('erase.warning'), synced ? t('erase.synced') : ''].join(' ').trim()}</AppText>
+      <AppText tone="secondary">{joinPhrases(t('erase.warning'), synced && t('erase.synced'))}</AppText>
       <TextField
         label={t('farm.name')}
         hint={t('erase.typeName', { name })}

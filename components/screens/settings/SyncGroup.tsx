@@ -15,7 +15,7 @@ import { useSnapshot } from '@/src/hooks/useRecords';
 import { syncNow, useSyncStatus } from '@/src/hooks/useSync';
 import { useTranslate } from '@/src/hooks/useTranslate';
 import { instantTitle } from '@/src/i18n/dates';
-import { groupedNumber } from '@/src/i18n/phrases';
+import { groupedNumber, joinPhrases } from '@/src/i18n/phrases';
 import type { SyncLink } from '@/src/records/documents';
 import { queries } from '@/src/shell/queries';
 import { syncClient } from '@/src/sync/deviceSync';
@@ -30,7 +30,7 @@ function MissingAccount({ onEnterCode }: { onEnterCode: () => void }): ReactElem
   const t = useTranslate();
   const { mutate, error } = useMutation({ mutationFn: () => syncClient.uploadAgain() }, queries);
   return (
-    <Notice problem text={[t('sync.missing'), error ? syncErrorText(t, error) : ''].join(' ').trim()}>
+    <Notice problem text={joinPhrases(t('sync.missing'), error && syncErrorText(t, error))}>
       <LinkButton label={t('sync.uploadAgain')} onPress={() => mutate()} />
       <LinkButton label={t('sync.enter')} onPress={onEnterCode} />
     </Notice>

@@ -1,4 +1,4 @@
-import { wallClock, yearOf, type Month } from '@/src/rules/calendar';
+import { yearOf, type Month } from '@/src/rules/calendar';
 import type { CategoryValues } from '@/src/rules/forms';
 import { passesFreeTier } from '@/src/rules/limits';
 import { enrol } from '@/src/rules/minimums';
@@ -21,7 +21,7 @@ function fieldsOf(
   minimums: Category['minimums'],
   firstMonth: Month | null,
 ): Omit<Category, 'id' | 'createdAt' | 'updatedAt'> {
-  const year = yearOf(wallClock(Date.parse(draft.now)).date);
+  const year = yearOf(draft.today);
   return {
     ...values,
     minimums: scheme ? enrol(minimums, year, scheme, firstMonth ? yearOf(firstMonth) : year) : minimums,

@@ -1,13 +1,12 @@
-import { monthOf, wallClock } from '@/src/rules/calendar';
+import { monthOf } from '@/src/rules/calendar';
 import { passesFreeTier } from '@/src/rules/limits';
 import { quickOuting, sameSlot, splitDuplicates } from '@/src/rules/outings';
 import { recentMonths, sameAsYesterday } from '@/src/rules/predictions';
-import { isLive, type Entry, type Outing } from '@/src/rules/records';
+import { isLive, type Category, type Entry, type Location, type Outing } from '@/src/rules/records';
 
 import { keyOf } from '../documents';
 import type { Draft } from '../draft';
 import type { Command } from '../journal';
-import { rosterOf } from '../roster';
 import { hasPremium } from '../snapshot';
 import { usageOf } from '../usage';
 import { requireFarm } from './farm';
@@ -40,9 +39,11 @@ export const logOutings =
 
 /** Works out "yesterday" at the tap, from the newest records, so a second tap finds nothing left to repeat. */
 export const repeatYesterday: Command<EntryResult> = async (draft) => {
-  const today = wallClock(Date.parse(draft.now)).date;
+  const { today } = draft;
   const entries = await draft.entriesIn(recentMonths(today));
-  const trips = sameAsYesterday({ ...rosterOf(draft.snapshot, ''), entries, today });
+  const categories = draft.snapshot.head.categories.filter(isLive<Category>);
+  const locations = draft.snapshot.head.locations.filter(isLive<Location>);
+  const trips = sameAsYesterday({ categories, locations, entries, today });
   return logOutings(
     trips.map((trip) => quickOuting(trip, today)),
     'skip',
