@@ -1,11 +1,12 @@
-const expo = require('eslint-config-expo/flat');
 const { defineConfig } = require('eslint/config');
+const expo = require('eslint-config-expo/flat');
 
 const CONCERNS = [
   'backup',
   'billing',
   'feedback',
   'i18n',
+  'preferences',
   'protocol',
   'records',
   'reminders',
@@ -15,7 +16,15 @@ const CONCERNS = [
 ].map((name) => `./src/${name}`);
 
 /** Imports point down this list, never up. */
-const LAYERS = [['./app'], ['./components'], ['./src/hooks'], CONCERNS, ['./src/rules'], ['./constants']];
+const LAYERS = [
+  ['./app'],
+  ['./components'],
+  ['./src/hooks'],
+  ['./src/actions'],
+  CONCERNS,
+  ['./src/rules', './src/tasks'],
+  ['./constants'],
+];
 
 const TESTS = ['**/*.test.{ts,tsx}', 'e2e/**', 'src/testing/**'];
 
@@ -30,6 +39,16 @@ module.exports = defineConfig([
       'import/no-named-as-default-member': 'off',
       'import/no-named-as-default': 'off',
       'max-lines': ['error', 400],
+      'import/order': [
+        'error',
+        {
+          groups: ['builtin', 'external', 'internal', ['parent', 'sibling', 'index']],
+          pathGroups: [{ pattern: '@/**', group: 'internal' }],
+          pathGroupsExcludedImportTypes: [],
+          alphabetize: { order: 'asc', caseInsensitive: true },
+          'newlines-between': 'always',
+        },
+      ],
     },
   },
   { files: ['*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },

@@ -1,19 +1,19 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
 
+import { useAction } from '@/src/hooks/useAction';
+import type { EditorExit } from '@/src/hooks/useEditorExit';
+import { useTranslate } from '@/src/hooks/useTranslate';
+
 import { Button } from './Button';
 import { SaveFooter } from './SaveFooter';
 import { Screen } from './Screen';
-import { useAction } from '@/src/hooks/useAction';
-import { useTranslate } from '@/src/hooks/useTranslate';
-
-import type { EditorHost } from '@/src/hooks/editorHost';
 
 interface Props<Input extends FieldValues, Values> {
   title: string;
   context?: string;
   form: UseFormReturn<Input, unknown, Values>;
-  host: EditorHost;
+  exit: EditorExit;
   /** Gives the record's id, or null if it was not saved. */
   store: (values: Values) => Promise<string | null>;
   /** Gives whether the record has gone from the list. */
@@ -26,14 +26,14 @@ export function EditorScreen<Input extends FieldValues, Values>({
   title,
   context,
   form,
-  host,
+  exit,
   store,
   remove,
   children,
 }: Props<Input, Values>): ReactElement {
   const t = useTranslate();
   const { isDirty, errors } = useFormState({ control: form.control });
-  const { onUnsaved, onBack, onDone } = host;
+  const { onUnsaved, onBack, onDone } = exit;
   useEffect(() => onUnsaved?.(isDirty), [onUnsaved, isDirty]);
 
   const save = useAction(

@@ -19,7 +19,7 @@ export function ThemeFrame({ children }: { children: ReactNode }): ReactElement 
   const palette = dark ? COLOURS.dark : COLOURS.light;
   const { page, ink, rule, danger } = palette;
 
-  useEffect(() => host.dress({ theme, dark, language: t.language, title: t('app.name') }), [theme, dark, t]);
+  useEffect(() => host.applyLook({ theme, dark, language: t.language, title: t('app.name') }), [theme, dark, t]);
 
   return (
     <PaletteContext value={palette}>

@@ -10,8 +10,8 @@ import { shareAsync } from 'expo-sharing';
 import { sqlite } from 'expo-sqlite';
 import { Platform } from 'react-native';
 
+import { eraseThisDevice } from '@/src/actions/erase';
 import { importBackup } from '@/src/backup/mergeBackup';
-import { eraseThisDevice } from '@/src/hooks/eraseActions';
 import { device } from '@/src/records/device';
 import { journal } from '@/src/records/deviceJournal';
 import { readToday } from '@/src/shell/clock';

@@ -1,4 +1,4 @@
-import type { Preferences } from '@/src/records/preferences';
+import type { Preferences } from '@/src/preferences/preferences';
 import { plainCategory, plainLocation, rosterOf } from '@/src/records/roster';
 import { hasPremium, liveEntries, type Snapshot } from '@/src/records/snapshot';
 import { monthsInUse, usageOf } from '@/src/records/usage';

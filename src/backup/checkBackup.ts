@@ -1,8 +1,8 @@
 import type * as z from 'zod/mini';
 
-import { inSlices } from '@/src/records/inSlices';
 import { LIMITS } from '@/src/rules/limits';
 import { categorySchema, entrySchema, farmSchema, locationSchema } from '@/src/rules/schemas';
+import { inSlices } from '@/src/tasks/inSlices';
 
 import { SCHEMA_VERSION, type FarmRecords } from './backupFormat';
 import { refuse, type RecordList } from './refusal';

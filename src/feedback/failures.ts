@@ -1,11 +1,6 @@
-import { translatorFor } from '@/src/i18n/language';
-import type { Translate } from '@/src/i18n/translate';
-import { preferences } from '@/src/records/preferences';
+import { currentTranslator } from '@/src/i18n/language';
 
 import { ask } from './questions';
-
-/** For code that runs outside a component. */
-export const currentTranslator = (): Translate => translatorFor(preferences.getState().language);
 
 const STORAGE_FULL = /quota|disk is full|SQLITE_FULL|no space/i;
 

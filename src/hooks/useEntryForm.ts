@@ -1,6 +1,7 @@
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
 
+import { changeEntries } from '@/src/actions/entries';
 import { ask } from '@/src/feedback/questions';
 import { changeEntry, deleteEntry, logOutings } from '@/src/records/commands/entries';
 import { monthOf, monthsFrom, type CalendarDate } from '@/src/rules/calendar';
@@ -11,7 +12,6 @@ import { expandPlan, splitDuplicates, type OutingPlan } from '@/src/rules/outing
 import type { Entry, Kind } from '@/src/rules/records';
 import { readToday } from '@/src/shell/clock';
 
-import { changeEntries } from './entryActions';
 import { useAction } from './useAction';
 import { useEntries, useFarm, useRoster } from './useRecords';
 import { useToday } from './useToday';

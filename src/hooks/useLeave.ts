@@ -2,8 +2,8 @@ import { usePreventRemove } from '@react-navigation/native';
 import { router, useNavigation } from 'expo-router';
 import { useEffect, useRef } from 'react';
 
-import { currentTranslator } from '@/src/feedback/failures';
 import { ask } from '@/src/feedback/questions';
+import { currentTranslator } from '@/src/i18n/language';
 import { host } from '@/src/shell/host';
 
 export function goBack(): void {

@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 
+import { changeEntries } from '@/src/actions/entries';
 import { logOutings, repeatYesterday } from '@/src/records/commands/entries';
 import type { Roster, ShownCategory, ShownLocation } from '@/src/records/roster';
 import { monthOf, type CalendarDate } from '@/src/rules/calendar';
@@ -8,7 +9,6 @@ import { countsOn, quickOuting, sameSlot } from '@/src/rules/outings';
 import { predict, recentMonths, sameAsYesterday, type Suggestion } from '@/src/rules/predictions';
 import { readToday } from '@/src/shell/clock';
 
-import { changeEntries } from './entryActions';
 import { useEntries, useFarm, useRoster, useUsage } from './useRecords';
 import { useToday } from './useToday';
 import { useTranslate } from './useTranslate';

@@ -3,9 +3,9 @@ import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import { createStore } from 'zustand/vanilla';
 
-import { currentTranslator } from '@/src/feedback/failures';
+import { currentTranslator } from '@/src/i18n/language';
+import { preferences } from '@/src/preferences/preferences';
 import { journal } from '@/src/records/deviceJournal';
-import { preferences } from '@/src/records/preferences';
 import type { Permission } from '@/src/reminders/notifierApi';
 import type { ReminderScheduler } from '@/src/reminders/scheduler';
 import { onForeground, shownDay } from '@/src/shell/clock';

@@ -1,5 +1,6 @@
 import { getLocales } from 'expo-localization';
 
+import { preferences } from '@/src/preferences/preferences';
 import { LANGUAGES, type Language } from '@/src/rules/records';
 
 import { translator, type Translate } from './translate';
@@ -20,3 +21,6 @@ let ofDevice: Language | undefined;
 /** Null follows the device. */
 export const translatorFor = (chosen: Language | null): Translate =>
   TRANSLATORS[chosen ?? (ofDevice ??= deviceLanguage())];
+
+/** For code that runs outside a component. */
+export const currentTranslator = (): Translate => translatorFor(preferences.getState().language);

@@ -1,9 +1,10 @@
 import { createStore } from 'zustand/vanilla';
 
+import { inTurn } from '@/src/tasks/inTurn';
+
 import { StaleRevision } from './database/database';
 import type { Bucket } from './documents';
 import { Draft } from './draft';
-import { inTurn } from './inTurn';
 import { Outbox } from './outbox';
 import type { Platform } from './platform';
 import { RecordCache } from './recordCache';
@@ -31,7 +32,7 @@ export class Journal {
 
   /** Opens the database if need be, catches up with other tabs, and reads these months. */
   load(buckets: readonly Bucket[]): Promise<void> {
-    return this.alone((cache) => cache.load(buckets));
+    return this.exclusively((cache) => cache.load(buckets));
   }
 
   /** Reads every month in steps, so that a save never waits for ten years of records. */
@@ -45,7 +46,7 @@ export class Journal {
 
   /** Runs a command on the newest state. If this rejects, nothing was saved and nothing shows as saved. */
   run<T>(command: Command<T>): Promise<T> {
-    return this.alone(async (cache) => {
+    return this.exclusively(async (cache) => {
       const draft = new Draft(cache, this.outbox, this.platform);
       const result = await command(draft);
       await draft.commit();
@@ -54,13 +55,13 @@ export class Journal {
   }
 
   erase(): Promise<void> {
-    return this.alone(async (cache) => {
+    return this.exclusively(async (cache) => {
       await cache.erase();
       await this.outbox.clear();
     });
   }
 
-  private alone<T>(task: (cache: RecordCache) => Promise<T>): Promise<T> {
+  private exclusively<T>(task: (cache: RecordCache) => Promise<T>): Promise<T> {
     return this.queued(() =>
       this.platform.tabs.exclude('records', async () => {
         const cache = (this.cache ??= new RecordCache(await this.platform.openDatabase()));

@@ -1,12 +1,12 @@
 import { labelList } from '@/src/i18n/phrases';
 import type { Translate } from '@/src/i18n/translate';
-import { inTurn } from '@/src/records/inTurn';
+import type { Preferences } from '@/src/preferences/preferences';
 import type { Journal } from '@/src/records/journal';
-import type { Preferences } from '@/src/records/preferences';
 import { rosterOf } from '@/src/records/roster';
 import { liveEntries } from '@/src/records/snapshot';
 import { wallClock, type CalendarDate } from '@/src/rules/calendar';
 import { monthsPlanned, planReminders, type Reminder } from '@/src/rules/reminderPlan';
+import { inTurn } from '@/src/tasks/inTurn';
 
 import type { Notifier } from './notifierApi';
 

@@ -3,7 +3,7 @@ import { describe, expect, test } from 'vitest';
 import { COWS } from '@/src/testing/fixtures';
 
 import { categoryForm, entryForm, farmForm, locationForm } from './forms';
-import { freeEntriesLeft, passesFreeTier } from './limits';
+import { freeEntriesLeft, exceedsFreeTier } from './limits';
 import { withLabels } from './names';
 import { expandPlan } from './outings';
 
@@ -134,9 +134,9 @@ test('over several days, a reason stays only in the pasture month', () => {
 
 test('the free tier holds 150 entries, and says so from 120 on', () => {
   expect([
-    passesFreeTier('entries', 149, 1, false),
-    passesFreeTier('entries', 149, 2, false),
-    passesFreeTier('entries', 900, 2, true),
+    exceedsFreeTier('entries', 149, 1, false),
+    exceedsFreeTier('entries', 149, 2, false),
+    exceedsFreeTier('entries', 900, 2, true),
   ]).toEqual([false, true, false]);
   expect([119, 120, 400].map((entries) => freeEntriesLeft(entries, false))).toEqual([null, 30, 0]);
 });

@@ -16,7 +16,7 @@ export const LIMITS = {
 
 export type LimitedList = 'categories' | 'entries';
 
-export function passesFreeTier(list: LimitedList, existing: number, added: number, premium: boolean): boolean {
+export function exceedsFreeTier(list: LimitedList, existing: number, added: number, premium: boolean): boolean {
   return !premium && added > 0 && existing + added > FREE_TIER[list];
 }
 

@@ -5,7 +5,7 @@ import type { Host } from './hostApi';
 
 export const host: Host = {
   // So that the keyboard and the date picker follow a theme chosen in Settings.
-  dress: ({ theme }) => Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme),
+  applyLook: ({ theme }) => Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme),
   tick: () => void selectionAsync().catch(() => undefined),
   prepareOfflineStart: () => undefined,
   protectRecords: () => undefined,

@@ -1,7 +1,7 @@
 import type { Host } from './hostApi';
 
 export const host: Host = {
-  dress({ dark, language, title }) {
+  applyLook({ dark, language, title }) {
     document.documentElement.lang = language;
     document.documentElement.style.colorScheme = dark ? 'dark' : 'light';
     document.title = title;

@@ -1,9 +1,9 @@
-import type { Preferences } from '@/src/records/preferences';
+import type { Preferences } from '@/src/preferences/preferences';
 import type { Language } from '@/src/rules/records';
 
 /** What the app asks of the phone or browser around it. */
 export interface Host {
-  dress(look: { theme: Preferences['theme']; dark: boolean; language: Language; title: string }): void;
+  applyLook(look: { theme: Preferences['theme']; dark: boolean; language: Language; title: string }): void;
   /** A haptic tick, where the device has one. */
   tick(): void;
   prepareOfflineStart(): void;

@@ -3,8 +3,8 @@ import { createStore } from 'zustand/vanilla';
 
 import iconFont from '@/assets/fonts/icons.ttf';
 import { ICON_TYPEFACE, TYPEFACES } from '@/constants/theme';
+import { loadPreferences } from '@/src/preferences/preferences';
 import { journal } from '@/src/records/deviceJournal';
-import { loadPreferences } from '@/src/records/preferences';
 import { recentMonths } from '@/src/rules/predictions';
 
 import { readToday } from './clock';

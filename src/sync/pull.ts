@@ -1,8 +1,8 @@
 import type { PullReply } from '@/src/protocol/wire';
 import { rowKey, type SyncLink } from '@/src/records/documents';
 import type { Draft } from '@/src/records/draft';
-import { inSlices, pause } from '@/src/records/inSlices';
 import type { Row } from '@/src/rules/records';
+import { inSlices, pause } from '@/src/tasks/inSlices';
 
 import { unseal } from './sealing';
 import type { Session } from './session';

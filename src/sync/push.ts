@@ -1,10 +1,10 @@
 import { WIRE_LIMITS, wireSize, type PushReply, type SealedRecord } from '@/src/protocol/wire';
 import { headRows, rowKey, type Bucket } from '@/src/records/documents';
-import { inSlices, pause } from '@/src/records/inSlices';
 import type { Command } from '@/src/records/journal';
 import type { EverythingMark, Queue } from '@/src/records/outbox';
 import { bucketRows, type Snapshot } from '@/src/records/snapshot';
 import type { Row } from '@/src/rules/records';
+import { inSlices, pause } from '@/src/tasks/inSlices';
 
 import { NONCE_BYTES, seal } from './sealing';
 import type { Session } from './session';

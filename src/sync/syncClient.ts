@@ -1,7 +1,7 @@
 import type { SessionMode } from '@/src/protocol/wire';
 import type { SyncLink } from '@/src/records/documents';
-import { inTurn } from '@/src/records/inTurn';
 import type { Journal } from '@/src/records/journal';
+import { inTurn } from '@/src/tasks/inTurn';
 
 import { linkDevice, noteSynced, unlinkDevice } from './linkCommands';
 import { pullChanges } from './pull';
@@ -44,7 +44,7 @@ export class SyncClient {
     const link = await this.currentLink();
     if (!link) return;
     const session = await this.sessionFor(link);
-    await this.noting(link, () => session.api.session('create', session.keys.secret));
+    await this.trackingAccount(link, () => session.api.session('create', session.keys.secret));
     await this.journal.run(linkDevice(link.server, 'create'));
   }
 
@@ -78,7 +78,7 @@ export class SyncClient {
       this.journal.platform.tabs.exclude('sync', async () => {
         const link = await this.currentLink();
         if (!link || link.account === 'deleted') return;
-        await this.noting(link, async () => {
+        await this.trackingAccount(link, async () => {
           const session = await this.sessionFor(link);
           await pullChanges(session, link, onProgress);
           await pushChanges(session, onProgress);
@@ -114,7 +114,7 @@ export class SyncClient {
   }
 
   /** Remembers what a 401 says about the account. */
-  private async noting(link: SyncLink, task: () => Promise<unknown>): Promise<void> {
+  private async trackingAccount(link: SyncLink, task: () => Promise<unknown>): Promise<void> {
     try {
       await task();
     } catch (error) {

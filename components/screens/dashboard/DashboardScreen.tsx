@@ -15,11 +15,11 @@ import { joinFacts } from '@/src/i18n/phrases';
 import { monthOf } from '@/src/rules/calendar';
 import { seasonOf } from '@/src/rules/minimums';
 
-import { afterPaint } from '../frame/later';
-import { ReportsRow } from '../reports/ReportsRow';
 import { CategoryCard } from './CategoryCard';
 import { DashboardNotices } from './DashboardNotices';
 import { QuickActions } from './QuickActions';
+import { afterPaint } from '../frame/later';
+import { ReportsRow } from '../reports/ReportsRow';
 
 const SeasonCharts = afterPaint('SeasonCharts');
 

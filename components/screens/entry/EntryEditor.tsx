@@ -5,6 +5,7 @@ import { AfterDoubleTap } from '@/components/AfterDoubleTap';
 import { Button } from '@/components/Button';
 import { SaveFooter } from '@/components/SaveFooter';
 import { Screen } from '@/components/Screen';
+import { inlineExit } from '@/src/hooks/useEditorExit';
 import { useEntryForm } from '@/src/hooks/useEntryForm';
 import { useToday } from '@/src/hooks/useToday';
 import { useTranslate } from '@/src/hooks/useTranslate';
@@ -12,12 +13,11 @@ import { dayTitle } from '@/src/i18n/dates';
 import type { EntryInput } from '@/src/rules/forms';
 import type { Entry } from '@/src/rules/records';
 
-import { CategoryEditor } from '../herd/CategoryEditor';
-import { inlineHost } from '@/src/hooks/editorHost';
-import { LocationEditor } from '../herd/LocationEditor';
 import { DayFields } from './DayFields';
 import { DetailFields } from './DetailFields';
 import { TripFields } from './TripFields';
+import { CategoryEditor } from '../herd/CategoryEditor';
+import { LocationEditor } from '../herd/LocationEditor';
 
 interface Props {
   values: EntryInput;
@@ -39,14 +39,14 @@ export function EntryEditor({ values, entry, onUnsaved, onDone, onBack }: Props)
   const unsaved = isDirty || adding !== null;
   useEffect(() => onUnsaved(unsaved), [onUnsaved, unsaved]);
 
-  const host = inlineHost((id) => {
+  const exit = inlineExit((id) => {
     const asEdit = { shouldDirty: true, shouldValidate: isSubmitted };
     if (id && adding === 'location') setValue('locationId', id, asEdit);
     if (id && adding === 'category') setValue('categoryIds', entry ? [id] : [...getValues('categoryIds'), id], asEdit);
     setAdding(null);
     setCameBack(true);
   });
-  if (adding) return adding === 'category' ? <CategoryEditor host={host} /> : <LocationEditor host={host} />;
+  if (adding) return adding === 'category' ? <CategoryEditor exit={exit} /> : <LocationEditor exit={exit} />;
 
   const footer = <SaveFooter invalid={Object.keys(errors).length > 0} onSave={state.save} />;
   return (

@@ -13,8 +13,8 @@ import type { EntryInput } from '@/src/rules/forms';
 import { recentMonths } from '@/src/rules/predictions';
 import type { Entry } from '@/src/rules/records';
 
-import { NotFoundScreen } from '../frame/NotFoundScreen';
 import { EntryEditor } from './EntryEditor';
+import { NotFoundScreen } from '../frame/NotFoundScreen';
 
 interface Opening {
   values: EntryInput;

@@ -3,10 +3,12 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { OneChoice } from '@/components/Choices';
+import { EditorScreen } from '@/components/EditorScreen';
 import { SwitchRow } from '@/components/SwitchRow';
 import { TextField } from '@/components/TextField';
 import { CATEGORY_COLOURS } from '@/constants/theme';
-import { offerToDeleteCategory, storeCategory } from '@/src/hooks/herdActions';
+import { offerToDeleteCategory, storeCategory } from '@/src/actions/herd';
+import type { EditorExit } from '@/src/hooks/useEditorExit';
 import { useFormField } from '@/src/hooks/useFormField';
 import { useRoster } from '@/src/hooks/useRecords';
 import { useToday } from '@/src/hooks/useToday';
@@ -20,8 +22,6 @@ import { namesTaken } from '@/src/rules/names';
 import { SCHEMES, SPECIES, type Category, type Species } from '@/src/rules/records';
 
 import { ColourField } from './ColourField';
-import type { EditorHost } from '@/src/hooks/editorHost';
-import { EditorScreen } from '@/components/EditorScreen';
 
 const PRESETS = Object.values(CATEGORY_COLOURS);
 
@@ -52,7 +52,7 @@ function openingValues(category: Category | undefined, others: readonly Category
   };
 }
 
-export function CategoryEditor({ category, host }: { category?: ShownCategory; host: EditorHost }): ReactElement {
+export function CategoryEditor({ category, exit }: { category?: ShownCategory; exit: EditorExit }): ReactElement {
   const t = useTranslate();
   const year = yearOf(useToday());
   const { categories } = useRoster();
@@ -81,7 +81,7 @@ export function CategoryEditor({ category, host }: { category?: ShownCategory; h
       title={t(category ? 'category.edit' : 'category.new')}
       context={category?.label}
       form={form}
-      host={host}
+      exit={exit}
       store={(values) => storeCategory(values, category)}
       remove={category && (() => offerToDeleteCategory(category))}
     >

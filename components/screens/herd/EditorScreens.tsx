@@ -1,12 +1,12 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
+import { useScreenExit } from '@/src/hooks/useEditorExit';
 import { useRoster } from '@/src/hooks/useRecords';
 
-import { NotFoundScreen } from '../frame/NotFoundScreen';
 import { CategoryEditor } from './CategoryEditor';
-import { useScreenHost } from '@/src/hooks/editorHost';
 import { LocationEditor } from './LocationEditor';
+import { NotFoundScreen } from '../frame/NotFoundScreen';
 
 /** The record that the address names, as it was when the screen opened. Without an id the form adds one. */
 function useOpened<R extends { id: string }>(records: readonly R[]): R | undefined | 'gone' {
@@ -18,12 +18,12 @@ function useOpened<R extends { id: string }>(records: readonly R[]): R | undefin
 
 export function CategoryScreen(): ReactElement {
   const category = useOpened(useRoster().categories);
-  const host = useScreenHost();
-  return category === 'gone' ? <NotFoundScreen /> : <CategoryEditor category={category} host={host} />;
+  const exit = useScreenExit();
+  return category === 'gone' ? <NotFoundScreen /> : <CategoryEditor category={category} exit={exit} />;
 }
 
 export function LocationScreen(): ReactElement {
   const location = useOpened(useRoster().locations);
-  const host = useScreenHost();
-  return location === 'gone' ? <NotFoundScreen /> : <LocationEditor location={location} host={host} />;
+  const exit = useScreenExit();
+  return location === 'gone' ? <NotFoundScreen /> : <LocationEditor location={location} exit={exit} />;
 }

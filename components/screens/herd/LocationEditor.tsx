@@ -3,10 +3,12 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { OneChoice } from '@/components/Choices';
+import { EditorScreen } from '@/components/EditorScreen';
 import { Pair } from '@/components/Pair';
 import { SwitchRow } from '@/components/SwitchRow';
 import { TextField } from '@/components/TextField';
-import { offerToDeleteLocation } from '@/src/hooks/herdActions';
+import { offerToDeleteLocation } from '@/src/actions/herd';
+import type { EditorExit } from '@/src/hooks/useEditorExit';
 import { useFormField } from '@/src/hooks/useFormField';
 import { useRoster } from '@/src/hooks/useRecords';
 import { useTranslate } from '@/src/hooks/useTranslate';
@@ -17,16 +19,13 @@ import { locationForm, type LocationInput, type LocationValues } from '@/src/rul
 import { namesTaken } from '@/src/rules/names';
 import { LOCATION_TYPES, type Location } from '@/src/rules/records';
 
-import type { EditorHost } from '@/src/hooks/editorHost';
-import { EditorScreen } from '@/components/EditorScreen';
-
 function openingValues(location: Location | undefined): LocationInput {
   if (!location) return { name: '', type: 'valley_pasture', altitudeM: '', areaAres: '', note: '', archived: false };
   const { name, type, altitudeM, areaAres, note, archived } = location;
   return { name, type, altitudeM: String(altitudeM), areaAres: String(areaAres ?? ''), note: note ?? '', archived };
 }
 
-export function LocationEditor({ location, host }: { location?: ShownLocation; host: EditorHost }): ReactElement {
+export function LocationEditor({ location, exit }: { location?: ShownLocation; exit: EditorExit }): ReactElement {
   const t = useTranslate();
   const { locations } = useRoster();
   const form = useForm<LocationInput, unknown, LocationValues>({
@@ -45,7 +44,7 @@ export function LocationEditor({ location, host }: { location?: ShownLocation; h
       title={t(location ? 'location.edit' : 'location.new')}
       context={location?.label}
       form={form}
-      host={host}
+      exit={exit}
       store={(values) => journal.run(saveLocation(values, location?.id))}
       remove={location && (() => offerToDeleteLocation(location))}
     >

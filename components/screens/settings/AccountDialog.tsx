@@ -9,9 +9,9 @@ import { TextField } from '@/components/TextField';
 import { useSnapshot } from '@/src/hooks/useRecords';
 import { useTranslate } from '@/src/hooks/useTranslate';
 import { queries } from '@/src/shell/queries';
+import { defaultServer } from '@/src/sync/accountStore';
 import { syncClient } from '@/src/sync/deviceSync';
 import { problemOf } from '@/src/sync/syncApi';
-import { defaultServer } from '@/src/sync/syncDevice';
 
 import { syncErrorText } from './syncErrorText';
 

@@ -4,7 +4,7 @@ import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { DialogFrame } from '@/components/DialogFrame';
 import { TextField } from '@/components/TextField';
-import { deleteAllData } from '@/src/hooks/eraseActions';
+import { deleteAllData } from '@/src/actions/erase';
 import { useAction } from '@/src/hooks/useAction';
 import { useProgress } from '@/src/hooks/useProgress';
 import { useFarm, useSnapshot } from '@/src/hooks/useRecords';

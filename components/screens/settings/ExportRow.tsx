@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
+import { exportAllData } from '@/src/actions/backup';
 import { reportFailedFile } from '@/src/feedback/failures';
-import { exportAllData } from '@/src/hooks/backupActions';
 import { useAction } from '@/src/hooks/useAction';
 import { useProgress } from '@/src/hooks/useProgress';
 import { useTranslate } from '@/src/hooks/useTranslate';

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 
+import { EditorScreen } from '@/components/EditorScreen';
+import { useScreenExit } from '@/src/hooks/useEditorExit';
 import { useTranslate } from '@/src/hooks/useTranslate';
 import { saveFarm } from '@/src/records/commands/farm';
 import { journal } from '@/src/records/deviceJournal';
 
-import { useScreenHost } from '@/src/hooks/editorHost';
-import { EditorScreen } from '@/components/EditorScreen';
 import { FarmFields, useFarmForm } from './FarmFields';
 
 export function FarmScreen(): ReactElement {
@@ -14,7 +14,7 @@ export function FarmScreen(): ReactElement {
     <EditorScreen
       title={useTranslate()('farm.title')}
       form={form}
-      host={useScreenHost()}
+      exit={useScreenExit()}
       store={(values) => journal.run(saveFarm(values))}
     >
       <FarmFields form={form} />

@@ -10,16 +10,16 @@ import { usePreference } from '@/src/hooks/usePreference';
 import { useFarm, usePremium } from '@/src/hooks/useRecords';
 import { useTranslate } from '@/src/hooks/useTranslate';
 import { joinFacts } from '@/src/i18n/phrases';
-import { THEMES } from '@/src/records/preferences';
+import { THEMES } from '@/src/preferences/preferences';
 import { FREE_TIER } from '@/src/rules/limits';
 
-import { ReportsRow } from '../reports/ReportsRow';
 import { DeleteAllRow } from './DeleteAllRow';
 import { ExportRow } from './ExportRow';
 import { ImportRow } from './ImportRow';
 import { LanguageField } from './LanguageField';
 import { ReminderGroup } from './ReminderGroup';
 import { SyncGroup } from './SyncGroup';
+import { ReportsRow } from '../reports/ReportsRow';
 
 export function SettingsScreen(): ReactElement {
   const t = useTranslate();

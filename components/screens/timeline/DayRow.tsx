@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { DayMarks } from '@/components/DayMarks';
 import { sameValues } from '@/components/sameValues';
-import { openDay } from '@/src/hooks/openDay';
+import { openDay } from '@/src/actions/openDay';
 import { useTranslate } from '@/src/hooks/useTranslate';
 import { datesOfMonth, shortDate, type CalendarDate, type Month } from '@/src/rules/calendar';
 import type { DayMark } from '@/src/rules/monthStatus';

@@ -1,6 +1,6 @@
 import { yearOf, type Month } from '@/src/rules/calendar';
 import type { CategoryValues } from '@/src/rules/forms';
-import { passesFreeTier } from '@/src/rules/limits';
+import { exceedsFreeTier } from '@/src/rules/limits';
 import { enrol } from '@/src/rules/minimums';
 import { isLive, type Category } from '@/src/rules/records';
 
@@ -34,7 +34,7 @@ export const addCategory =
   (draft) => {
     requireFarm(draft);
     const existing = draft.snapshot.head.categories.filter(({ deleted }) => !deleted).length;
-    if (passesFreeTier('categories', existing, 1, hasPremium(draft.snapshot))) return { outcome: 'limit' };
+    if (exceedsFreeTier('categories', existing, 1, hasPremium(draft.snapshot))) return { outcome: 'limit' };
     const id = draft.freshId();
     draft.edit('category', { id, ...fieldsOf(draft, values, {}, null), createdAt: draft.now });
     return { outcome: 'saved', id };

@@ -1,5 +1,5 @@
 import { monthOf } from '@/src/rules/calendar';
-import { passesFreeTier } from '@/src/rules/limits';
+import { exceedsFreeTier } from '@/src/rules/limits';
 import { quickOuting, sameSlot, splitDuplicates } from '@/src/rules/outings';
 import { recentMonths, sameAsYesterday } from '@/src/rules/predictions';
 import { isLive, type Category, type Entry, type Location, type Outing } from '@/src/rules/records';
@@ -30,7 +30,7 @@ export const logOutings =
 
     const adding = onDuplicate === 'skip' ? fresh : outings;
     const existing = usageOf(draft.snapshot.tallies).entries;
-    if (passesFreeTier('entries', existing, adding.length, hasPremium(draft.snapshot))) return { outcome: 'limit' };
+    if (exceedsFreeTier('entries', existing, adding.length, hasPremium(draft.snapshot))) return { outcome: 'limit' };
 
     const entries = adding.map((outing) => ({ id: draft.freshId(), ...outing, createdAt: draft.now, deleted: false }));
     for (const entry of entries) draft.edit('entry', entry);

@@ -1,8 +1,8 @@
-import { currentTranslator } from '@/src/feedback/failures';
 import { ask } from '@/src/feedback/questions';
 import { hideToast } from '@/src/feedback/toasts';
+import { currentTranslator } from '@/src/i18n/language';
+import { resetPreferences } from '@/src/preferences/preferences';
 import { journal } from '@/src/records/deviceJournal';
-import { resetPreferences } from '@/src/records/preferences';
 import { reminders } from '@/src/reminders/deviceReminders';
 import { files } from '@/src/shell/files';
 import { syncClient } from '@/src/sync/deviceSync';

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 
-import { currentTranslator } from '@/src/feedback/failures';
 import { ask } from '@/src/feedback/questions';
+import { currentTranslator } from '@/src/i18n/language';
 import { joinFacts, timesText } from '@/src/i18n/phrases';
 import { journal } from '@/src/records/deviceJournal';
 import { byId, rosterOf } from '@/src/records/roster';

@@ -1,10 +1,9 @@
 import { createStore } from 'zustand/vanilla';
 
+import { device } from '@/src/records/device';
 import type { CalendarDate } from '@/src/rules/calendar';
 import type { Language } from '@/src/rules/records';
-
-import { device } from './device';
-import { inTurn } from './inTurn';
+import { inTurn } from '@/src/tasks/inTurn';
 
 export const THEMES = ['system', 'light', 'dark'] as const;
 

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 
-import { currentTranslator } from '@/src/feedback/failures';
 import { ask, type Answer } from '@/src/feedback/questions';
+import { currentTranslator } from '@/src/i18n/language';
 import { addCategory, archiveCategory, changeCategory, deleteCategory } from '@/src/records/commands/categories';
 import { deleteLocation, saveLocation } from '@/src/records/commands/locations';
 import { journal } from '@/src/records/deviceJournal';

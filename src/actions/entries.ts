@@ -1,8 +1,9 @@
 import { router } from 'expo-router';
 
-import { currentTranslator, reportFailedWrite } from '@/src/feedback/failures';
+import { reportFailedWrite } from '@/src/feedback/failures';
 import { ask } from '@/src/feedback/questions';
 import { showToast } from '@/src/feedback/toasts';
+import { currentTranslator } from '@/src/i18n/language';
 import { labelList } from '@/src/i18n/phrases';
 import { undoChange, type EntryResult, type OnDuplicate } from '@/src/records/commands/entries';
 import { journal } from '@/src/records/deviceJournal';
