@@ -18,7 +18,7 @@ module.exports = {
     spacing: Object.fromEntries([0, 0.5, 1, 1.5, 2, 2.5, 3, 4, 5, 6, 8, 10].map((step) => [step, px(step * 4)])),
     extend: {
       borderRadius: mapValues(CORNERS, px),
-      spacing: { page: px(LAYOUT.pagePadding), target: px(LAYOUT.target) },
+      spacing: { px: '1px', page: px(LAYOUT.pagePadding), target: px(LAYOUT.target) },
       maxWidth: { form: rem(LAYOUT.formWidth), wide: px(LAYOUT.wideWidth) },
     },
   },

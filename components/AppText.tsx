@@ -1,7 +1,15 @@
 import type { ReactElement } from 'react';
-import { Text, type TextProps } from 'react-native';
 
-const SIZES = { caption: 'text-caption', body: 'text-body', title: 'text-title', count: 'text-count' };
+import type { WordsProps } from './base/props';
+import { Words } from './base/Words';
+
+const SIZES = {
+  small: 'text-small',
+  caption: 'text-caption',
+  body: 'text-body',
+  title: 'text-title',
+  count: 'text-count',
+};
 const FACES = { book: 'font-book', label: 'font-label', title: 'font-title' };
 const TONES = {
   ink: 'text-ink',
@@ -13,27 +21,29 @@ const TONES = {
 
 export type TextTone = keyof typeof TONES;
 
-interface Props extends TextProps {
+interface Props extends WordsProps {
   size?: keyof typeof SIZES;
   face?: keyof typeof FACES;
   tone?: TextTone;
-  heading?: 1 | 2 | 3;
 }
+
+const LONG_WORD = /[A-Za-zÀ-ÿ]{19,}/g;
+
+/** No dictionary knows a farm's own compounds, so a very long word may break anywhere, with a hyphen. */
+const breakable = (text: string): string =>
+  text.replace(LONG_WORD, (word) => word.slice(0, 5) + word.slice(5, -3).replace(/./g, '\u00ad$&') + word.slice(-3));
 
 export function AppText({
   size = 'caption',
   face = 'book',
   tone = 'ink',
-  heading,
   className = '',
+  children,
   ...rest
 }: Props): ReactElement {
   return (
-    <Text
-      {...(heading && { role: 'heading', 'aria-level': heading })}
-      android_hyphenationFrequency="normal"
-      className={`${SIZES[size]} ${FACES[face]} ${TONES[tone]} web:min-w-0 web:max-w-full ${className}`}
-      {...rest}
-    />
+    <Words className={`${SIZES[size]} ${FACES[face]} ${TONES[tone]} ${className}`} {...rest}>
+      {typeof children === 'string' && !rest.selectable ? breakable(children) : children}
+    </Words>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { Pressable } from 'react-native';
 
 import { AppText } from './AppText';
+import { Tappable } from './base/Tappable';
 import { Icon } from './Icon';
 import type { IconName } from './iconSet';
 
@@ -23,16 +23,15 @@ interface Props {
 export function Button({ label, onPress, look = 'primary', icon, disabled = false }: Props): ReactElement {
   const { box, tone } = LOOKS[look];
   return (
-    <Pressable
-      role="button"
+    <Tappable
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={onPress}
       className={`min-h-target max-w-full flex-row items-center justify-center gap-2 rounded-full active:opacity-70 ${box} ${disabled ? 'opacity-50' : ''}`}
     >
       {icon && <Icon name={icon} tone={tone} />}
       <AppText size="body" face="label" tone={tone} className="shrink text-center">
         {label}
       </AppText>
-    </Pressable>
+    </Tappable>
   );
 }

@@ -1,8 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from './AppText';
+import { Box } from './base/Box';
+import { KeyboardRoom } from './base/KeyboardRoom';
 import { Icon } from './Icon';
 import type { IconName } from './iconSet';
 
@@ -17,26 +19,26 @@ interface Props {
 export function CentredPage({ icon, title, text, children }: Props): ReactElement {
   const { top, bottom } = useSafeAreaInsets();
   return (
-    <KeyboardAvoidingView behavior="padding" className="flex-1">
-      <View role="main" className="flex-1 bg-page" style={{ paddingTop: top, paddingBottom: bottom }}>
+    <KeyboardRoom>
+      <Box role="main" className="flex-1 bg-page" style={{ paddingTop: top, paddingBottom: bottom }}>
         <ScrollView
           keyboardShouldPersistTaps="handled"
           contentContainerClassName="w-full max-w-[28rem] grow justify-center gap-4 self-center p-5"
         >
-          <View className="items-center gap-2">
-            <View className="h-[72px] w-[72px] items-center justify-center rounded-full bg-ink">
+          <Box className="items-center gap-2">
+            <Box className="h-[72px] w-[72px] items-center justify-center rounded-full bg-ink">
               <Icon name={icon} size={40} tone="page" />
-            </View>
+            </Box>
             <AppText heading={1} size="count" face="title" className="text-center">
               {title}
             </AppText>
             <AppText tone="secondary" className="text-center">
               {text}
             </AppText>
-          </View>
+          </Box>
           {children}
         </ScrollView>
-      </View>
-    </KeyboardAvoidingView>
+      </Box>
+    </KeyboardRoom>
   );
 }

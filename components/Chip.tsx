@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
-import { Pressable } from 'react-native';
 
 import { AppText } from './AppText';
+import { Tappable } from './base/Tappable';
 import { Dot } from './Dot';
 import { Icon } from './Icon';
 import type { IconName } from './iconSet';
-import { onSpaceKey } from './spaceKey';
 
 interface Props {
   label: string;
@@ -14,26 +13,37 @@ interface Props {
   selected?: boolean;
   colour?: string;
   icon?: IconName;
+  /** For a row of short labels: the chosen ones are filled, and have no tick. */
+  compact?: boolean;
 }
 
-export function Chip({ label, onPress, role = 'button', selected = false, colour, icon }: Props): ReactElement {
-  const glyph = selected ? 'check' : icon;
+export function Chip({
+  label,
+  onPress,
+  role = 'button',
+  selected = false,
+  colour,
+  icon,
+  compact,
+}: Props): ReactElement {
+  const glyph = selected && !compact ? 'check' : icon;
+  const filled = compact && selected;
   return (
-    <Pressable
+    <Tappable
       role={role}
-      {...(role !== 'button' && { 'aria-checked': selected, ...onSpaceKey(onPress) })}
-      onPress={() => onPress()}
-      className={`min-h-target min-w-target max-w-full flex-row items-center justify-center gap-1.5 rounded-dialog border bg-fill px-3 py-1 active:opacity-60 ${selected ? 'border-ink' : 'border-rule'}`}
+      on={role === 'button' ? undefined : selected}
+      onPress={onPress}
+      className={`min-h-target min-w-target max-w-full flex-row items-center justify-center gap-1.5 rounded-dialog border py-1 active:opacity-60 ${compact ? 'px-1' : 'px-3'} ${filled ? 'bg-ink' : 'bg-fill'} ${selected ? 'border-ink' : 'border-rule'}`}
     >
       {glyph && <Icon name={glyph} size={16} />}
       {colour && !glyph && <Dot colour={colour} />}
       <AppText
         face={selected ? 'title' : 'book'}
-        tone={selected || role === 'button' ? 'ink' : 'secondary'}
+        tone={filled ? 'page' : selected || role === 'button' ? 'ink' : 'secondary'}
         className="shrink"
       >
         {label}
       </AppText>
-    </Pressable>
+    </Tappable>
   );
 }

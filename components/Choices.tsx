@@ -1,10 +1,10 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { useTranslate } from '@/src/hooks/useTranslate';
 import { nameKey } from '@/src/rules/names';
 
 import { AppText } from './AppText';
+import { Box } from './base/Box';
 import { Button } from './Button';
 import { Chip } from './Chip';
 import { DialogFrame } from './DialogFrame';
@@ -21,6 +21,7 @@ interface Shared<V> extends FieldProps {
   options: readonly Option<V>[];
   /** A chip after the options, such as "Add". */
   extra?: ReactNode;
+  compact?: boolean;
 }
 
 const MOST_INLINE = 12;
@@ -50,7 +51,17 @@ interface ChipFieldProps<V> extends Shared<V> {
 }
 
 /** A few options stand as chips. Of many, the chosen ones do, and the rest are in a searchable sheet. */
-function ChipField<V>({ options, extra, role, isChosen, onPick, label, hint, error }: ChipFieldProps<V>): ReactElement {
+function ChipField<V>({
+  options,
+  extra,
+  compact,
+  role,
+  isChosen,
+  onPick,
+  label,
+  hint,
+  error,
+}: ChipFieldProps<V>): ReactElement {
   const t = useTranslate();
   const [search, setSearch] = useState<string | null>(null);
   const many = options.length > MOST_INLINE;
@@ -60,12 +71,23 @@ function ChipField<V>({ options, extra, role, isChosen, onPick, label, hint, err
     if (role === 'radio') setSearch(null);
   };
   const chips = (shown: readonly Option<V>[], after?: ReactNode): ReactElement => (
-    <View role={role === 'radio' ? 'radiogroup' : 'group'} aria-label={label} className="flex-row flex-wrap gap-1.5">
+    <Box
+      role={role === 'radio' ? 'radiogroup' : 'group'}
+      aria-label={label}
+      className={`flex-row flex-wrap ${compact ? 'gap-0.5' : 'gap-1.5'}`}
+    >
       {shown.map(({ value, ...chip }) => (
-        <Chip key={String(value)} {...chip} role={role} selected={isChosen(value)} onPress={() => pick(value)} />
+        <Chip
+          key={String(value)}
+          {...chip}
+          compact={compact}
+          role={role}
+          selected={isChosen(value)}
+          onPress={() => pick(value)}
+        />
       ))}
       {after}
-    </View>
+    </Box>
   );
 
   return (

@@ -1,12 +1,14 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
 import { useState, type ReactElement } from 'react';
-import { Platform, Pressable, View } from 'react-native';
+import { Platform } from 'react-native';
 
 import { useTranslate } from '@/src/hooks/useTranslate';
 import { device } from '@/src/records/device';
 import { shortDate, wallClock } from '@/src/rules/calendar';
 
 import { AppText } from './AppText';
+import { Box } from './base/Box';
+import { Tappable } from './base/Tappable';
 import { Button } from './Button';
 import type { DateTimeProps } from './dateTimeProps';
 import { DialogFrame } from './DialogFrame';
@@ -36,17 +38,16 @@ export function DateTimeField({ mode, value, onChange, min, max, optional, ...fi
 
   return (
     <Field {...field}>
-      <View className="flex-row items-center">
-        <Pressable
-          role="button"
-          aria-label={field.label}
-          aria-valuetext={shown}
+      <Box className="flex-row items-center">
+        <Tappable
+          label={field.label}
+          hint={shown}
           onPress={() => setPicking(value || wallClock(device.now())[mode])}
           className={`flex-1 flex-row items-center justify-between active:bg-fill ${controlClasses(field.error)}`}
         >
           <AppText size="body">{shown}</AppText>
           <Icon name={mode === 'date' ? 'calendar-blank-outline' : 'clock-outline'} tone="secondary" />
-        </Pressable>
+        </Tappable>
         {optional && !!value && (
           <IconButton
             icon="close"
@@ -55,7 +56,7 @@ export function DateTimeField({ mode, value, onChange, min, max, optional, ...fi
             onPress={() => onChange('')}
           />
         )}
-      </View>
+      </Box>
       {picker && Platform.OS === 'android' && (
         <DateTimePicker
           {...picker}

@@ -1,12 +1,14 @@
-import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
-import { Dialog } from 'react-native-paper';
+import { useId, useLayoutEffect, type ReactElement, type ReactNode } from 'react';
+import { Modal, ScrollView } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+import { createStore } from 'zustand/vanilla';
 
-import { CORNERS } from '@/constants/theme';
-import { usePalette } from '@/src/hooks/usePalette';
+import { SCRIM } from '@/constants/theme';
 
 import { AppText } from './AppText';
-import { usePaperLook } from './paperLook';
+import { Box } from './base/Box';
+import { KeyboardRoom } from './base/KeyboardRoom';
 import { TokenScope } from './TokenScope';
 
 interface Props {
@@ -15,37 +17,59 @@ interface Props {
   children: ReactNode;
 }
 
-/** Paper's dialog inside a Modal, which holds the keyboard's focus and answers Escape and Android's Back. */
-export function DialogFrame({ title, onClose, children }: Props): ReactElement {
-  const { page, rule } = usePalette();
-  const box = {
-    backgroundColor: page,
-    borderColor: rule,
-    borderWidth: 1,
-    borderRadius: CORNERS.dialog,
-    marginHorizontal: 0,
-  };
+/** In the order in which they opened. */
+const openDialogs = createStore<ReadonlyMap<string, Props>>(() => new Map());
+
+/** Shows its content as a dialog for as long as it is mounted. */
+export function DialogFrame(props: Props): null {
+  const id = useId();
+  useLayoutEffect(() => openDialogs.setState((open) => new Map(open).set(id, props), true), [id, props]);
+  useLayoutEffect(
+    () => () => openDialogs.setState((open) => new Map([...open].filter(([key]) => key !== id)), true),
+    [id],
+  );
+  return null;
+}
+
+/**
+ * One Modal for all dialogs, because an iPhone presents no second one beside the first. It holds the keyboard's focus
+ * and answers Escape and Android's Back. Dialogs below the top one are hidden, and keep their state.
+ */
+export function DialogHost(): ReactElement | null {
+  const dialogs = [...useStore(openDialogs)];
+  const { top, bottom } = useSafeAreaInsets();
+  const front = dialogs.at(-1)?.[1];
+  if (!front) return null;
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
+      aria-label={front.title}
+      onRequestClose={front.onClose}
+    >
       <TokenScope>
-        <KeyboardAvoidingView behavior="padding" className="flex-1">
-          <View className="flex-1">
-            {/* Not dismissed by the scrim: the second tap of a double tap would land there. */}
-            <Dialog
-              visible
-              dismissable={false}
-              theme={usePaperLook()}
-              style={[box, { alignSelf: 'center', width: '92%', maxWidth: 420, maxHeight: '90%' }]}
-            >
-              <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-3 px-5 pb-5">
-                <AppText heading={2} size="title" face="title">
-                  {title}
-                </AppText>
-                {children}
-              </ScrollView>
-            </Dialog>
-          </View>
-        </KeyboardAvoidingView>
+        <KeyboardRoom>
+          <Box
+            className="flex-1 items-center justify-center px-page"
+            style={{ backgroundColor: SCRIM, paddingTop: top + 16, paddingBottom: bottom + 16 }}
+          >
+            {dialogs.map(([id, dialog]) => (
+              <Box
+                key={id}
+                className={`w-full max-w-[420px] shrink overflow-hidden rounded-dialog border border-outline bg-page ${dialog === front ? '' : 'hidden'}`}
+              >
+                <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-3 p-5">
+                  <AppText heading={2} size="title" face="title">
+                    {dialog.title}
+                  </AppText>
+                  {dialog.children}
+                </ScrollView>
+              </Box>
+            ))}
+          </Box>
+        </KeyboardRoom>
       </TokenScope>
     </Modal>
   );

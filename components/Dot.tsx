@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+
+import { Box } from './base/Box';
 
 /** A category's colour. */
 export function Dot({ colour }: { colour: string }): ReactElement {
-  return <View className="h-3 w-3 rounded-full" style={{ backgroundColor: colour }} />;
+  return <Box className="h-3 w-3 rounded-full" style={{ backgroundColor: colour }} />;
 }

@@ -1,8 +1,8 @@
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
 
 import { useAction } from '@/src/hooks/useAction';
-import type { EditorExit } from '@/src/hooks/useEditorExit';
+import { useUnsavedReport, type EditorExit } from '@/src/hooks/useEditorExit';
 import { useTranslate } from '@/src/hooks/useTranslate';
 
 import { Button } from './Button';
@@ -16,8 +16,10 @@ interface Props<Input extends FieldValues, Values> {
   exit: EditorExit;
   /** Gives the record's id, or null if it was not saved. */
   store: (values: Values) => Promise<string | null>;
-  /** Gives whether the record has gone from the list. */
-  remove?: () => Promise<boolean>;
+  /** Gives whether the record has gone from the list. It may save the form with some values changed instead. */
+  remove?: (saveForm: (changes: Partial<Values>) => Promise<boolean>) => Promise<boolean>;
+  /** Another form that stands in this one's place for now. */
+  cover?: ReactElement | null;
   children: ReactNode;
 }
 
@@ -29,30 +31,39 @@ export function EditorScreen<Input extends FieldValues, Values>({
   exit,
   store,
   remove,
+  cover,
   children,
 }: Props<Input, Values>): ReactElement {
   const t = useTranslate();
   const { isDirty, errors } = useFormState({ control: form.control });
-  const { onUnsaved, onBack, onDone } = exit;
-  useEffect(() => onUnsaved?.(isDirty), [onUnsaved, isDirty]);
+  useUnsavedReport(form, exit, !!cover);
 
-  const save = useAction(
-    form.handleSubmit(async (values) => {
-      const id = await store(values);
-      if (id) onDone(id);
-    }),
+  async function submit(changes: Partial<Values> = {}): Promise<string | null> {
+    let id: string | null = null;
+    await form.handleSubmit(async (values) => (id = await store({ ...values, ...changes })))();
+    return id;
+  }
+  const save = useAction(async () => {
+    const id = await submit();
+    if (id) exit.onDone(id);
+  });
+  const offerToDelete = useAction(
+    async () => (await remove?.(async (changes) => (await submit(changes)) !== null)) && exit.onDone(null),
   );
-  const offerToDelete = useAction(async () => (await remove?.()) && onDone(null));
 
   return (
-    <Screen
-      title={title}
-      context={context}
-      onBack={() => onBack(isDirty)}
-      footer={<SaveFooter invalid={Object.keys(errors).length > 0} onSave={save} />}
-    >
-      {children}
-      {remove && <Button look="caution" icon="trash-can-outline" label={t('common.delete')} onPress={offerToDelete} />}
-    </Screen>
+    cover ?? (
+      <Screen
+        title={title}
+        context={context}
+        onBack={() => exit.onBack(isDirty)}
+        footer={<SaveFooter invalid={Object.keys(errors).length > 0} onSave={save} />}
+      >
+        {children}
+        {remove && (
+          <Button look="caution" icon="trash-can-outline" label={t('common.delete')} onPress={offerToDelete} />
+        )}
+      </Screen>
+    )
   );
 }

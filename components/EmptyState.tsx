@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { AppText } from './AppText';
+import { Box } from './base/Box';
 import { Icon } from './Icon';
 import type { IconName } from './iconSet';
 
@@ -15,12 +15,12 @@ export function EmptyState({
   children?: ReactNode;
 }): ReactElement {
   return (
-    <View className="items-center gap-4 py-10">
+    <Box className="items-center gap-4 py-10">
       <Icon name={icon} size={48} tone="hint" />
       <AppText size="body" tone="secondary" className="text-center">
         {text}
       </AppText>
       {children}
-    </View>
+    </Box>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { Pressable } from 'react-native';
 
+import { Tappable } from './base/Tappable';
 import { Icon } from './Icon';
 import type { IconName } from './iconSet';
 
@@ -10,18 +10,19 @@ interface Props {
   onPress: () => void;
   size?: number;
   disabled?: boolean;
+  repeats?: boolean;
 }
 
-export function IconButton({ icon, label, onPress, size = 28, disabled = false }: Props): ReactElement {
+export function IconButton({ icon, label, onPress, size = 28, disabled = false, repeats }: Props): ReactElement {
   return (
-    <Pressable
-      role="button"
-      aria-label={label}
+    <Tappable
+      label={label}
       disabled={disabled}
-      onPress={() => onPress()}
+      repeats={repeats}
+      onPress={onPress}
       className="h-target w-target items-center justify-center rounded-full active:bg-fill"
     >
       <Icon name={icon} size={size} tone={disabled ? 'outline' : 'ink'} />
-    </Pressable>
+    </Tappable>
   );
 }

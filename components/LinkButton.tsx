@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { Pressable } from 'react-native';
 
 import { AppText, type TextTone } from './AppText';
+import { Tappable } from './base/Tappable';
 
 export function LinkButton({
   label,
@@ -13,14 +13,13 @@ export function LinkButton({
   tone?: TextTone;
 }): ReactElement {
   return (
-    <Pressable
-      role="button"
-      onPress={() => onPress()}
+    <Tappable
+      onPress={onPress}
       className="min-h-target min-w-target max-w-full justify-center self-start active:opacity-60"
     >
       <AppText face="title" tone={tone} className="underline">
         {label}
       </AppText>
-    </Pressable>
+    </Tappable>
   );
 }

@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
 
 import { AppText } from './AppText';
+import { Box } from './base/Box';
+import { Tappable } from './base/Tappable';
 import { Icon } from './Icon';
 import type { IconName } from './iconSet';
 
@@ -30,30 +31,36 @@ export function ListRow({
   onPress,
 }: Props): ReactElement {
   const tone = danger ? 'danger' : 'ink';
-  const Body = onPress ? Pressable : View;
+  const layout = 'min-h-target flex-1 flex-row items-center gap-2.5';
+  const content = (
+    <>
+      {icon && (
+        <Box
+          className="h-[34px] w-[34px] items-center justify-center rounded-full border-2 border-fill bg-fill"
+          style={colour ? { borderColor: colour } : undefined}
+        >
+          <Icon name={icon} size={18} tone={tone} />
+        </Box>
+      )}
+      <Box className="flex-1">
+        <AppText size="body" face="label" tone={tone}>
+          {title}
+        </AppText>
+        {!!detail && <AppText tone="secondary">{detail}</AppText>}
+      </Box>
+      {onPress && !aside && <Icon name="chevron-right" tone="hint" />}
+    </>
+  );
   return (
-    <View className={`flex-row items-center gap-2 ${ruled ? 'border-b border-rule py-1.5' : ''}`}>
-      <Body
-        {...(onPress && { role: 'button', onPress: () => onPress() })}
-        className={`min-h-target flex-1 flex-row items-center gap-2.5 ${onPress ? 'active:bg-fill' : ''}`}
-      >
-        {icon && (
-          <View
-            className="h-[34px] w-[34px] items-center justify-center rounded-full border-2 border-fill bg-fill"
-            style={colour ? { borderColor: colour } : undefined}
-          >
-            <Icon name={icon} size={18} tone={tone} />
-          </View>
-        )}
-        <View className="flex-1">
-          <AppText size="body" face="label" tone={tone}>
-            {title}
-          </AppText>
-          {!!detail && <AppText tone="secondary">{detail}</AppText>}
-        </View>
-        {onPress && !aside && <Icon name="chevron-right" tone="hint" />}
-      </Body>
+    <Box className={`flex-row items-center gap-2 ${ruled ? 'border-b border-rule py-1.5' : ''}`}>
+      {onPress ? (
+        <Tappable onPress={onPress} className={`${layout} active:bg-fill`}>
+          {content}
+        </Tappable>
+      ) : (
+        <Box className={layout}>{content}</Box>
+      )}
       {aside}
-    </View>
+    </Box>
   );
 }

@@ -9,7 +9,7 @@ export function ProgressLine({ share, colour }: { share: number | 'busy'; colour
     <Bar
       {...(share === 'busy' ? { indeterminate: true } : { progress: share })}
       width={null}
-      height={6}
+      height={4}
       animated={false}
       borderWidth={0}
       color={colour ?? ink}

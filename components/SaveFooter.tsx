@@ -1,12 +1,20 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import { useTranslate } from '@/src/hooks/useTranslate';
 
 import { AppText } from './AppText';
+import { Box } from './base/Box';
 import { Button } from './Button';
 
+interface Props {
+  invalid: boolean;
+  onSave: () => void;
+  /** A lesser button beside Save. */
+  children?: ReactNode;
+}
+
 /** The field with the error may be scrolled out of view, so a refused save says so here too. */
-export function SaveFooter({ invalid, onSave }: { invalid: boolean; onSave: () => void }): ReactElement {
+export function SaveFooter({ invalid, onSave, children }: Props): ReactElement {
   const t = useTranslate();
   return (
     <>
@@ -15,7 +23,12 @@ export function SaveFooter({ invalid, onSave }: { invalid: boolean; onSave: () =
           {t('form.checkFields')}
         </AppText>
       )}
-      <Button label={t('common.save')} onPress={onSave} />
+      <Box className="flex-row flex-wrap gap-2">
+        {children}
+        <Box className="max-w-full grow">
+          <Button label={t('common.save')} onPress={onSave} />
+        </Box>
+      </Box>
     </>
   );
 }

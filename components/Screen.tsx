@@ -1,17 +1,22 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTranslate } from '@/src/hooks/useTranslate';
 
 import { AppText } from './AppText';
+import { Box } from './base/Box';
+import { KeyboardRoom } from './base/KeyboardRoom';
 import { IconButton } from './IconButton';
+import { ToastBar } from './ToastBar';
 
 interface Props {
   title: string;
   context?: string;
   onBack?: () => void;
+  /** Controls beside the title. */
+  aside?: ReactNode;
   wide?: boolean;
   /** For a screen without the tab bar, which otherwise keeps clear of the home bar. */
   standalone?: boolean;
@@ -24,6 +29,7 @@ export function Screen({
   title,
   context,
   onBack,
+  aside,
   wide = false,
   standalone = false,
   footer,
@@ -34,37 +40,39 @@ export function Screen({
   const focused = useIsFocused();
   const column = `w-full self-center px-page ${wide ? 'max-w-wide' : 'max-w-form'}`;
   return (
-    <KeyboardAvoidingView behavior="padding" className="flex-1">
+    <KeyboardRoom>
       {/* A browser keeps other tabs' screens in the page, where the keyboard would reach them. */}
-      <View
+      <Box
         role="main"
         className={`flex-1 bg-page ${focused ? '' : 'web:[content-visibility:hidden]'}`}
         style={{ paddingTop: top, paddingLeft: left, paddingRight: right, paddingBottom: standalone ? bottom : 0 }}
       >
-        <View className="border-b border-rule">
-          <View className={`min-h-[64px] flex-row items-center py-2 ${column}`}>
+        <Box className="border-b border-rule">
+          <Box className={`min-h-[64px] flex-row items-center py-2 ${column}`}>
             {onBack && (
-              <View className="-ml-2.5">
+              <Box className="-ml-2.5">
                 <IconButton icon="chevron-left" label={t('common.back')} onPress={onBack} />
-              </View>
+              </Box>
             )}
-            <View className="flex-1">
+            <Box className="flex-1">
               <AppText heading={1} size="title" face="title">
                 {title}
               </AppText>
               {!!context && <AppText tone="secondary">{context}</AppText>}
-            </View>
-          </View>
-        </View>
+            </Box>
+            {aside}
+          </Box>
+        </Box>
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName={`gap-3 pb-8 pt-page ${column}`}>
           {children}
         </ScrollView>
+        {focused && <ToastBar />}
         {!!footer && (
-          <View className="border-t border-rule">
-            <View className={`gap-2 pb-4 pt-2.5 ${column}`}>{footer}</View>
-          </View>
+          <Box className="border-t border-rule">
+            <Box className={`gap-2 pb-4 pt-2.5 ${column}`}>{footer}</Box>
+          </Box>
         )}
-      </View>
-    </KeyboardAvoidingView>
+      </Box>
+    </KeyboardRoom>
   );
 }

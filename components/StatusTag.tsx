@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { useTranslate } from '@/src/hooks/useTranslate';
 import { isRated, type Status, type Unrated } from '@/src/rules/monthStatus';
 
 import { AppText } from './AppText';
+import { Box } from './base/Box';
 import { Icon } from './Icon';
 
 const LOOKS = {
@@ -16,14 +16,19 @@ const LOOKS = {
 
 export function StatusTag({ status }: { status: Status | Unrated }): ReactElement {
   const label = useTranslate()(`status.${status}`);
-  if (!isRated(status)) return <AppText tone="hint">{label}</AppText>;
-  const { icon, box, tone } = LOOKS[status];
-  return (
-    <View className={`max-w-full flex-row items-center gap-1 rounded-group border px-2 ${box}`}>
-      <Icon name={icon} size={14} tone={tone} />
-      <AppText face="label" tone={tone} className="shrink">
+  if (!isRated(status))
+    return (
+      <AppText size="small" tone="secondary" className="shrink">
         {label}
       </AppText>
-    </View>
+    );
+  const { icon, box, tone } = LOOKS[status];
+  return (
+    <Box className={`max-w-full flex-row items-center gap-1 rounded-group border px-2 py-px ${box}`}>
+      <Icon name={icon} size={14} tone={tone} />
+      <AppText size="small" face="label" tone={tone} className="shrink">
+        {label}
+      </AppText>
+    </Box>
   );
 }

@@ -1,29 +1,27 @@
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
 
 import { AppText } from './AppText';
+import { Box } from './base/Box';
+import { Tappable } from './base/Tappable';
+import { FieldNote } from './Field';
 import { Toggle } from './Toggle';
 
 interface Props {
   label: string;
   hint?: string;
+  error?: string;
   value: boolean;
   onChange: (value: boolean) => void;
 }
 
-export function SwitchRow({ label, hint, value, onChange }: Props): ReactElement {
+export function SwitchRow({ label, hint, error, value, onChange }: Props): ReactElement {
   return (
-    <View className="flex-row items-center gap-3">
-      <Pressable
-        accessible={false}
-        tabIndex={-1}
-        onPress={() => onChange(!value)}
-        className="min-h-target flex-1 justify-center"
-      >
+    <Box className="flex-row items-center gap-3">
+      <Tappable silent onPress={() => onChange(!value)} className="min-h-target flex-1 justify-center">
         <AppText size="body">{label}</AppText>
-        {!!hint && <AppText tone="hint">{hint}</AppText>}
-      </Pressable>
+        <FieldNote hint={hint} error={error} />
+      </Tappable>
       <Toggle name={label} value={value} onChange={onChange} />
-    </View>
+    </Box>
   );
 }

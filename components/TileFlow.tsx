@@ -1,9 +1,11 @@
 import { Children, type ReactElement, type ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 
 import { useAfterPaint } from '@/src/hooks/useAfterPaint';
 
-const TALL_TILE = 220;
+import { Box } from './base/Box';
+
+const LOW_TILE = 90;
 const NARROWEST_TILE = 340;
 const MOST_COLUMNS = 3;
 
@@ -11,18 +13,18 @@ const MOST_COLUMNS = 3;
 export function TileFlow({ children }: { children: ReactNode }): ReactElement {
   const { width, height, fontScale } = useWindowDimensions();
   const columns = Math.max(1, Math.min(MOST_COLUMNS, Math.floor(width / (NARROWEST_TILE * fontScale))));
-  const inFirstFrame = useAfterPaint(Infinity, columns * Math.ceil(height / TALL_TILE));
+  const inFirstFrame = useAfterPaint(Infinity, columns * Math.ceil(height / LOW_TILE));
   return (
-    <View className="-m-1 flex-row flex-wrap">
+    <Box className="-mx-page flex-row flex-wrap">
       {Children.map(
         children,
         (tile, index) =>
           index < inFirstFrame && (
-            <View className="p-1" style={{ width: `${100 / columns}%` }}>
+            <Box className="px-page" style={{ width: `${100 / columns}%` }}>
               {tile}
-            </View>
+            </Box>
           ),
       )}
-    </View>
+    </Box>
   );
 }

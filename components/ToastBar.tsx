@@ -1,5 +1,4 @@
 import { type ReactElement } from 'react';
-import { View } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { useStore } from 'zustand';
 
@@ -9,44 +8,46 @@ import { useAfterPaint } from '@/src/hooks/useAfterPaint';
 import { useTranslate } from '@/src/hooks/useTranslate';
 
 import { AppText } from './AppText';
+import { Box } from './base/Box';
 import { LinkButton } from './LinkButton';
 import { usePaperLook } from './paperLook';
 
-const UNDO_MS = 5000;
-// Clear of a form's Save button, so that the second tap of a double tap cannot land on Undo.
-const ABOVE_FOOTER = LAYOUT.tabBar + 72;
-
+/** It takes its room from the end of the page's scroll area, so it covers nothing and moves nothing. */
 export function ToastBar(): ReactElement | null {
   const t = useTranslate();
   const look = usePaperLook();
-  // The updated card is drawn first.
+  // What the change did is drawn first.
   const toast = useAfterPaint(useStore(currentToast), null);
   if (!toast) return null;
-  const { serial, message, undo } = toast;
-  const whileCurrent = (action?: () => void) => (): void => {
+  const { message, undo } = toast;
+  const takeBack = (): void => {
     if (currentToast.getState() !== toast) return;
     hideToast();
-    action?.();
+    undo?.();
   };
   return (
     <Snackbar
-      key={serial}
       visible
       role="status"
-      duration={UNDO_MS}
-      onDismiss={whileCurrent()}
+      duration={Infinity}
+      onDismiss={hideToast}
       elevation={0}
       theme={look}
-      wrapperStyle={{ bottom: ABOVE_FOOTER, alignItems: 'center', paddingHorizontal: LAYOUT.pagePadding }}
+      wrapperStyle={{
+        position: 'relative',
+        alignItems: 'center',
+        paddingBottom: 6,
+        paddingHorizontal: LAYOUT.pagePadding,
+      }}
       style={{ width: '100%', maxWidth: LAYOUT.formWidth, borderRadius: CORNERS.tile }}
       contentStyle={{ marginVertical: 4 }}
     >
-      <View className="min-h-target flex-row flex-wrap items-center gap-x-3">
+      <Box className="min-h-target flex-row flex-wrap content-center items-center gap-x-3">
         <AppText tone="page" className="shrink grow basis-[8rem]">
           {message}
         </AppText>
-        {undo && <LinkButton tone="page" label={t('common.undo')} onPress={whileCurrent(undo)} />}
-      </View>
+        {undo && <LinkButton tone="page" label={t('common.undo')} onPress={takeBack} />}
+      </Box>
     </Snackbar>
   );
 }

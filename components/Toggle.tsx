@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
 import { Switch } from 'react-native-paper';
 
 import { usePalette } from '@/src/hooks/usePalette';
 
+import { Box } from './base/Box';
+import { Tappable } from './base/Tappable';
 import { usePaperLook } from './paperLook';
 
 interface Props {
@@ -15,9 +16,7 @@ interface Props {
 export function Toggle({ name, value, onChange }: Props): ReactElement {
   const { ink, outline, rule } = usePalette();
   return (
-    <View className="min-h-target min-w-target items-center justify-center">
-      {/* Widens the target for a thumb. Screen readers and the keyboard use the switch itself. */}
-      <Pressable accessible={false} tabIndex={-1} onPress={() => onChange(!value)} className="absolute inset-0" />
+    <Box className="min-h-target min-w-target items-center justify-center web:z-0">
       <Switch
         aria-label={name}
         value={value}
@@ -26,6 +25,8 @@ export function Toggle({ name, value, onChange }: Props): ReactElement {
         thumbColor={value ? ink : outline}
         trackColor={{ false: rule, true: outline }}
       />
-    </View>
+      {/* Widens the target for a thumb. On a phone it lies on top, because the switch itself would take a double tap. */}
+      <Tappable silent onPress={() => onChange(!value)} className="absolute inset-0 web:-z-10" />
+    </Box>
   );
 }

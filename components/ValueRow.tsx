@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { AppText } from './AppText';
+import { Box } from './base/Box';
 
 export function ValueRow({
   label,
@@ -13,12 +13,12 @@ export function ValueRow({
   children?: ReactNode;
 }): ReactElement {
   return (
-    <View className="flex-row flex-wrap items-center justify-end gap-x-3 gap-y-1">
+    <Box className="flex-row flex-wrap items-center justify-end gap-x-3 gap-y-1">
       <AppText tone="secondary" className="grow">
         {label}
       </AppText>
       <AppText face="title">{value}</AppText>
       {children}
-    </View>
+    </Box>
   );
 }

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { useToday } from '@/src/hooks/useToday';
 import { useTranslate } from '@/src/hooks/useTranslate';
 import { yearOf } from '@/src/rules/calendar';
 
 import { AppText } from './AppText';
+import { Box } from './base/Box';
 import { Field } from './Field';
 import { IconButton } from './IconButton';
 
@@ -22,18 +22,19 @@ export function YearField({ value, onChange, text = String(value) }: Props): Rea
   const thisYear = yearOf(useToday());
   return (
     <Field label={t('common.year')}>
-      <View className="flex-row items-center justify-between rounded-tile border border-outline">
-        <IconButton icon="chevron-left" label={t('common.previousYear')} onPress={() => onChange(value - 1)} />
+      <Box className="flex-row items-center justify-between rounded-tile border border-outline">
+        <IconButton repeats icon="chevron-left" label={t('common.previousYear')} onPress={() => onChange(value - 1)} />
         <AppText role="status" size="body" face="title">
           {text}
         </AppText>
         <IconButton
+          repeats
           icon="chevron-right"
           label={t('common.nextYear')}
           disabled={value >= thisYear}
           onPress={() => onChange(value + 1)}
         />
-      </View>
+      </Box>
     </Field>
   );
 }

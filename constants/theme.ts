@@ -37,7 +37,7 @@ export const TYPEFACES = { book: 'Poppins-400', label: 'Poppins-500', title: 'Po
 export const ICON_TYPEFACE = 'pasture-icons';
 
 /** Size and line height. */
-export const TEXT_SIZES = { caption: [14, 20], body: [16, 24], title: [20, 28], count: [26, 34] };
+export const TEXT_SIZES = { small: [13, 18], caption: [14, 20], body: [16, 24], title: [20, 28], count: [26, 34] };
 
 export const CORNERS = { tile: 8, group: 12, dialog: 26 };
 

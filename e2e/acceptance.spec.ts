@@ -53,7 +53,7 @@ test('6. At risk', async ({ farmer }) => {
   await farmer.sees('At most 20 days possible.');
   await farmer.log({ date: '2027-07-09', until: '2027-07-14' });
   await farmer.seesCard('Dairy cows', '14 of 26 days, At risk, 12 days left');
-  await farmer.sees('12 more days needed, none to spare');
+  await farmer.sees('12 outings to go, none to spare');
   await farmer.sees("This month's minimum is at risk: Dairy cows");
   await expect(farmer.role('tab', 'Dashboard')).toContainText('1');
 });
@@ -79,19 +79,26 @@ test('8. PDF export', async ({ farmer }) => {
   await farmer.open('2027-01-06', { categories: [COWS, HEIFERS], entries }, { premium: true });
   await farmer.tap(/^Reports/);
   await farmer.choose('Summer');
-  await farmer.sees('24/26');
+  await farmer.sees('24/19');
   const { name, pages } = await printReport(farmer);
   const text = pages.join('\n').replace(/\s+/g, ' ');
   const months = (...results) =>
     ['May', 'June', 'July', 'August', 'September', 'October']
-      .map((month, index) => `${month} 2026 ${results[index].replace(' ', ' 26 days, pasture ')}`)
+      .map((month, index) => `${month} 2026 ${results[index].replace(' ', ' ')}`)
       .join(' ');
   expect(name).toBe('Outing-journal-Sonnenhof-Summer-2026');
   expect(text).toContain('Summer 2026 · Valley area · Printed on 06.01.2027');
   expect(text).toContain(
-    months('31 Met', '30 Met', '24 Missed 7 yard days for heavy rain', '31 Met', '30 Met', '31 Met'),
+    months(
+      '31 26 Met',
+      '30 26 Met',
+      '24 19 Met 26 less 7 yard days for heavy rain',
+      '31 26 Met',
+      '30 26 Met',
+      '31 26 Met',
+    ),
   );
-  expect(text).toContain(months('26 Met', '30 Met', '31 Met', '31 Met', '30 Met', '10 Missed'));
+  expect(text).toContain(months('26 26 Met', '30 26 Met', '31 26 Met', '31 26 Met', '30 26 Met', '10 26 Missed'));
   expect(text).toContain('25.07.2026 Yard 620 m Exercise yard Heavy rain');
   expect(text).not.toMatch(/30\.04\.2026|01\.11\.2026/);
 });

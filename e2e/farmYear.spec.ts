@@ -53,8 +53,8 @@ test('a farm year, from a start in mid-July to the next June', async ({ farmer }
       reason: 'Heavy rain',
     });
     await farmer.log({ categories: ['Sheep'], location: 'Lower meadow', date: '2027-08-10', until: '2027-08-16' });
-    await expect(farmer.card('Dairy cows')).toContainText('and 7 yard days for heavy rain');
-    await farmer.seesCard('Dairy cows', '9 of 26 days, Missed');
+    await expect(farmer.card('Dairy cows')).toContainText('26 less 7 yard days for heavy rain');
+    await farmer.seesCard('Dairy cows', '9 of 19 days, On track');
     await expect(farmer.button('Add earlier days?')).toHaveCount(1);
   });
 
@@ -71,7 +71,7 @@ test('a farm year, from a start in mid-July to the next June', async ({ farmer }
     });
     await farmer.tab('Categories and locations');
     await farmer.tab('Categories');
-    await farmer.role('switch', 'Archived: Sheep').click();
+    await farmer.archive('Sheep');
     await farmer.tab('Dashboard');
     await expect(farmer.card('Sheep')).toBeHidden();
     await logUsualDays('2027-10-13', '2027-10-31');
@@ -106,15 +106,15 @@ test('a farm year, from a start in mid-July to the next June', async ({ farmer }
   await test.step('the inspector gets last summer, sheep included', async () => {
     await farmer.tap(/^Reports/);
     await farmer.tap('Previous year');
-    await farmer.sees('24/26');
+    await farmer.sees('24/19');
     const text = (await printReport(farmer)).pages.join(' ').replace(/\s+/g, ' ');
-    const months = [...text.matchAll(/[A-Z]\w+ 2027 (\d+) 26 days, pasture (Met|Missed|Archived|Not recorded)/g)].map(
+    const months = [...text.matchAll(/[A-Z]\w+ 2027 (\d+) \S+ (Met|Missed|Not recorded)/g)].map(
       ([, days, status]) => `${days} ${status}`,
     );
     expect(months).toEqual([
-      ...['0 Not recorded', '0 Not recorded', '31 Met', '24 Missed', '30 Met', '31 Met'],
+      ...['0 Not recorded', '0 Not recorded', '31 Met', '24 Met', '30 Met', '31 Met'],
       ...['0 Not recorded', '30 Met', '31 Met', '31 Met', '30 Met', '0 Missed'],
-      ...['0 Not recorded', '0 Not recorded', '31 Archived', '31 Archived', '30 Archived', '12 Archived'],
+      ...['0 Not recorded', '0 Not recorded', '31 Met', '31 Met', '30 Met', '12 Met'],
     ]);
   });
 });

@@ -4,23 +4,20 @@ import { expect, test } from './support/test';
 
 test('a name is unique, archived ones included', async ({ farmer }) => {
   await farmer.open('2027-07-20', {}, { path: '/categories' });
-  await farmer.role('switch', 'Archived: Dairy cows').click();
-  await farmer.sees('0 in use · 1 archived');
+  await farmer.archive('Dairy cows');
+  await farmer.sees('0 active · 1 archived');
   await farmer.tap('Add category');
   await farmer.saveCategory(' dairy COWS ');
   await farmer.sees('This name is already in the list');
 });
 
-test('for pigs the minimum must be picked, and every day is one', async ({ farmer }) => {
+test('pigs start with every day', async ({ farmer }) => {
   await farmer.open('2027-07-01', { categories: [] });
   await farmer.tap('Add your first animal category');
   await farmer.choose('Pigs');
   await farmer.sees('the programme asks for an outing every day');
   await farmer.saveCategory('Sows');
-  await farmer.sees('Choose the minimum that applies.');
-  await farmer.choose('Every day');
-  await farmer.tap('Save');
-  await farmer.seesCard('Sows', '0 of 31 days, At risk');
+  await farmer.seesCard('Sows', '0 of 31 days, On track');
   await farmer.log({ location: 'Yard' });
   await farmer.seesCard('Sows', '1 of 31 days, On track');
 });
@@ -29,6 +26,8 @@ test('an edit changes the minimum from this year on, and the wheel gives any col
   await farmer.open('2027-01-06', {}, { path: '/categories' });
   await farmer.tap(/^Dairy cows/);
   await farmer.choose(/^Pasture contribution/);
+  await farmer.choose('Sheep');
+  await farmer.choose('Cattle');
   await farmer.field('Head count').fill('24');
   await farmer.tap('Colour wheel');
   await expect(farmer.role('radio', 'Green')).toBeChecked();
@@ -54,14 +53,16 @@ test('deleting a category says how many entries go with it and offers the archiv
     { path: '/categories' },
   );
   await farmer.tap(/^Dairy cows/);
+  await farmer.field('Name').fill('Dairy cows, sold');
   await farmer.tap('Delete');
   await farmer.sees('Its 3 entries are deleted with it');
   await farmer.answer('Archive instead');
-  await farmer.sees('1 in use · 1 archived');
-  await farmer.tap(/^Dairy cows/);
+  await farmer.answer('Archive');
+  await farmer.sees('1 active · 1 archived');
+  await farmer.tap(/^Dairy cows, sold/);
   await farmer.tap('Delete');
   await farmer.answer('Delete');
-  await farmer.sees('1 in use · 0 archived');
+  await farmer.sees('1 active · 0 archived');
   expect((await farmer.exportAll()).entries).toEqual([]);
 });
 
@@ -75,7 +76,7 @@ test('a used location can only be archived, and is then no longer offered', asyn
   await farmer.tap(/^Yard/);
   await farmer.tap('Delete');
   await farmer.answer('Delete');
-  await farmer.sees('0 in use · 1 archived');
+  await farmer.sees('0 active · 1 archived');
   await farmer.tab('Log an outing');
   await expect(farmer.role('radiogroup', 'Location')).toHaveText(/^\W*Add location$/);
 });
@@ -95,11 +96,7 @@ test("typed text is not lost without a question, also on the browser's Back", as
 
 test('the second tap of a double tap cannot answer a dialog', async ({ farmer }) => {
   await farmer.open('2027-07-20', { entries: [entry('2027-07-01')] }, { path: '/categories/edit?id=cows' });
-  await farmer.button('Delete').waitFor();
-  await farmer.page.clock.pauseAt('2027-07-20T12:00Z');
-  await farmer.button('Delete').dispatchEvent('click');
-  await farmer.dialog().getByRole('button', { name: 'Delete' }).click({ force: true });
-  await farmer.page.clock.resume();
+  await farmer.doubleTap(farmer.button('Delete'));
   await farmer.answer('Cancel');
   expect((await farmer.exportAll()).entries).toHaveLength(1);
 });

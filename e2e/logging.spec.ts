@@ -73,15 +73,12 @@ test("a double tap on a new location's Save does not save the entry behind it", 
   await farmer.tap('Add location');
   await farmer.field('Name').fill('Alp');
   await farmer.field('Altitude (m)').fill('1850');
-  await farmer.page.clock.pauseAt('2027-07-20T12:00Z');
-  await farmer.button('Save').dispatchEvent('click');
+  await farmer.doubleTap(farmer.button('Save'));
   await farmer.seesScreen('New entry');
-  await farmer.button('Save').click({ force: true });
-  await farmer.page.clock.resume();
   expect((await farmer.exportAll()).entries).toEqual([]);
 });
 
-test('the plus opens afresh with the last save, and the kind follows the location until it is picked', async ({
+test('the plus opens afresh with the last save, and the kind follows the location also after it was picked', async ({
   farmer,
 }) => {
   await farmer.open('2027-07-20', {
@@ -89,7 +86,7 @@ test('the plus opens afresh with the last save, and the kind follows the locatio
     locations: [MEADOW, YARD, location('forest', 'Forest', { type: 'other' })],
   });
   await farmer.log({ categories: ['Heifers'], location: 'Yard', date: '2027-07-02', reason: 'Heavy rain' });
-  await farmer.sees('and 1 yard day for heavy rain');
+  await farmer.sees('26 less 1 yard day for heavy rain');
   await farmer.tab('Log an outing');
   await expect(farmer.field('Date')).toHaveValue('2027-07-20');
   await expect(farmer.page.getByRole('checkbox', { checked: true })).toHaveText(/Heifers/);
@@ -98,7 +95,14 @@ test('the plus opens afresh with the last save, and the kind follows the locatio
   await expect(farmer.role('radio', 'Pasture')).toBeChecked();
   await farmer.choose('Exercise yard');
   await farmer.choose('Lower meadow');
+  await farmer.choose('Pasture');
+  await farmer.choose('Yard');
   await expect(farmer.role('radio', 'Exercise yard')).toBeChecked();
+  await farmer.choose('Pasture');
+  await farmer.tap('Save');
+  await farmer.sees('Yard is an exercise yard, but this would count as a pasture day.');
+  await farmer.answer('Cancel');
+  await farmer.seesScreen('New entry');
 });
 
 test('several days skips what is there, says so, and is undone as one', async ({ farmer }) => {

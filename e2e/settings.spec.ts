@@ -72,7 +72,9 @@ test('the entry limit opens the Paywall, a store error changes nothing, and a la
   await expect(farmer.field('First day')).toHaveValue('2027-07-19');
   await farmer.tap('Save');
   await farmer.seesCard('Dairy cows', '20 of 26');
-  await expect(farmer.role('img', /^Dairy cows\. May: 31 of 26 days, a year before 0; June: 30 of 26/)).toBeVisible();
+  await expect(
+    farmer.role('img', /^Dairy cows\. May: 31 of 26 days, Met, a year before 0 of 26 days, Missed; June: 30 of 26/),
+  ).toBeVisible();
 
   await setStore(farmer, { premium: false });
   await farmer.reload();

@@ -43,14 +43,16 @@ test('records from a newer version are left alone', async ({ farmer }) => {
   const before = await farmer.stored();
   await farmer.page.evaluate(
     () =>
-      new Promise((done) => (indexedDB.open('pasture-log', 2).onsuccess = ({ target }) => done(target.result.close()))),
+      new Promise(
+        (done) => (indexedDB.open('pasture-log', 99).onsuccess = ({ target }) => done(target.result.close())),
+      ),
   );
   await farmer.reload();
   await farmer.sees('saved by a newer version');
   expect(await farmer.stored()).toEqual(before);
 });
 
-test('unreadable records give an error screen, and open again once they can be read', async ({ farmer }) => {
+test('an unreadable month has no status, and opens again once it can be read', async ({ farmer }) => {
   await farmer.open('2027-07-20', { entries: everyDay('2027-07-01', '2027-07-03') });
   const swapMonth = (text) =>
     farmer.page.evaluate(async (body) => {
@@ -65,9 +67,9 @@ test('unreadable records give an error screen, and open again once they can be r
     }, text);
   const whole = await swapMonth('[{"id":');
   await farmer.reload();
-  await farmer.sees('Your records have not been changed.');
+  await farmer.seesCard('Dairy cows', '0 days, Entries missing');
   expect(await swapMonth(whole)).toBe('[{"id":');
-  await farmer.tap('Try again');
+  await farmer.reload();
   await farmer.seesCard('Dairy cows', '3 of 26');
 });
 

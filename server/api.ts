@@ -4,6 +4,7 @@ import { bodyLimit } from 'hono/body-limit';
 import { cors } from 'hono/cors';
 import type * as z from 'zod/mini';
 
+import { FORMAT, FORMAT_HEADER } from '@/src/protocol/format';
 import { ERROR_STATUS, pushRequest, sessionRequest, WIRE_LIMITS, type ErrorCode } from '@/src/protocol/wire';
 
 import type { Accounts } from './accounts';
@@ -33,6 +34,11 @@ const atMost = (maxSize: number): MiddlewareHandler => bodyLimit({ maxSize, onEr
 const readJson = (context: Context): Promise<unknown> => context.req.json().catch(() => refuse('malformed'));
 const checked = <T>(schema: z.ZodMiniType<T>, body: unknown): T => schema.safeParse(body).data ?? refuse('malformed');
 
+function formatOf(context: Context): number {
+  const named = context.req.header(FORMAT_HEADER) ?? '1';
+  return /^[1-9]\d{0,3}$/.test(named) ? Number(named) : refuse('malformed');
+}
+
 export function createApi({ accounts, records, countSignUp, proxies }: Parts): Hono<Env> {
   const api = new Hono<Env>();
 
@@ -44,10 +50,15 @@ export function createApi({ accounts, records, countSignUp, proxies }: Parts): H
   };
 
   // There are no cookies, so a page from another origin can do nothing without the sync code.
-  const anyOrigin = cors({ allowHeaders: ['authorization', 'content-type'], maxAge: 7200 });
+  const anyOrigin = cors({
+    allowHeaders: ['authorization', 'content-type', FORMAT_HEADER],
+    exposeHeaders: [FORMAT_HEADER],
+    maxAge: 7200,
+  });
   for (const path of API_PATHS) {
     api.use(path, anyOrigin, (context, next) => {
       context.header('cache-control', 'no-store');
+      context.header(FORMAT_HEADER, String(FORMAT));
       return next();
     });
   }
@@ -70,13 +81,17 @@ export function createApi({ accounts, records, countSignUp, proxies }: Parts): H
     if (Array.isArray(body?.records) && body.records.length > WIRE_LIMITS.recordsPerCall) refuse('too_large');
     const pushed = checked(pushRequest, body).records;
     if (pushed.some(({ payload }) => payload.length > WIRE_LIMITS.payloadLength)) refuse('too_large');
-    return context.json(records.push(context.get('farm'), pushed));
+    return context.json(records.push(context.get('farm'), formatOf(context), pushed));
   });
 
   api.get('/sync/pull', signedIn, (context) => {
     const since = context.req.query('since') ?? '';
     return context.json(
-      records.pull(context.get('farm'), /^\d{1,15}$/.test(since) ? Number(since) : refuse('malformed')),
+      records.pull(
+        context.get('farm'),
+        formatOf(context),
+        /^\d{1,15}$/.test(since) ? Number(since) : refuse('malformed'),
+      ),
     );
   });
 

@@ -27,6 +27,7 @@ const FARM_MIGRATIONS = [
    );
    CREATE UNIQUE INDEX records_by_id ON records (farm, id);
    CREATE INDEX records_by_stamp ON records (farm, stamp);`,
+  'ALTER TABLE farms ADD COLUMN format INTEGER NOT NULL DEFAULT 1;',
 ];
 
 const DELETED_MIGRATIONS = ['CREATE TABLE deleted (token_hash TEXT PRIMARY KEY) WITHOUT ROWID;'];

@@ -3,19 +3,24 @@ import { WIRE_LIMITS, wireSize, type PullReply, type PushReply, type SealedRecor
 import type { Connection } from './databases';
 import { Refusal } from './refusal';
 
+/** `format` is the device's. A farm holds the latest that was pushed to it, and refuses a device that knows less. */
 export interface SealedRecords {
-  push(farm: number, records: readonly SealedRecord[]): PushReply;
-  pull(farm: number, since: number): PullReply;
+  push(farm: number, format: number, records: readonly SealedRecord[]): PushReply;
+  pull(farm: number, format: number, since: number): PullReply;
+}
+
+interface FarmState {
+  last_stamp: number;
+  size: number;
+  format: number;
 }
 
 type Stored = [id: string, updatedAt: string, deleted: number, payload: string, stamp: number];
 
 export function createSealedRecords(farms: Connection, now: () => number, recordsPerFarm: number): SealedRecords {
   const generation = farms.prepare<[], string>('SELECT generation FROM server').pluck();
-  const farmState = farms.prepare<[number], { last_stamp: number; size: number }>(
-    'SELECT last_stamp, size FROM farms WHERE id = ?',
-  );
-  const saveFarmState = farms.prepare('UPDATE farms SET last_stamp = ?, size = ? WHERE id = ?');
+  const farmState = farms.prepare<[number], FarmState>('SELECT last_stamp, size, format FROM farms WHERE id = ?');
+  const saveFarmState = farms.prepare('UPDATE farms SET last_stamp = ?, size = ?, format = ? WHERE id = ?');
   const storedAt = farms
     .prepare<[number, string], string>('SELECT updated_at FROM records WHERE farm = ? AND id = ?')
     .pluck();
@@ -26,9 +31,15 @@ export function createSealedRecords(farms: Connection, now: () => number, record
     )
     .raw();
 
-  function push(farm: number, records: readonly SealedRecord[]): PushReply {
+  function stateFor(farm: number, format: number): FarmState {
     const state = farmState.get(farm);
     if (!state) throw new Refusal('unauthorized');
+    if (format < state.format) throw new Refusal('app_outdated');
+    return state;
+  }
+
+  function push(farm: number, format: number, records: readonly SealedRecord[]): PushReply {
+    const state = stateFor(farm, format);
     let { last_stamp: stamp, size } = state;
     for (const { id, updatedAt, deleted, payload } of records) {
       const known = storedAt.get(farm, id);
@@ -39,11 +50,12 @@ export function createSealedRecords(farms: Connection, now: () => number, record
       stamp = Math.max(now(), stamp + 1);
       store.run(farm, id, stamp, updatedAt, Number(deleted), payload);
     }
-    if (stamp !== state.last_stamp) saveFarmState.run(stamp, size, farm);
+    if (stamp !== state.last_stamp || format > state.format) saveFarmState.run(stamp, size, format, farm);
     return { before: state.last_stamp, next: stamp, generation: generation.get() ?? '' };
   }
 
-  function pull(farm: number, since: number): PullReply {
+  function pull(farm: number, format: number, since: number): PullReply {
+    stateFor(farm, format);
     const rows = after.all(farm, since, WIRE_LIMITS.recordsPerCall + 1);
     const records: SealedRecord[] = [];
     let next = since;

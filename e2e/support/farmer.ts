@@ -76,8 +76,8 @@ export class Farmer {
   async fillEntry({ categories, location, date, until, reason } = {}) {
     await expect(this.role('switch', 'Several days')).toBeVisible();
     if (categories) {
-      for (const box of await this.role('checkbox').all()) {
-        const wanted = categories.includes((await box.innerText()).replace(/^\P{L}+/u, ''));
+      for (const box of await this.role('group', 'Categories').getByRole('checkbox').all()) {
+        const wanted = categories.includes(await box.innerText());
         if (wanted !== (await box.isChecked())) await box.click();
       }
     }
@@ -95,6 +95,35 @@ export class Farmer {
     await this.fillEntry(entry);
     await this.tap('Save');
     await expect(this.role('heading', 'New entry')).toBeHidden();
+  }
+
+  /** On an open form. */
+  async saveExemption({ reason, first, last }) {
+    await this.choose(reason);
+    await this.field('First day').fill(first);
+    await this.field('Last day').fill(last);
+    await this.tap('Save');
+  }
+
+  /** On the list of categories. */
+  async archive(name, lastDay?) {
+    await this.role('switch', `Archived: ${name}`).click();
+    if (lastDay) await this.field('Last day on the farm').fill(lastDay);
+    await this.answer('Archive');
+  }
+
+  /** Two taps on one spot, as a thumb makes them. */
+  async doubleTap(control, gap = 120) {
+    await control.click({ trial: true });
+    const { x, y, width, height } = await control.boundingBox();
+    await this.page.clock.pauseAt((await this.page.evaluate(() => Date.now())) + 2000);
+    await this.page.mouse.click(x + width / 2, y + height / 2);
+    for (let waited = 0; waited < gap; waited += 20) {
+      await this.page.clock.runFor(20);
+      await this.page.waitForTimeout(40);
+    }
+    await this.page.mouse.click(x + width / 2, y + height / 2);
+    await this.page.clock.resume();
   }
 
   async exportAll() {

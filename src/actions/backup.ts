@@ -25,7 +25,7 @@ export async function exportAllData(onProgress: OnProgress): Promise<void> {
     t('herd.recoveredName'),
     journal.platform.now(),
   );
-  await files.shareZip(`pasture-backup-${readToday()}`, await packBackup(backup, onProgress));
+  await files.shareZip(`pasture-backup-${readToday()}`, await packBackup(t, backup, onProgress));
 }
 
 function refusalText(t: Translate, why: RefusalCause): string {

@@ -1,53 +1,90 @@
-import { router } from 'expo-router';
-
 import { ask, type Answer } from '@/src/feedback/questions';
 import { currentTranslator } from '@/src/i18n/language';
+import { joinPhrases } from '@/src/i18n/phrases';
 import { addCategory, archiveCategory, changeCategory, deleteCategory } from '@/src/records/commands/categories';
-import { deleteLocation, saveLocation } from '@/src/records/commands/locations';
+import { addLocation, changeLocation, deleteLocation } from '@/src/records/commands/locations';
 import { journal } from '@/src/records/deviceJournal';
-import { plainLocation, type ShownCategory, type ShownLocation } from '@/src/records/roster';
-import { usageOf } from '@/src/records/usage';
-import type { CategoryValues } from '@/src/rules/forms';
+import type { ShownCategory, ShownLocation } from '@/src/records/roster';
+import { lastEntryOf, usageOf } from '@/src/records/usage';
+import { shortDate, type CalendarDate } from '@/src/rules/calendar';
+import type { CategoryValues, LocationValues } from '@/src/rules/forms';
+import { earliestDate } from '@/src/rules/limits';
+import { readToday } from '@/src/shell/clock';
 
-/** Gives the id, or null if the free tier's limit opened the Paywall. */
-export async function storeCategory(values: CategoryValues, existing?: ShownCategory): Promise<string | null> {
-  const result = await (existing ? journal.run(changeCategory(existing, values)) : journal.run(addCategory(values)));
-  if (result.outcome === 'saved') return result.id;
-  router.push('/paywall?reached=categories');
-  return null;
+import { attempt } from './change';
+
+/** Each gives the id, or null if nothing was saved. */
+export const storeCategory = (values: CategoryValues, existing?: ShownCategory): Promise<string | null> =>
+  attempt(existing ? changeCategory(existing, values) : addCategory(values));
+
+export const storeLocation = (values: LocationValues, existing?: ShownLocation): Promise<string | null> =>
+  attempt(existing ? changeLocation(existing, values) : addLocation(values));
+
+/** The animals' last day, or the day they came back. */
+function askForMove(category: ShownCategory, archived: boolean): Promise<CalendarDate | null> {
+  const t = currentTranslator();
+  const today = readToday();
+  const move = archived ? 'archive' : 'restore';
+  const lastEntry = lastEntryOf(usageOf(journal.snapshot), category.id);
+  return ask({
+    title: t(`move.${move}Title`, { name: category.label }),
+    message: joinPhrases(t(`move.${move}About`), lastEntry && t('move.lastEntry', { date: shortDate(lastEntry) })),
+    date: {
+      label: t(`move.${move}Day`),
+      confirm: t(`move.${move}`),
+      initial: today,
+      min: earliestDate(today),
+      tooEarly: t('problem.dateTooOld'),
+    },
+  });
+}
+
+export async function offerToArchiveCategory(category: ShownCategory, archived: boolean): Promise<void> {
+  const day = await askForMove(category, archived);
+  if (day) await journal.run(archiveCategory(category, archived, day));
 }
 
 function archiveOffer({ archived }: { archived: boolean }): Answer<'archive'>[] {
   return archived ? [] : [{ value: 'archive', label: currentTranslator()('herd.archiveInstead') }];
 }
 
+/** Saves the open form as archived, so that what was typed is kept. False if the form is not valid. */
+type SaveAsArchived<Values> = (changes: Partial<Values>) => Promise<boolean>;
+
 /** True if it was deleted or archived. */
-export async function offerToDeleteCategory(category: ShownCategory): Promise<boolean> {
+export async function offerToDeleteCategory(
+  category: ShownCategory,
+  saveForm: SaveAsArchived<CategoryValues>,
+): Promise<boolean> {
   const t = currentTranslator();
-  const count = usageOf(journal.snapshot.tallies).byCategory.get(category.id)?.entries ?? 0;
+  const count = usageOf(journal.snapshot).byCategory.get(category.id)?.entries ?? 0;
   const answer = await ask<'archive' | 'delete'>({
     title: t('herd.deleteTitle', { name: category.label }),
     message: count > 0 ? t('category.deleteEntries', { count }) : t('herd.noEntries'),
     answers: [...archiveOffer(category), { value: 'delete', label: t('common.delete'), look: 'danger' }],
   });
-  if (answer) await journal.run(answer === 'archive' ? archiveCategory(category, true) : deleteCategory(category));
+  if (answer === 'archive') {
+    const movedOn = await askForMove(category, true);
+    return movedOn !== null && saveForm({ archived: true, movedOn });
+  }
+  if (answer) await journal.run(deleteCategory(category));
   return answer !== null;
 }
 
 /** True if it was deleted or archived. */
-export async function offerToDeleteLocation(location: ShownLocation): Promise<boolean> {
+export async function offerToDeleteLocation(
+  location: ShownLocation,
+  saveForm: SaveAsArchived<LocationValues>,
+): Promise<boolean> {
   const t = currentTranslator();
-  const uses = (): number => usageOf(journal.snapshot.tallies).byLocation.get(location.id) ?? 0;
+  const uses = (): number => usageOf(journal.snapshot).byLocation.get(location.id) ?? 0;
   if (uses() === 0) {
-    const title = t('herd.deleteTitle', { name: location.label });
-    if (
-      !(await ask({
-        title,
-        message: t('herd.noEntries'),
-        answers: [{ value: 'delete', label: t('common.delete'), look: 'danger' }],
-      }))
-    )
-      return false;
+    const agreed = await ask({
+      title: t('herd.deleteTitle', { name: location.label }),
+      message: t('herd.noEntries'),
+      answers: [{ value: 'delete', label: t('common.delete'), look: 'danger' }],
+    });
+    if (!agreed) return false;
     if ((await journal.run(deleteLocation(location))) === 'deleted') return true;
   }
   const answer = await ask({
@@ -55,6 +92,5 @@ export async function offerToDeleteLocation(location: ShownLocation): Promise<bo
     message: t('location.inUse', { count: uses() }),
     answers: archiveOffer(location),
   });
-  if (answer) await journal.run(saveLocation({ ...plainLocation(location), archived: true }, location.id));
-  return answer !== null;
+  return answer !== null && saveForm({ archived: true });
 }

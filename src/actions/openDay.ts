@@ -2,31 +2,50 @@ import { router } from 'expo-router';
 
 import { ask } from '@/src/feedback/questions';
 import { currentTranslator } from '@/src/i18n/language';
-import { joinFacts, timesText } from '@/src/i18n/phrases';
+import { exemptionDays, joinFacts, timesText } from '@/src/i18n/phrases';
 import { journal } from '@/src/records/deviceJournal';
-import { byId, rosterOf } from '@/src/records/roster';
-import { liveEntries } from '@/src/records/snapshot';
+import { entriesOfCategory } from '@/src/records/figures';
+import { byId, type ShownCategory } from '@/src/records/roster';
 import { monthOf, shortDate, type CalendarDate } from '@/src/rules/calendar';
+import { covers, isAbsence } from '@/src/rules/exemptions';
 import { byDateAndTime } from '@/src/rules/outings';
 import type { Entry } from '@/src/rules/records';
+import { readToday } from '@/src/shell/clock';
 
-function chooseEntry(entries: Entry[], title: string): Promise<string | null> {
+import { currentRoster } from './change';
+
+export const entriesOn = (categoryId: string, date: CalendarDate): Entry[] =>
+  entriesOfCategory(journal.snapshot, categoryId, monthOf(date))
+    .filter((entry) => entry.date === date)
+    .sort(byDateAndTime);
+
+export const openExemption = (id: string): void => router.push({ pathname: '/timeline/exemption', params: { id } });
+
+export const openEntry = (category: string, date: CalendarDate, id?: string): void =>
+  router.push({ pathname: '/timeline/entry', params: { category, date, ...(id && { id }) } });
+
+/** A Timeline cell leads to its entry or a prefilled form, or to a list if the day has several records. */
+export async function openDay(category: ShownCategory, date: CalendarDate): Promise<void> {
   const t = currentTranslator();
-  const locations = byId(rosterOf(journal.snapshot, t('herd.recoveredName')).locations);
-  const answers = entries.sort(byDateAndTime).map((entry) => ({
-    value: entry.id,
-    label: t(`kind.${entry.kind}`),
-    detail: joinFacts(locations.get(entry.locationId)?.label, timesText(entry)),
-  }));
-  return ask({ title, answers });
-}
+  const entries = entriesOn(category.id, date);
+  const exemptions = category.exemptions.filter((one) => covers(one, date) && !(isAbsence(one) && entries.length > 0));
+  if (exemptions.length === 0 && entries.length <= 1) return openEntry(category.id, date, entries[0]?.id);
 
-/** A Timeline cell leads to its entry, to a list if there are several, or to a prefilled form. */
-export async function openDay(categoryId: string, label: string, date: CalendarDate): Promise<void> {
-  const entries = liveEntries(journal.snapshot, [monthOf(date)]).filter(
-    (entry) => entry.categoryId === categoryId && entry.date === date,
-  );
-  if (entries.length === 0) return router.push({ pathname: '/timeline/entry', params: { category: categoryId, date } });
-  const id = entries.length === 1 ? entries[0].id : await chooseEntry(entries, `${label}, ${shortDate(date)}`);
-  if (id) router.push({ pathname: '/timeline/entry', params: { id, date } });
+  const locations = byId(currentRoster().locations);
+  const choices = [
+    ...entries.map((entry) => ({
+      label: t(`kind.${entry.kind}`),
+      detail: joinFacts(locations.get(entry.locationId)?.label, timesText(entry)),
+      open: () => openEntry(category.id, date, entry.id),
+    })),
+    ...exemptions.map((exemption) => ({
+      label: t(`ground.${exemption.reason}`),
+      detail: exemptionDays(t, exemption),
+      open: () => openExemption(exemption.id),
+    })),
+    ...(date <= readToday() ? [{ label: t('timeline.addEntry'), open: () => openEntry(category.id, date) }] : []),
+  ];
+  const answers = choices.map(({ open: _open, ...answer }, index) => ({ ...answer, value: String(index) }));
+  const chosen = await ask({ title: `${category.label}, ${shortDate(date)}`, answers });
+  if (chosen) choices[Number(chosen)].open();
 }

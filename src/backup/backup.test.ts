@@ -5,11 +5,12 @@ import JSZip from 'jszip';
 import Papa from 'papaparse';
 import { describe, expect, test } from 'vitest';
 
+import { translator } from '@/src/i18n/translate';
 import { deleteEntry } from '@/src/records/commands/entries';
 import { hasPremium } from '@/src/records/snapshot';
 import { SCHEMES, SPECIES } from '@/src/rules/records';
 import { anyDay } from '@/src/testing/arbitraries';
-import { category, COWS, entry, FARM, farmWith, location } from '@/src/testing/fixtures';
+import { category, COWS, entry, exemption, FARM, farmWith, IN_YARD, location } from '@/src/testing/fixtures';
 import { allEntries, allRows, journalWith } from '@/src/testing/testDevice';
 
 import { backupOf } from './backupFormat';
@@ -24,9 +25,10 @@ const read = async (file) =>
   checkBackup(await unpackBackup(typeof file === 'string' ? bytes(file) : file, quietly), quietly);
 const contentOf = async (journal) =>
   backupOf(await journal.loadAll(), { language: 'de', notifyEnabled: true, notifyTime: '07:00' }, 'Recovered', 0);
-const exported = async (journal) => packBackup(await contentOf(journal), quietly);
+const exported = async (journal, language = 'en') =>
+  packBackup(translator(language), await contentOf(journal), quietly);
 const newFarm = () =>
-  journalWith({ farm: { ...FARM, name: 'New' }, categories: [], locations: [], entries: [] }, { premium: false });
+  journalWith(farmWith({ farm: { ...FARM, name: 'New' }, categories: [], locations: [] }), { premium: false });
 
 function zipOf(files) {
   const zip = new JSZip();
@@ -47,7 +49,7 @@ test('a version 1 backup opens whole, names a new farm, and grants no premium', 
   const { categories, locations, entries } = JSON.parse(VERSION_1);
   expect(await contentOf(journal)).toMatchObject({
     farm: { name: 'Hof Plaun', region: 'mountain' },
-    categories,
+    categories: [categories[0], { ...categories[1], minimums: { 2026: 'none' } }],
     locations,
     entries,
   });
@@ -64,7 +66,7 @@ test('export, then import into an empty app, gives equal records', async () => {
       name: text(60),
       species: fc.constantFrom(...SPECIES),
       archived: fc.boolean(),
-      minimums: fc.record({ 2026: fc.constantFrom(...SCHEMES) }),
+      minimums: fc.record({ 2026: fc.constantFrom(...SCHEMES.filter((scheme) => scheme !== 'none')) }),
     }),
     1,
   );
@@ -150,12 +152,31 @@ test('the CSV keeps awkward text in one cell, as text', async () => {
     entries: notes.map((note, index) => entry(`2027-07-0${index + 1}`, { note })),
   });
   const zip = await JSZip.loadAsync(await exported(await journalWith(records)));
-  expect(Object.keys(zip.files)).toEqual(['backup.json', 'entries.csv', 'categories.csv', 'locations.csv']);
+  expect(Object.keys(zip.files)).toEqual([
+    'backup.json',
+    'categories.csv',
+    'locations.csv',
+    'exemptions.csv',
+    'stays.csv',
+    'entries.csv',
+  ]);
   const csv = await zip.file('entries.csv').async('nodebuffer');
-  expect(csv.toString().startsWith('\uFEFFdate;category;location;')).toBe(true);
+  expect(csv.toString().startsWith('\uFEFFDate;Category;Location;')).toBe(true);
   const { data } = Papa.parse(csv.toString(), { header: true, delimiter: ';', newline: '\r\n', skipEmptyLines: true });
-  expect(data.map(({ note }) => note)).toEqual(['zwei\nZeilen', "'-5 Grad", "'=1+1\nzweite Zeile", "'@Hans", "'\tTab"]);
-  expect(data[0]).toMatchObject({ category: 'Kühe; "Süd"', location: 'Lower meadow', categoryId: 'cows' });
+  expect(data.map(({ Note }) => Note)).toEqual(['zwei\nZeilen', "'-5 Grad", "'=1+1\nzweite Zeile", "'@Hans", "'\tTab"]);
+  expect(data[0]).toMatchObject({ Category: 'Kühe; "Süd"', Location: 'Lower meadow', 'Category (ID)': 'cows' });
+});
+
+test('the CSV files speak the user’s language', async () => {
+  const records = farmWith({
+    entries: [entry('2027-07-01', { ...IN_YARD, reason: 'heavy_rain' })],
+    exemptions: [exemption('not_on_farm', null, '2027-06-30')],
+  });
+  const zip = await JSZip.loadAsync(await exported(await journalWith(records), 'fr'));
+  const texts = await Promise.all(zip.file(/csv$/).map((file) => file.async('string')));
+  expect(texts.at(-1)).toContain('Date;Catégorie;Lieu;Type;Motif;');
+  expect(texts.at(-1)).toContain('2027-07-01;Dairy cows;Yard;Aire d’exercice;Fortes précipitations;');
+  expect(texts.join().replace(/cows-[\w-]+/g, '')).not.toMatch(/[a-z]_[a-z]|altitudeM|true|false/);
 });
 
 describe('a file as people pass it on reads like the original', () => {
@@ -177,7 +198,19 @@ describe('a file as people pass it on reads like the original', () => {
 
 describe('a refused file names its cause', () => {
   test.each([
-    [{ cause: 'version', version: '2' }, () => changed((file) => (file.schemaVersion = 2))],
+    [{ cause: 'version', version: '3' }, () => changed((file) => (file.schemaVersion = 3))],
+    [
+      { cause: 'invalid', list: 'exemptions', field: 'last' },
+      () => changed((file) => (file.exemptions = [exemption('order', '2027-07-10', '2027-07-01', 'q3cows')])),
+    ],
+    [
+      { cause: 'invalid', list: 'exemptions', field: 'last' },
+      () => changed((file) => (file.exemptions = [exemption('order', '2027-07-10', null, 'q3cows')])),
+    ],
+    [
+      { cause: 'dangling', list: 'exemptions', field: 'categoryId' },
+      () => changed((file) => (file.exemptions = [exemption('order', '2027-07-10', '2027-07-11')])),
+    ],
     [{ cause: 'damaged' }, () => VERSION_1.slice(0, 700)],
     [{ cause: 'damaged' }, async () => (await zipOf({ 'backup.json': VERSION_1 })).slice(0, 300)],
     [{ cause: 'damaged' }, () => changed((file) => delete file.entries)],

@@ -1,11 +1,17 @@
 import type * as z from 'zod/mini';
 
+import { FORMAT } from '@/src/protocol/format';
 import { LIMITS } from '@/src/rules/limits';
-import { categorySchema, entrySchema, farmSchema, locationSchema } from '@/src/rules/schemas';
+import type { ListTable, Records } from '@/src/rules/records';
+import { SCHEMAS } from '@/src/rules/schemas';
+import { LIST_TABLES, rowOf, TABLES, upgraded, type Lists } from '@/src/rules/tables';
 import { inSlices } from '@/src/tasks/inSlices';
 
-import { SCHEMA_VERSION, type FarmRecords } from './backupFormat';
+import { withoutMerge, type FarmRecords } from './backupFormat';
 import { refuse, type RecordList } from './refusal';
+
+/** A file without one of these is cut off. Lists that came later may be missing. */
+const IN_EVERY_FORMAT: ListTable[] = ['category', 'location', 'entry'];
 
 const isObject = (value: unknown): value is Record<string, unknown> => typeof value === 'object' && value !== null;
 
@@ -16,7 +22,7 @@ function refuseRecord(
   record: unknown,
   field: PropertyKey = 'id',
 ): never {
-  const name = isObject(record) ? (record.name ?? record.date) : '';
+  const name = isObject(record) ? (record.name ?? record.date ?? record.first) : '';
   return refuse({
     cause,
     list,
@@ -31,47 +37,44 @@ function checkRecord<R>(schema: z.ZodMiniType<R>, list: RecordList, record: unkn
   return result.success ? result.data : refuseRecord('invalid', list, index, record, result.error.issues[0].path[0]);
 }
 
-function checkList<R extends { id: string }>(
-  schema: z.ZodMiniType<R>,
-  list: RecordList,
+/** Gives the live records, upgraded. `liveIds` has those of the lists before, and gets this one's. */
+async function checkList(
+  table: ListTable,
   records: unknown[],
-  onPause?: (done: number) => void,
-): Promise<R[]> {
+  liveIds: Map<ListTable, Set<string>>,
+  onPause: (done: number) => void,
+): Promise<Records[ListTable][]> {
+  const { list } = TABLES[table];
+  const references = Object.entries(TABLES[table].references) as [keyof Records[ListTable], ListTable][];
   const ids = new Set<string>();
-  const check = (record: unknown, index: number): R => {
-    const valid = checkRecord(schema, list, record, index);
+  const check = (record: unknown, index: number): Records[ListTable] => {
+    const valid = checkRecord<Records[ListTable]>(SCHEMAS[table], list, record, index);
     if (ids.has(valid.id)) refuseRecord('repeated', list, index, record);
     ids.add(valid.id);
-    return valid;
+    const dangling = references.find(([field, parent]) => !liveIds.get(parent)?.has(valid[field] as string));
+    if (dangling && !valid.deleted) refuseRecord('dangling', list, index, record, dangling[0]);
+    return upgraded(rowOf(table, 'mergedInto' in valid ? withoutMerge(valid) : valid)).record as Records[ListTable];
   };
-  return inSlices(records, check, onPause);
+  const live = (await inSlices(records, check, onPause)).filter(({ deleted }) => !deleted);
+  liveIds.set(table, new Set(live.map(({ id }) => id)));
+  return live;
 }
-
-const live = <R extends { deleted: boolean }>(records: R[]): R[] => records.filter(({ deleted }) => !deleted);
 
 /** Checks the whole file. An import never removes anything, so records that the file marks as deleted are left out. */
 export async function checkBackup(file: unknown, onProgress: (share: number) => void): Promise<FarmRecords> {
   if (!isObject(file) || !('schemaVersion' in file)) return refuse({ cause: 'foreign' });
-  if (file.schemaVersion !== SCHEMA_VERSION)
-    refuse({ cause: 'version', version: JSON.stringify(file.schemaVersion).slice(0, 20) });
-  const lists = [file.categories, file.locations, file.entries];
-  if (!lists.every((list): list is unknown[] => Array.isArray(list))) return refuse({ cause: 'damaged' });
-  if (lists.reduce((sum, list) => sum + list.length, 0) > LIMITS.backupRecords) refuse({ cause: 'tooMany' });
+  const version = file.schemaVersion;
+  if (!Number.isInteger(version) || Number(version) < 1 || Number(version) > FORMAT)
+    refuse({ cause: 'version', version: JSON.stringify(version).slice(0, 20) });
+  const given = LIST_TABLES.map((table) => file[TABLES[table].list] ?? (IN_EVERY_FORMAT.includes(table) ? null : []));
+  if (!given.every((list): list is unknown[] => Array.isArray(list))) return refuse({ cause: 'damaged' });
+  const size = given.reduce((sum, list) => sum + list.length, 0);
+  if (size > LIMITS.backupRecords) refuse({ cause: 'tooMany' });
 
-  const farm = checkRecord(farmSchema, 'farm', file.farm, 0);
-  const categories = live(await checkList(categorySchema, 'categories', lists[0]));
-  const locations = live(await checkList(locationSchema, 'locations', lists[1]));
-  const entries = await checkList(entrySchema, 'entries', lists[2], (done) => onProgress(done / lists[2].length));
-
-  const categoryIds = new Set(categories.map(({ id }) => id));
-  const locationIds = new Set(locations.map(({ id }) => id));
-  entries.forEach((entry, index) => {
-    const missing = !categoryIds.has(entry.categoryId)
-      ? 'categoryId'
-      : !locationIds.has(entry.locationId)
-        ? 'locationId'
-        : null;
-    if (missing && !entry.deleted) refuseRecord('dangling', 'entries', index, entry, missing);
-  });
-  return { farm, categories, locations, entries: live(entries) };
+  const farm = TABLES.farm.upgrade(checkRecord(SCHEMAS.farm, 'farm', file.farm, 0));
+  const liveIds = new Map<ListTable, Set<string>>();
+  const lists: [string, Records[ListTable][]][] = [];
+  for (const [at, table] of LIST_TABLES.entries())
+    lists.push([TABLES[table].list, await checkList(table, given[at], liveIds, (done) => onProgress(done / size))]);
+  return { farm, ...(Object.fromEntries(lists) as Lists) };
 }

@@ -1,9 +1,9 @@
-import { requireFarm } from '@/src/records/commands/farm';
+import { requireFarm } from '@/src/records/commands/guards';
 import { rowKey } from '@/src/records/documents';
 import type { Draft } from '@/src/records/draft';
 import type { Command } from '@/src/records/journal';
 import { isDeleted, type Row } from '@/src/rules/records';
-import { editStamp } from '@/src/rules/stamps';
+import { rowsOf } from '@/src/rules/tables';
 
 import type { FarmRecords } from './backupFormat';
 
@@ -14,25 +14,15 @@ export interface ImportCounts {
   deletedHere: number;
 }
 
-async function compare(
-  draft: Draft,
-  { categories, locations, entries }: FarmRecords,
-): Promise<Record<keyof ImportCounts, Row[]>> {
-  const rows = [
-    ...categories.map((record): Row => ({ table: 'category', record })),
-    ...locations.map((record): Row => ({ table: 'location', record })),
-    ...entries.map((record): Row => ({ table: 'entry', record })),
-  ];
+async function compare(draft: Draft, file: FarmRecords): Promise<Record<keyof ImportCounts, Row[]>> {
+  const rows = rowsOf(file);
   const locals = await draft.find(rows.map(rowKey));
   const sorted: Record<keyof ImportCounts, Row[]> = { added: [], updated: [], deletedHere: [] };
   rows.forEach((row, index) => {
     const local = locals[index]?.record;
     if (!local) sorted.added.push(row);
+    else if (isDeleted(local)) sorted.deletedHere.push(row);
     else if (row.record.updatedAt > local.updatedAt) sorted.updated.push(row);
-    else if (isDeleted(local)) {
-      const updatedAt = editStamp(Date.parse(draft.now), local);
-      sorted.deletedHere.push({ ...row, record: { ...row.record, updatedAt } } as Row);
-    }
   });
   return sorted;
 }
@@ -49,12 +39,14 @@ export const importBackup =
   (file: FarmRecords, bringBack: boolean): Command<number> =>
   async (draft) => {
     const farm = requireFarm(draft);
-    const { name, region } = file.farm;
-    const justStarted = draft.snapshot.head.categories.every(isDeleted);
-    if (justStarted && (farm.name !== name || farm.region !== region)) draft.edit('farm', { ...farm, name, region });
+    const justStarted = draft.head.categories.every(isDeleted);
+    const { name, region } = justStarted ? file.farm : farm;
+    const number = farm.number || file.farm.number || farm.number;
+    if (farm.name !== name || farm.region !== region || farm.number !== number)
+      draft.edit('farm', { ...farm, name, region, number });
 
     const { added, updated, deletedHere } = await compare(draft, file);
-    const rows = added.concat(updated, bringBack ? deletedHere : []);
-    for (const row of rows) draft.put(row);
-    return rows.length;
+    for (const row of added.concat(updated)) draft.merge(row, 'backup');
+    if (bringBack) for (const { table, record } of deletedHere) draft.edit(table, record);
+    return added.length + updated.length + (bringBack ? deletedHere.length : 0);
   };

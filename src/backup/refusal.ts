@@ -1,4 +1,6 @@
-export type RecordList = 'farm' | 'categories' | 'locations' | 'entries';
+import type { ListName } from '@/src/rules/tables';
+
+export type RecordList = 'farm' | ListName;
 
 export type RefusalCause =
   | { cause: 'tooLarge' | 'tooMany' | 'damaged' | 'foreign' | 'spreadsheet' | 'encoding' | 'several' }

@@ -1,18 +1,24 @@
 import { createStore } from 'zustand/vanilla';
 
 export interface Toast {
-  serial: number;
   message: string;
   undo?: () => void;
 }
 
+const SHOWN_MS = 5000;
+
 export const currentToast = createStore<Toast | null>(() => null);
 
-let serial = 0;
+let timer: ReturnType<typeof setTimeout>;
 
-export function showToast(message: string, undo?: () => void): void {
-  serial += 1;
-  currentToast.setState({ serial, message, undo }, true);
+export function hideToast(): void {
+  clearTimeout(timer);
+  currentToast.setState(null, true);
 }
 
-export const hideToast = (): void => currentToast.setState(null, true);
+/** It outlasts a change of screen. */
+export function showToast(message: string, undo?: () => void): void {
+  clearTimeout(timer);
+  timer = setTimeout(hideToast, SHOWN_MS);
+  currentToast.setState({ message, undo }, true);
+}

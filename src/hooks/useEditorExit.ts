@@ -1,18 +1,50 @@
-import { useState } from 'react';
+import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { useNavigation } from 'expo-router';
+import { useCallback, useEffect, useRef, useState } from 'react';
+import type { FieldValues, UseFormReturn } from 'react-hook-form';
 
-import { goBack, mayDiscard, useLeave } from './useLeave';
+import { goBack, mayDiscard } from '@/src/actions/leave';
+import { host } from '@/src/shell/host';
 
-/** Where a category's or location's form stands: on a screen of its own, or inside the entry form. */
+/** How a form is left: as a screen of its own, or back to the form in whose place it stands. */
 export interface EditorExit {
   onUnsaved?: (unsaved: boolean) => void;
   onBack: (unsaved: boolean) => void;
-  /** With the id, if it was saved. */
+  /** With the record's id, if one was saved. */
   onDone: (id: string | null) => void;
 }
 
-export function useScreenExit(): EditorExit {
+/** Asks before a screen with unsaved input is closed. */
+export function useScreenExit(): Required<EditorExit> & { unsaved: boolean } {
+  const navigation = useNavigation();
+  // The browser's Back can come before React has drawn the last key, so the guard cannot wait for state.
+  const atThisMoment = useRef(false);
   const [unsaved, setUnsaved] = useState(false);
-  return { onUnsaved: setUnsaved, onBack: goBack, onDone: useLeave(unsaved) };
+  // Stable, or a form that was just saved would report itself unsaved again.
+  const onUnsaved = useCallback((value: boolean): void => setUnsaved((atThisMoment.current = value)), []);
+
+  const leaveIfAgreed = async (action: NavigationAction): Promise<void> => {
+    if (!atThisMoment.current || (await mayDiscard())) navigation.dispatch(action);
+  };
+  usePreventRemove(unsaved, ({ data }) => void leaveIfAgreed(data.action));
+  useEffect(() =>
+    navigation.addListener('beforeRemove', (event) => {
+      if (!atThisMoment.current || unsaved) return;
+      event.preventDefault();
+      void leaveIfAgreed(event.data.action);
+    }),
+  );
+  useEffect(() => (unsaved ? host.askBeforeClosing() : undefined), [unsaved]);
+
+  return {
+    unsaved,
+    onUnsaved,
+    onBack: goBack,
+    onDone() {
+      onUnsaved(false);
+      goBack();
+    },
+  };
 }
 
 export function inlineExit(onDone: EditorExit['onDone']): EditorExit {
@@ -20,4 +52,18 @@ export function inlineExit(onDone: EditorExit['onDone']): EditorExit {
     onDone,
     onBack: (unsaved) => (unsaved ? void mayDiscard().then((agreed) => agreed && onDone(null)) : onDone(null)),
   };
+}
+
+/** Tells the exit of each change at once. With `covered`, another form stands in this one's place. */
+export function useUnsavedReport<Input extends FieldValues, Values>(
+  form: UseFormReturn<Input, unknown, Values>,
+  { onUnsaved }: Pick<EditorExit, 'onUnsaved'>,
+  covered = false,
+): void {
+  useEffect(() => {
+    const report = (): void =>
+      onUnsaved?.(covered || JSON.stringify(form.getValues()) !== JSON.stringify(form.formState.defaultValues));
+    report();
+    return form.subscribe({ formState: { values: true }, callback: report });
+  }, [form, onUnsaved, covered]);
 }

@@ -1,108 +1,81 @@
-import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
-import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
+import { useWatch, type UseFormReturn } from 'react-hook-form';
 
-import { changeEntries } from '@/src/actions/entries';
+import { agreesToKind, removeEntry, saveEntries } from '@/src/actions/entries';
 import { ask } from '@/src/feedback/questions';
-import { changeEntry, deleteEntry, logOutings } from '@/src/records/commands/entries';
-import { monthOf, monthsFrom, type CalendarDate } from '@/src/rules/calendar';
-import { chosenKind } from '@/src/rules/entryDefaults';
-import { chosenSpan, entryForm, spanProblems, type EntryInput, type EntryValues } from '@/src/rules/forms';
-import { minimumFor } from '@/src/rules/minimums';
-import { expandPlan, splitDuplicates, type OutingPlan } from '@/src/rules/outings';
-import type { Entry, Kind } from '@/src/rules/records';
+import { changeEntry, logOutings, logSpan } from '@/src/records/commands/entries';
+import { beginStays } from '@/src/records/commands/stays';
+import type { ShownCategory } from '@/src/records/roster';
+import { monthOf } from '@/src/rules/calendar';
+import { entryForm, planEntry } from '@/src/rules/entryForm';
+import type { EntryInput, EntryPlan, EntryValues, Surroundings } from '@/src/rules/entryForm';
+import { expandPlan, planSpan, type SpanPlan } from '@/src/rules/outings';
+import type { Entry } from '@/src/rules/records';
 import { readToday } from '@/src/shell/clock';
 
 import { useAction } from './useAction';
+import { useCheckedForm } from './useCheckedForm';
 import { useEntries, useFarm, useRoster } from './useRecords';
 import { useToday } from './useToday';
 import { useTranslate } from './useTranslate';
 
 export interface EntryFormState {
   form: UseFormReturn<EntryInput, unknown, EntryValues>;
-  kind: Kind;
-  /** A yard outing in a pasture month. */
-  takesReason: boolean;
-  /** For several days: how many entries a save would add, and how many it would skip. */
-  forecast: { fresh: number; skipped: number } | null;
+  plan: EntryPlan<ShownCategory>;
+  /** For more than one day: what a save would write, and what it would skip. */
+  forecast: SpanPlan | null;
   save: () => void;
   remove: () => void;
 }
 
-const NO_DETAILS = { reason: null, start: null, end: null, note: null };
-
-export function useEntryForm(defaultValues: EntryInput, entry: Entry | undefined, onDone: () => void): EntryFormState {
+export function useEntryForm(opening: EntryInput, entry: Entry | undefined, onDone: () => void): EntryFormState {
   const t = useTranslate();
-  const today = useToday();
   const { region } = useFarm();
   const roster = useRoster();
-  const form = useForm<EntryInput, unknown, EntryValues>({
-    defaultValues,
-    resolver: standardSchemaResolver(entryForm(readToday, entry?.date)),
-  });
-  const [first, last, severalDays, categoryIds, locationId, kind] = useWatch({
+  const around = { region, ...roster, today: useToday(), keptDate: entry?.date };
+  const atTheTap = (): Surroundings<ShownCategory> => ({ ...around, today: readToday() });
+  const form = useCheckedForm(entryForm(atTheTap), opening);
+
+  const [first, last, extent, weekdays, categoryIds, locationId, kind, reason] = useWatch({
     control: form.control,
-    name: ['first', 'last', 'severalDays', 'categoryIds', 'locationId', 'kind'],
+    name: ['first', 'last', 'extent', 'weekdays', 'categoryIds', 'locationId', 'kind', 'reason'],
   });
-
-  const planOf = (
-    values: Omit<EntryValues, keyof typeof NO_DETAILS>,
-    day: CalendarDate,
-  ): Omit<OutingPlan, keyof typeof NO_DETAILS> => {
-    const span = chosenSpan(values, day);
-    const location = roster.locations.find(({ id }) => id === values.locationId);
-    const categories = roster.categories.filter(({ id }) => values.categoryIds.includes(id));
-    return {
-      ...span,
-      categories,
-      locationId: values.locationId,
-      kind: chosenKind(values.kind, location, region, span.first),
-    };
-  };
-
-  const days = { first, last, severalDays };
-  const plan = planOf({ ...days, categoryIds, locationId, kind }, today);
-  const months =
-    spanProblems(days, today, entry?.date).length === 0 ? monthsFrom(monthOf(plan.first), monthOf(plan.last)) : [];
-  const existing = useEntries(severalDays ? months : []);
-  const split =
-    severalDays && months.length > 0 && existing
-      ? splitDuplicates(expandPlan(region, { ...plan, ...NO_DETAILS }), existing)
+  const plan = planEntry({ first, last, extent, weekdays, categoryIds, locationId, kind, reason }, around);
+  const existing = useEntries(extent === 'day' ? [] : [...new Set(plan.dates.map(monthOf))]);
+  const trip = plan.kind && { locationId, kind: plan.kind, reason, start: null, end: null, note: null };
+  const forecast =
+    extent !== 'day' && trip && existing && plan.dates.length > 0
+      ? planSpan(
+          expandPlan(region, { ...trip, categories: plan.categories, dates: plan.dates }),
+          existing,
+          plan.categories,
+        )
       : null;
 
   async function submit(values: EntryValues): Promise<void> {
-    const { reason, start, end, note } = values;
-    const outings = expandPlan(region, { ...planOf(values, readToday()), reason, start, end, note });
-    if (outings.length === 0) return form.setError('categoryIds', { message: 'categoryMissing' });
-    if (split?.fresh.length === 0) return void ask({ title: t('entry.nothingNew') });
-    const saved = await changeEntries(
-      (onDuplicate) =>
-        entry
-          ? changeEntry(entry, outings[0], onDuplicate)
-          : logOutings(outings, values.severalDays ? 'skip' : onDuplicate),
-      (count) => t('entry.saved', { count }),
-    );
-    if (saved) onDone();
-  }
+    const { categories, dates, kind: chosenKind } = planEntry(values, atTheTap());
+    if (!chosenKind) return;
+    if (values.extent === 'days' && forecast && forecast.fresh.length + forecast.excused.length === 0)
+      return void ask({ title: t('entry.nothingNew') });
+    const location = roster.locations.find(({ id }) => id === values.locationId);
+    const asBefore = entry?.locationId === values.locationId && entry.kind === chosenKind;
+    if (!asBefore && !(await agreesToKind(location, chosenKind))) return;
 
-  async function removeEntry(): Promise<void> {
-    if (
-      entry &&
-      (await changeEntries(
-        () => deleteEntry(entry),
-        () => t('entry.deleted'),
-      ))
-    )
-      onDone();
+    const { start, end, note } = values;
+    const details = { locationId: values.locationId, kind: chosenKind, reason: values.reason, start, end, note };
+    const outings = expandPlan(region, {
+      ...details,
+      categories,
+      dates: values.extent === 'stay' ? [dates[0]] : dates,
+    });
+    const log = { day: logOutings, days: logSpan, stay: beginStays }[values.extent];
+    if (await saveEntries(entry ? changeEntry(entry, outings[0]) : log(outings))) onDone();
   }
 
   return {
     form,
-    kind: plan.kind,
-    takesReason:
-      plan.kind === 'exercise_yard' &&
-      plan.categories.some((category) => months.some((month) => minimumFor(region, category, month).pastureOnly)),
-    forecast: split && { fresh: split.fresh.length, skipped: split.duplicates.length },
+    plan,
+    forecast,
     save: useAction(form.handleSubmit(submit)),
-    remove: useAction(removeEntry),
+    remove: useAction(async () => entry && (await removeEntry(entry)) && onDone()),
   };
 }

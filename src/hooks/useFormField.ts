@@ -7,7 +7,7 @@ import {
   type RefCallBack,
 } from 'react-hook-form';
 
-import type { FieldProblem } from '@/src/rules/forms';
+import type { FieldProblem } from '@/src/rules/formFields';
 
 import { useTranslate } from './useTranslate';
 

@@ -1,8 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 
-import { changeEntries } from '@/src/actions/entries';
-import { logOutings, repeatYesterday } from '@/src/records/commands/entries';
+import { change } from '@/src/actions/change';
+import { saveEntries } from '@/src/actions/entries';
+import { logOutings, logSpan } from '@/src/records/commands/entries';
 import type { Roster, ShownCategory, ShownLocation } from '@/src/records/roster';
 import { monthOf, type CalendarDate } from '@/src/rules/calendar';
 import { countsOn, quickOuting, sameSlot } from '@/src/rules/outings';
@@ -61,16 +62,12 @@ export function useQuickActions(): QuickActions {
     yesterday: sameAsYesterday(habits).map(offer),
     log(trip) {
       const outing = quickOuting(trip, readToday());
-      return changeEntries(
-        (onDuplicate) => logOutings([outing], onDuplicate),
-        () => t('quick.logged', { category: trip.category.label, location: trip.location.label }),
+      return change(logOutings([outing]), () =>
+        t('quick.logged', { category: trip.category.label, location: trip.location.label }),
       );
     },
     repeat() {
-      return changeEntries(
-        () => repeatYesterday,
-        (count) => t('entry.saved', { count }),
-      );
+      return saveEntries(logSpan(sameAsYesterday(habits).map((trip) => quickOuting(trip, readToday()))));
     },
   };
 }

@@ -1,5 +1,4 @@
-import { useEffect, useMemo } from 'react';
-import { useStore } from 'zustand';
+import { createContext, use, useEffect, useSyncExternalStore } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
 import { journal } from '@/src/records/deviceJournal';
@@ -12,14 +11,21 @@ import { halt } from '@/src/shell/start';
 
 import { useTranslate } from './useTranslate';
 
+/** False around a screen that lies behind another. It then follows no save, and catches up when it shows again. */
+export const InView = createContext(true);
+
+const ignoreChanges = (): (() => void) => () => undefined;
+
 export function useSnapshot<T>(select: (snapshot: Snapshot) => T): T {
-  return useStore(journal.store, select);
+  return useSyncExternalStore(use(InView) ? journal.store.subscribe : ignoreChanges, () => select(journal.snapshot));
 }
 
-/** What screens see for the moment between erasing the farm and Onboarding. */
-const NO_FARM: Pick<Farm, 'name' | 'region'> = { name: '', region: 'valley' };
+type FarmFacts = Pick<Farm, 'name' | 'region' | 'number'>;
 
-export function useFarm(): Pick<Farm, 'name' | 'region'> {
+/** What screens see for the moment between erasing the farm and Onboarding. */
+const NO_FARM: FarmFacts = { name: '', region: 'valley' };
+
+export function useFarm(): FarmFacts {
   return useSnapshot(({ head }) => head.farm) ?? NO_FARM;
 }
 
@@ -28,7 +34,7 @@ export function usePremium(): boolean {
 }
 
 export function useUsage(): Usage {
-  return useSnapshot(({ tallies }) => usageOf(tallies));
+  return useSnapshot(usageOf);
 }
 
 export function useRoster(): Roster {
@@ -36,16 +42,24 @@ export function useRoster(): Roster {
   return useSnapshot((snapshot) => rosterOf(snapshot, unnamed));
 }
 
-/** The live entries of these months, or null while they are being read. A change in another month goes unnoticed. */
-export function useEntries(months: readonly Month[]): readonly Entry[] | null {
-  const byMonth = useSnapshot(
-    useShallow((snapshot) =>
-      holdsMonths(snapshot, months) ? months.map((month) => liveEntriesOf(snapshot, month)) : null,
-    ),
-  );
-  const missing = byMonth ? '' : months.join();
+/** Has these months read, and gives whether they are. */
+export function useMonthsRead(months: readonly Month[]): boolean {
+  const missing = useSnapshot((snapshot) => (holdsMonths(snapshot, months) ? '' : months.join()));
   useEffect(() => {
     if (missing) journal.load(missing.split(',')).catch(halt);
   }, [missing]);
-  return useMemo(() => (byMonth?.length === 1 ? byMonth[0] : (byMonth?.flat() ?? null)), [byMonth]);
+  return !missing;
+}
+
+/** The records with these months read, or null until then. */
+export function useSnapshotWith(months: readonly Month[]): Snapshot | null {
+  useMonthsRead(months);
+  return useSnapshot((snapshot) => (holdsMonths(snapshot, months) ? snapshot : null));
+}
+
+/** The live entries of these months, or null while they are being read. A change in another month goes unnoticed. */
+export function useEntries(months: readonly Month[]): readonly Entry[] | null {
+  const read = useMonthsRead(months);
+  const byMonth = useSnapshot(useShallow((snapshot) => months.map((month) => liveEntriesOf(snapshot, month))));
+  return read ? ([] as Entry[]).concat(...byMonth) : null;
 }

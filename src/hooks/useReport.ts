@@ -11,7 +11,7 @@ import { files } from '@/src/shell/files';
 import { safeFileName } from '@/src/shell/filesApi';
 
 import { useAction } from './useAction';
-import { useEntries, useFarm, useRoster } from './useRecords';
+import { useFarm, useRoster, useSnapshotWith } from './useRecords';
 import { useToday } from './useToday';
 import { useTranslate } from './useTranslate';
 
@@ -33,9 +33,9 @@ export function useReport(): ReportState {
   const [period, setPeriod] = useState(() => halfYearOf(monthOf(today)));
   const [chosen, setCategoryIds] = useState<string[] | null>(null);
   const months = monthsOfPeriod(period);
-  const entries = useEntries(months);
+  const snapshot = useSnapshotWith(months);
 
-  const all = entries && reportOn({ region: farm.region, categories, months, entries, today });
+  const all = snapshot && categories.map((category) => reportOn(snapshot, category, months, today));
   // The sheep sold in October are still inspected in February.
   const hadOutings = new Set(all?.filter((report) => report.entries.length > 0).map(({ category }) => category.id));
   const categoryIds =

@@ -1,4 +1,4 @@
-import { keepPreviousData, useQuery, type UseQueryOptions } from '@tanstack/react-query';
+import { useQuery, type UseQueryOptions } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import { createStore } from 'zustand/vanilla';
@@ -66,7 +66,6 @@ export function useSyncStatus(link: SyncLink): SyncStatus {
     {
       queryKey: ['pending', revision, steps],
       queryFn: () => syncClient.pending(),
-      placeholderData: keepPreviousData,
       gcTime: 0,
     },
     queries,

@@ -26,21 +26,42 @@ const WEEKDAYS: Record<Language, string> = {
   rm: 'gli ma me gie ve so du',
 };
 
+const FULL_WEEKDAYS: Record<Language, string> = {
+  de: 'Montag Dienstag Mittwoch Donnerstag Freitag Samstag Sonntag',
+  fr: 'lundi mardi mercredi jeudi vendredi samedi dimanche',
+  en: 'Monday Tuesday Wednesday Thursday Friday Saturday Sunday',
+  it: 'lunedì martedì mercoledì giovedì venerdì sabato domenica',
+  rm: 'glindesdi mardi mesemna gievgia venderdi sonda dumengia',
+};
+
 /** With a capital, for a title or the start of a line. */
 export function monthName(language: Language, month: Month): string {
   const name = MONTHS[language].split(' ')[monthNumber(month) - 1];
   return name[0].toUpperCase() + name.slice(1);
 }
 
-/** Three letters, or four for juin and juillet. */
+/** A name of four letters stays whole, and so do juin and juillet as far as they differ. */
 export const shortMonthName = (language: Language, month: Month): string =>
-  monthName(language, month).match(/^(Jui.|.{3})/)?.[0] ?? '';
+  monthName(language, month).match(/^(.{4}$|Juil|.{3})/)?.[0] ?? '';
 
 export const monthTitle = (language: Language, month: Month): string =>
   `${monthName(language, month)} ${yearOf(month)}`;
 
+/** "May – October 2027", or with both years where they differ. */
+export function monthsTitle(language: Language, months: readonly Month[]): string {
+  const [first, last] = [months[0], months[months.length - 1]];
+  const from = yearOf(first) === yearOf(last) ? monthName(language, first) : monthTitle(language, first);
+  return `${from} – ${monthTitle(language, last)}`;
+}
+
 /** From Monday on. */
 export const weekdayNames = (language: Language): string[] => WEEKDAYS[language].split(' ');
+
+export const weekdayOptions = (language: Language): { value: number; label: string }[] =>
+  weekdayNames(language).map((label, value) => ({ value, label }));
+
+export const weekdayTitle = (language: Language, date: CalendarDate): string =>
+  FULL_WEEKDAYS[language].split(' ')[weekdayOf(date)];
 
 export const dayTitle = (language: Language, date: CalendarDate): string =>
   `${weekdayNames(language)[weekdayOf(date)]} ${shortDate(date)}`;

@@ -1,7 +1,10 @@
-import type { Minimum } from '@/src/rules/minimums';
-import { isRated, type MonthStatus } from '@/src/rules/monthStatus';
+import { shortDate, type CalendarDate } from '@/src/rules/calendar';
+import { owesEveryDay } from '@/src/rules/minimums';
+import { hasMinimum, type DayMark, type MonthStatus } from '@/src/rules/monthStatus';
+import type { SpanPlan } from '@/src/rules/outings';
 import { periodYears, type Period } from '@/src/rules/periods';
-import { REASONS, type Category, type Entry } from '@/src/rules/records';
+import { REASONS, type Category, type Entry, type OpenSpan, type Scheme, type Species } from '@/src/rules/records';
+import type { TrackedExemption } from '@/src/rules/tracking';
 
 import type { Translate } from './translate';
 
@@ -13,19 +16,67 @@ export const joinPhrases = (...phrases: (string | false | null | undefined)[]): 
   phrases.filter(Boolean).join(' ');
 
 /** "14/26", or "14" where no minimum applies. */
-export const countText = ({ achieved, required, status }: MonthStatus): string =>
-  isRated(status) ? `${achieved}/${required}` : String(achieved);
+export const countText = (figures: MonthStatus): string =>
+  hasMinimum(figures) ? `${figures.achieved}/${figures.required}` : String(figures.achieved);
 
-/** "7 yard days for heavy rain" */
-export const reasonDaysText = (t: Translate, { reasonDays }: MonthStatus): string =>
-  REASONS.filter((reason) => reasonDays[reason] > 0)
-    .map((reason) => t(`reasonDays.${reason}`, { count: reasonDays[reason] }))
-    .join(', ');
-
-export function minimumText(t: Translate, { scheme, required, pastureOnly }: Minimum): string {
-  if (scheme === 'daily') return t('minimum.daily', { days: required });
-  return t(pastureOnly ? 'minimum.pasture' : 'minimum.either', { days: required });
+/** "14 of 26 days, At risk" */
+export function verdictText(t: Translate, figures: MonthStatus): string {
+  const { achieved, required, status } = figures;
+  const days = hasMinimum(figures) ? t('card.daysOf', { achieved, required }) : t('common.days', { count: achieved });
+  return `${days}, ${t(`status.${status}`)}`;
 }
+
+/** Why the minimum is not the law's number: "26 pro rata: 13 of 30 days on the farm, less 2 yard days for heavy rain". */
+export function loweredText(t: Translate, figures: MonthStatus): string {
+  const { base, required, substituteDays, absentDays, excusedDays, marks } = figures;
+  if (!hasMinimum(figures) || required === base) return '';
+  const days = marks.length;
+  const shares = [
+    absentDays > 0 && t('lowered.onFarm', { present: days - absentDays, days }),
+    excusedDays > 0 && t('lowered.exempt', { exempt: excusedDays, days }),
+  ].filter(Boolean);
+  const yardDays = REASONS.filter((reason) => substituteDays[reason] > 0)
+    .map((reason) => t(`reasonDays.${reason}`, { count: substituteDays[reason] }))
+    .join(', ');
+  const less = yardDays && t('lowered.less', { yardDays });
+  if (shares.length === 0) return `${base} ${less}`;
+  return [t('lowered.proRata', { base, shares: shares.join(', ') }), less].filter(Boolean).join(', ');
+}
+
+/** For pigs or poultry that are held to less than the programme asks. */
+export const programmeText = (t: Translate, { species }: Category, { scheme }: MonthStatus): string =>
+  scheme === 'standard' && owesEveryDay(species) ? t('card.owesEveryDay') : '';
+
+export const tetherText = (t: Translate, name: string, deadline: CalendarDate, today: CalendarDate): string =>
+  t(deadline < today ? 'notice.tetheredLate' : 'notice.tethered', { name, date: shortDate(deadline) });
+
+export function markText(t: Translate, mark: DayMark): string {
+  if (mark === 'heavy_rain' || mark === 'dry_period') return `${t('kind.exercise_yard')}, ${t(`reason.${mark}`)}`;
+  return t(mark === 'exempt' || mark === 'not_on_farm' ? `status.${mark}` : `kind.${mark}`);
+}
+
+export function schemeText(t: Translate, scheme: Scheme, species: Species): string {
+  if (scheme === 'none') return t('status.outside_programme');
+  const ofPoultry = species === 'poultry' && (scheme === 'daily' || scheme === 'daily_pasture');
+  return ofPoultry ? t(`scheme.poultry.${scheme}`) : t(`scheme.${scheme}`);
+}
+
+export function spanText(t: Translate, { first, last }: OpenSpan): string {
+  if (first && last) return first === last ? shortDate(first) : `${shortDate(first)} – ${shortDate(last)}`;
+  if (first) return t('span.from', { date: shortDate(first) });
+  return last ? t('span.until', { date: shortDate(last) }) : t('span.always');
+}
+
+export const exemptionDays = (t: Translate, exemption: TrackedExemption): string =>
+  joinPhrases(spanText(t, exemption), exemption.assumed && `(${t('exemption.assumed')})`);
+
+export const forecastText = (t: Translate, { fresh, excused, logged, exempt }: SpanPlan): string =>
+  joinPhrases(
+    t('entry.willSave', { count: fresh.length }),
+    excused.length > 0 && t('entry.willExcuse', { count: excused.length }),
+    logged > 0 && t('entry.willSkip', { count: logged }),
+    exempt > 0 && t('entry.willSkipExempt', { count: exempt }),
+  );
 
 export const timesText = ({ start, end }: Entry): string => (start || end ? `${start ?? ''}–${end ?? ''}` : '');
 

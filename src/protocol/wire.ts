@@ -45,6 +45,8 @@ export const ERROR_STATUS = {
   unauthorized: 401,
   farm_deleted: 401,
   not_found: 404,
+  // Not a 401, which format 1 takes for a missing account.
+  app_outdated: 409,
   too_large: 413,
   farm_full: 413,
   too_many_accounts: 429,

@@ -1,13 +1,6 @@
-import { monthOf, type Month } from '@/src/rules/calendar';
-import {
-  isTombstone,
-  type Farm,
-  type Instant,
-  type Premium,
-  type Row,
-  type Table,
-  type Tables,
-} from '@/src/rules/records';
+import { dayNumber, monthOf, type Month } from '@/src/rules/calendar';
+import { isTombstone, type Instant, type ListTable, type Row, type Table, type Tables } from '@/src/rules/records';
+import { ALL_TABLES, isListTable, rowOf, TABLES, type ListName } from '@/src/rules/tables';
 
 // The stored format. Documents under `index/` are small and read at start; those under `entries/` when needed.
 
@@ -17,20 +10,19 @@ export const LOCAL = 'index/local';
 export const TALLY = 'index/tally/';
 export const ENTRIES = 'entries/';
 
+type HeadTable = Exclude<Table, 'entry'>;
+
 /** Every record but the entries. */
-export interface Head {
-  farm: Farm | null;
-  premium: Premium | null;
-  categories: Tables['category'][];
-  locations: Tables['location'][];
-}
+export type Head = {
+  [T in HeadTable as T extends ListTable ? ListName<T> : T]: T extends ListTable ? Tables[T][] : Tables[T] | null;
+};
 
 /** This device's tie to a sync account. Kept with the records, so that a page and its cursor are stored as one. */
 export interface SyncLink {
   /** New with every account set up here, so that a late reply cannot reach another account or an erased device. */
   id: string;
   server: string;
-  account: 'available' | 'missing' | 'deleted';
+  account: 'available' | 'missing' | 'deleted' | 'app_outdated' | 'server_outdated';
   cursor: number;
   generation: string | null;
   lastSyncAt: Instant | null;
@@ -49,7 +41,7 @@ export interface Local {
 
 /** A month, or `PURGED` for the tombstones, which have no date. */
 export type Bucket = Month;
-const PURGED: Bucket = 'purged';
+export const PURGED: Bucket = 'purged';
 
 export const bucketOf = (entry: Tables['entry']): Bucket => (isTombstone(entry) ? PURGED : monthOf(entry.date));
 
@@ -57,50 +49,75 @@ export const bucketOf = (entry: Tables['entry']): Bucket => (isTombstone(entry) 
 export interface Tally {
   revision: number;
   size: number;
-  /** Live entries per id. */
-  categories: [string, number][];
-  locations: [string, number][];
+  /** Per id: its live entries, and the last day of the month with each kind, or 0. */
+  categories: [id: string, entries: number, lastPasture: number, lastYard: number][];
+  locations: [id: string, entries: number][];
   oldestDelete: Instant | null;
+  /** A document that cannot be read stays as it is, and the bucket goes on in a numbered one beside it. */
+  copy?: number;
+  /** How many entries went with such a document and have not come back. */
+  lost?: number;
 }
 
-export function tallyOf(entries: readonly Tables['entry'][], revision: number): Tally {
-  const categories = new Map<string, number>();
+export const entriesKey = (bucket: Bucket, { copy }: Pick<Tally, 'copy'> = {}): string =>
+  `${ENTRIES}${bucket}${copy ? `+${copy}` : ''}`;
+
+export function tallyOf(
+  entries: readonly Tables['entry'][],
+  revision: number,
+  { copy, lost }: Pick<Tally, 'copy' | 'lost'> = {},
+): Tally {
+  const categories = new Map<string, Tally['categories'][number]>();
   const locations = new Map<string, number>();
   let oldestDelete: Instant | null = null;
   for (const entry of entries) {
     if (isTombstone(entry)) continue;
     if (entry.deleted) {
       if (oldestDelete === null || entry.updatedAt < oldestDelete) oldestDelete = entry.updatedAt;
-    } else {
-      categories.set(entry.categoryId, (categories.get(entry.categoryId) ?? 0) + 1);
-      locations.set(entry.locationId, (locations.get(entry.locationId) ?? 0) + 1);
+      continue;
     }
+    const line = categories.get(entry.categoryId) ?? [entry.categoryId, 0, 0, 0];
+    const ofKind = entry.kind === 'pasture' ? 2 : 3;
+    line[1] += 1;
+    line[ofKind] = Math.max(line[ofKind], dayNumber(entry.date));
+    categories.set(entry.categoryId, line);
+    locations.set(entry.locationId, (locations.get(entry.locationId) ?? 0) + 1);
   }
-  return { revision, size: entries.length, categories: [...categories], locations: [...locations], oldestDelete };
+  return {
+    revision,
+    size: entries.length,
+    categories: [...categories.values()],
+    locations: [...locations],
+    oldestDelete,
+    ...(!!copy && { copy }),
+    ...(!!lost && lost > 0 && { lost }),
+  };
 }
 
-/** Names a record across tables, in the queue and on the wire. A farm has one `farm` and one `premium`. */
-export const keyOf = (table: Table, id: string): string =>
-  table === 'farm' || table === 'premium' ? table : `${table}:${id}`;
+/** Names a record across tables, in the queue and on the wire. */
+export const keyOf = (table: Table, id: string): string => (isListTable(table) ? `${table}:${id}` : table);
 
 export const rowKey = ({ table, record }: Row): string => keyOf(table, record.id);
 
-export function headRows({ farm, premium, categories, locations }: Head): Row[] {
-  return [
-    ...(farm ? [{ table: 'farm' as const, record: farm }] : []),
-    ...(premium ? [{ table: 'premium' as const, record: premium }] : []),
-    ...categories.map((record) => ({ table: 'category' as const, record })),
-    ...locations.map((record) => ({ table: 'location' as const, record })),
-  ];
-}
+const HEAD_TABLES = ALL_TABLES.filter((table): table is HeadTable => table !== 'entry');
 
-export function headOf(rows: Iterable<Row>): Head {
-  const head: Head = { farm: null, premium: null, categories: [], locations: [] };
-  for (const row of rows) {
-    if (row.table === 'farm') head.farm = row.record;
-    else if (row.table === 'premium') head.premium = row.record;
-    else if (row.table === 'category') head.categories.push(row.record);
-    else if (row.table === 'location') head.locations.push(row.record);
-  }
-  return head;
+const fieldOf = (table: HeadTable): keyof Head => (isListTable(table) ? TABLES[table].list : table);
+
+const recordsIn = (head: Partial<Head>, table: HeadTable): Row['record'][] => [head[fieldOf(table)] ?? []].flat();
+
+/** Also of a head in an earlier format, which lacks some lists. */
+export const headRows = (head: Partial<Head>): Row[] =>
+  HEAD_TABLES.flatMap((table) => recordsIn(head, table).map((record) => rowOf(table, record)));
+
+/** A list that none of the rows belongs to keeps its identity. */
+export function headWith(head: Partial<Head>, rows: readonly Row[]): Head {
+  const fields = HEAD_TABLES.map((table) => {
+    const changed = rows.filter((row) => row.table === table).map(({ record }) => record);
+    const kept = head[fieldOf(table)];
+    if (!isListTable(table)) return [table, changed.at(-1) ?? kept ?? null];
+    if (changed.length === 0) return [fieldOf(table), kept ?? []];
+    const byId = new Map([...recordsIn(head, table), ...changed].map((record) => [record.id, record]));
+    return [fieldOf(table), [...byId.values()]];
+  });
+  return Object.fromEntries(fields) as Head;
 }

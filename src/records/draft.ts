@@ -1,29 +1,44 @@
-import { wallClock, type CalendarDate, type Month } from '@/src/rules/calendar';
-import type { Entry, Instant, Row, Table, Tables, Tombstone } from '@/src/rules/records';
-import { editStamp } from '@/src/rules/stamps';
+import { monthOf, wallClock, type CalendarDate, type Month } from '@/src/rules/calendar';
+import { isDeleted, isLive, isTombstone } from '@/src/rules/records';
+import type { Entry, Instant, Records, Row, Table, Tables } from '@/src/rules/records';
+import { editStamp, followUpStamp } from '@/src/rules/stamps';
+import { rowOf, settled } from '@/src/rules/tables';
 
-import { bucketOf, HEAD, headOf, headRows, keyOf, LOCAL, rowKey, TALLY, tallyOf } from './documents';
-import type { Bucket, Head, Local, Tally } from './documents';
+import { bucketOf, headWith, keyOf, rowKey, tallyOf, type Bucket, type Head, type Local } from './documents';
+import { Objection, type Answers, type Doubt } from './objection';
 import type { Outbox } from './outbox';
 import type { Platform } from './platform';
-import type { RecordCache } from './recordCache';
+import type { Changes, RecordCache } from './recordCache';
+import { rosterOf, type Roster } from './roster';
 import { liveEntries, type Snapshot } from './snapshot';
 
 const ID_LETTERS = 'abcdefghijklmnopqrstuvwxyz234567';
 const ID_LENGTH = 20;
+const IDS_AT_ONCE = 50;
 
-/** One all-or-none change in the making. Reads show the state before it. */
+type Values<T extends Table> = Omit<Records[T], 'updatedAt'>;
+
+/** The records as they were before a change. One that did not exist stands here as deleted. */
+export type Undo = { row: Row; followUp: boolean }[];
+
+/** One all-or-none change in the making. `head`, `roster` and `entriesIn` show it already; `snapshot` does not. */
 export class Draft {
   readonly now: Instant;
   private readonly changed = new Map<string, Row>();
-  private readonly toSend: Row[] = [];
+  private readonly toSend = new Set<string>();
+  private readonly before = new Map<string, Undo[number]>();
+  private readonly found = new Map<Bucket, number>();
+  private changedHead: Head | null = null;
+  private headRowsWaiting: Row[] = [];
   private resendAll = false;
-  private local: Local | null = null;
+  private changedLocal: Local | null = null;
+  private randomBytes: Uint8Array = new Uint8Array(0);
 
   constructor(
     private readonly cache: RecordCache,
     readonly outbox: Outbox,
     private readonly platform: Pick<Platform, 'now' | 'randomBytes'>,
+    private readonly answers: Answers,
   ) {
     this.now = new Date(platform.now()).toISOString();
   }
@@ -32,12 +47,47 @@ export class Draft {
     return this.cache.snapshot;
   }
 
+  get head(): Head {
+    if (this.headRowsWaiting.length > 0)
+      this.changedHead = headWith(this.changedHead ?? this.snapshot.head, this.headRowsWaiting.splice(0));
+    return this.changedHead ?? this.snapshot.head;
+  }
+
+  get local(): Local {
+    return this.changedLocal ?? this.snapshot.local;
+  }
+
+  /** A recovered record whose name has been purged has none here. */
+  get roster(): Roster {
+    return rosterOf({ head: this.head, tallies: this.snapshot.tallies }, '');
+  }
+
   get today(): CalendarDate {
     return wallClock(Date.parse(this.now)).date;
   }
 
+  get undo(): Undo {
+    return [...this.before.values()];
+  }
+
+  /** How many live entries more there will be. */
+  get entriesAdded(): number {
+    const lives = (row: Row | undefined): number => Number(row?.table === 'entry' && !isDeleted(row.record));
+    return [...this.changed].reduce((sum, [key, row]) => sum + lives(row) - lives(this.cache.row(key)), 0);
+  }
+
   freshId(): string {
-    return Array.from(this.platform.randomBytes(ID_LENGTH), (byte) => ID_LETTERS[byte % ID_LETTERS.length]).join('');
+    if (this.randomBytes.length === 0) this.randomBytes = this.platform.randomBytes(ID_LENGTH * IDS_AT_ONCE);
+    const bytes = this.randomBytes.subarray(0, ID_LENGTH);
+    this.randomBytes = this.randomBytes.subarray(ID_LENGTH);
+    return Array.from(bytes, (byte) => ID_LETTERS[byte % ID_LETTERS.length]).join('');
+  }
+
+  /** Gives the user's answer, or stops the command so that the user can be asked. */
+  ask<Cause extends keyof Answers>(doubt: Doubt & { cause: Cause }): NonNullable<Answers[Cause]> {
+    const answer = this.answers[doubt.cause as Cause];
+    if (answer === undefined) throw new Objection(doubt);
+    return answer;
   }
 
   load(buckets: Iterable<Bucket>): Promise<void> {
@@ -52,31 +102,61 @@ export class Draft {
 
   async entriesIn(months: readonly Month[]): Promise<Entry[]> {
     await this.load(months);
-    return liveEntries(this.snapshot, months);
+    const stored = liveEntries(this.snapshot, months);
+    if (this.changed.size === 0) return stored;
+    const written = [...this.changed.values()].flatMap(({ table, record }) =>
+      table === 'entry' && isLive<Entry>(record) && months.includes(monthOf(record.date)) ? [record] : [],
+    );
+    return [...stored.filter(({ id }) => !this.changed.has(keyOf('entry', id))), ...written];
+  }
+
+  /** Looks among the records read so far. */
+  row(key: string): Row | undefined {
+    return this.changed.get(key) ?? this.cache.row(key);
   }
 
   /** An entry that is not among those read so far may be in any month. */
   async find(keys: readonly string[]): Promise<(Row | undefined)[]> {
     const entryKey = keyOf('entry', '');
-    if (keys.some((key) => key.startsWith(entryKey) && !this.cache.row(key))) await this.whole();
-    return keys.map((key) => this.cache.row(key));
+    if (keys.some((key) => key.startsWith(entryKey) && !this.row(key))) await this.whole();
+    return keys.map((key) => this.row(key));
   }
 
-  /** A change made on this device. An existing entry must have been read first. */
-  edit<T extends Table>(table: T, values: Omit<Exclude<Tables[T], Tombstone>, 'updatedAt'>): void {
-    const updatedAt = editStamp(Date.parse(this.now), this.cache.row(keyOf(table, values.id))?.record);
-    this.put({ table, record: { ...values, updatedAt } } as unknown as Row);
+  /** A change that the user made on this device. An existing entry must have been read first. */
+  edit<T extends Table>(table: T, values: Values<T>, step?: number): void {
+    this.write(table, values, false, (previous) => editStamp(Date.parse(this.now), previous, step));
+  }
+
+  /** A change that follows from another, and loses to whatever a user did to the record on another device. */
+  followUp<T extends Table>(table: T, values: Values<T>, steps?: number): void {
+    this.write(table, values, true, (previous) => (previous ? followUpStamp(previous, steps) : this.now));
   }
 
   /** Stores a record with the stamp it has, and sends it on. */
   put(row: Row): void {
-    this.receive(row);
-    this.toSend.push(row);
+    this.toSend.add(this.store(row));
   }
 
-  /** Stores a record that the server has already. */
-  receive(row: Row): void {
-    this.changed.set(rowKey(row), row);
+  /**
+   * Merges a version from the server or a backup with the one here, which must have been looked for first.
+   * A device takes a tie and the server does not, so all settle on the version that arrived first.
+   */
+  merge(incoming: Row, from: 'server' | 'backup'): void {
+    const local = this.row(rowKey(incoming));
+    const wins = !local || incoming.record.updatedAt >= local.record.updatedAt;
+    const newer = wins ? incoming : local;
+    const result = local ? settled(newer, wins ? local : incoming) : incoming;
+    if (result !== newer) this.put(rowOf(result.table, { ...result.record, updatedAt: followUpStamp(newer.record) }));
+    else if (wins && (!local || differs(incoming, local))) {
+      if (from === 'backup') this.put(incoming);
+      else this.store(incoming);
+    }
+    if (!local && incoming.table === 'entry' && !incoming.record.deleted) this.noteFound(bucketOf(incoming.record), 1);
+  }
+
+  /** So many of the entries that a damaged month had lost are back. */
+  noteFound(bucket: Bucket, count: number): void {
+    this.found.set(bucket, (this.found.get(bucket) ?? 0) + count);
   }
 
   sendEverything(): void {
@@ -84,34 +164,50 @@ export class Draft {
   }
 
   setLocal(changes: Partial<Local>): void {
-    this.local = { ...(this.local ?? this.snapshot.local), ...changes };
+    this.changedLocal = { ...this.local, ...changes };
   }
 
   /** The queue is written first: a key without a change is harmless, a change without a key would never be sent. */
   async commit(): Promise<void> {
     const revision = this.snapshot.revision + 1;
-    const buckets = await this.changedBuckets();
-    const { link } = this.local ?? this.snapshot.local;
-    if (link && (this.resendAll || this.toSend.length > 0)) {
+    const buckets = await this.changedBuckets(revision);
+    const { link } = this.local;
+    if (link && (this.resendAll || this.toSend.size > 0)) {
       await this.outbox.repair(link.queuedRevision);
-      await this.outbox.add(this.resendAll ? 'everything' : this.toSend, revision);
+      await this.outbox.add(this.resendAll ? 'everything' : [...this.toSend], revision);
       this.setLocal({ link: { ...link, queuedRevision: revision } });
     }
-
-    const index = new Map<string, Head | Local | Tally>();
-    const inHead = [...this.changed].filter(([, { table }]) => table !== 'entry');
-    if (inHead.length > 0) {
-      const before = headRows(this.snapshot.head).map((row): [string, Row] => [rowKey(row), row]);
-      index.set(HEAD, headOf(new Map([...before, ...inHead]).values()));
-    }
-    if (this.local) index.set(LOCAL, this.local);
-    for (const [bucket, entries] of buckets) index.set(TALLY + bucket, tallyOf(entries, revision));
-    if (index.size > 0) await this.cache.write(index, buckets, this.changed);
+    const head = this.head === this.snapshot.head ? undefined : this.head;
+    const local = this.changedLocal ?? undefined;
+    if (head || local || buckets.size > 0) await this.cache.write({ head, local, buckets, rows: this.changed });
   }
 
-  private async changedBuckets(): Promise<Map<Bucket, Tables['entry'][]>> {
+  private write<T extends Table>(
+    table: T,
+    values: Values<T>,
+    followUp: boolean,
+    stamp: (previous: Row['record'] | undefined) => Instant,
+  ): void {
+    const key = keyOf(table, values.id);
+    const previous = this.row(key);
+    const row = rowOf(table, { ...values, updatedAt: stamp(previous?.record) } as Records[T]);
+    if (!this.before.has(key)) {
+      const existed = previous && !isTombstone(previous.record);
+      this.before.set(key, { row: existed ? previous : rowOf(table, { ...row.record, deleted: true }), followUp });
+    }
+    this.put(row);
+  }
+
+  private store(row: Row): string {
+    const key = rowKey(row);
+    this.changed.set(key, row);
+    if (row.table !== 'entry') this.headRowsWaiting.push(row);
+    return key;
+  }
+
+  private async changedBuckets(revision: number): Promise<Changes['buckets']> {
     const entries = new Map<string, Tables['entry']>();
-    const touched = new Set<Bucket>();
+    const touched = new Set<Bucket>(this.found.keys());
     for (const [key, row] of this.changed) {
       if (row.table !== 'entry') continue;
       entries.set(row.record.id, row.record);
@@ -124,6 +220,15 @@ export class Draft {
       (this.snapshot.buckets.get(bucket) ?? []).filter(({ id }) => !entries.has(id));
     const buckets = new Map([...touched].map((bucket) => [bucket, kept(bucket)]));
     for (const entry of entries.values()) buckets.get(bucketOf(entry))?.push(entry);
-    return buckets;
+    return new Map(
+      [...buckets].map(([bucket, all]) => {
+        const { copy, lost = 0 } = this.snapshot.tallies.get(bucket) ?? {};
+        const tally = tallyOf(all, revision, { copy, lost: lost - (this.found.get(bucket) ?? 0) });
+        return [bucket, { entries: all, tally }];
+      }),
+    );
   }
 }
+
+const differs = (one: Row, other: Row): boolean =>
+  one.record.updatedAt !== other.record.updatedAt || JSON.stringify(one.record) !== JSON.stringify(other.record);

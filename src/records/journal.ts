@@ -5,6 +5,7 @@ import { inTurn } from '@/src/tasks/inTurn';
 import { StaleRevision } from './database/database';
 import type { Bucket } from './documents';
 import { Draft } from './draft';
+import type { Answers } from './objection';
 import { Outbox } from './outbox';
 import type { Platform } from './platform';
 import { RecordCache } from './recordCache';
@@ -45,9 +46,9 @@ export class Journal {
   }
 
   /** Runs a command on the newest state. If this rejects, nothing was saved and nothing shows as saved. */
-  run<T>(command: Command<T>): Promise<T> {
+  run<T>(command: Command<T>, answers: Answers = {}): Promise<T> {
     return this.exclusively(async (cache) => {
-      const draft = new Draft(cache, this.outbox, this.platform);
+      const draft = new Draft(cache, this.outbox, this.platform, answers);
       const result = await command(draft);
       await draft.commit();
       return result;

@@ -1,6 +1,4 @@
-import type { Row } from '@/src/rules/records';
-
-import { rowKey, type Bucket } from './documents';
+import type { Bucket } from './documents';
 import type { KeyValueStorage } from './platform';
 
 const PREFIX = 'queue/';
@@ -29,10 +27,10 @@ export interface Queue {
 export class Outbox {
   constructor(private readonly storage: KeyValueStorage) {}
 
-  async add(rows: readonly Row[] | 'everything', revision: number): Promise<void> {
-    if (rows === 'everything' || rows.length > MOST_LISTED) {
+  async add(keys: readonly string[] | 'everything', revision: number): Promise<void> {
+    if (keys === 'everything' || keys.length > MOST_LISTED) {
       await this.mark({ serial: ((await this.everythingMark())?.serial ?? 0) + 1, sentThrough: null });
-    } else await this.storage.multiSet(rows.map((row) => [RECORD + rowKey(row), row.record.updatedAt]));
+    } else await this.storage.multiSet(keys.map((key) => [RECORD + key, String(revision)]));
     await this.storage.setItem(REVISION, String(revision));
   }
 

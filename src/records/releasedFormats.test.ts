@@ -1,46 +1,117 @@
+import 'fake-indexeddb/auto';
+
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import Sqlite from 'better-sqlite3';
-import { expect, onTestFinished, test } from 'vitest';
+import { openDB } from 'idb';
+import { describe, expect, onTestFinished, test } from 'vitest';
 
 import { backupOf } from '@/src/backup/backupFormat';
+import { checkBackup } from '@/src/backup/checkBackup';
+import { importBackup } from '@/src/backup/mergeBackup';
 import { httpApi } from '@/src/sync/httpApi';
 import { SyncClient } from '@/src/sync/syncClient';
 import { farmWith } from '@/src/testing/fixtures';
 import { localServer } from '@/src/testing/localServer';
 import { scratchFolder } from '@/src/testing/serverProcess';
+import { asExpoConnection } from '@/src/testing/sqliteConnection';
 import { allRows, journalWith, memoryVault, testPlatform } from '@/src/testing/testDevice';
 
+import { openIndexedDatabase } from './database/indexedDatabase';
+import { openSqliteDatabase } from './database/sqliteDatabase';
 import { Journal } from './journal';
+import { rosterOf } from './roster';
 
-// The fixtures hold one farm as each released format stores it. They never change.
+// The fixtures hold one farm as each format stores it. Those of a released format never change.
 
-const { farm, categories, locations, entries } = JSON.parse(readFileSync('src/backup/fixtures/version-1.json', 'utf8'));
+const deviceDatabase = (version) =>
+  new Sqlite(':memory:').exec(readFileSync(`src/records/fixtures/version-${version}.sql`, 'utf8'));
+const backupFile = (version) => JSON.parse(readFileSync(`src/backup/fixtures/version-${version}.json`, 'utf8'));
+const newFarm = (premium = false) => journalWith(farmWith({ categories: [], locations: [] }), { premium });
 
-async function expectWholeFarm(journal) {
+async function expectWholeFarm(journal, version, { withDeleted = true } = {}) {
+  const { schemaVersion: _version, exportedAt: _at, farm, ...lists } = backupFile(version);
+  // In version 1 the sheep did not count, which now reads as no minimum.
+  if (version === 1) lists.categories[1].minimums = { 2026: 'none' };
   await journal.load([]);
-  expect(backupOf(await journal.loadAll(), farm, '', 0)).toMatchObject({ farm, categories, locations, entries });
+  const backup = backupOf(await journal.loadAll(), farm, '', 0);
+  expect(backup).toMatchObject({ exemptions: [], stays: [], ...lists });
+  const { name, region, number } = farm;
+  expect(backup.farm).toMatchObject(withDeleted ? farm : { name, region, ...(number && { number }) });
   const deleted = (await allRows(journal)).filter(({ record }) => record.deleted);
-  expect(deleted.map(({ record }) => record.id).sort()).toEqual(['q3deleted', 'q3purged']);
+  expect(deleted.map(({ record }) => record.id).sort()).toEqual(withDeleted ? ['q3deleted', 'q3purged'] : []);
+  expect(rosterOf(journal.snapshot, '').categories[1].exemptions).toMatchObject([{ first: '2026-10-01', last: null }]);
 }
 
-test('a version 1 device database opens whole', async () => {
-  const sqlite = new Sqlite(':memory:').exec(readFileSync('src/records/fixtures/version-1.sql', 'utf8'));
-  const journal = new Journal(testPlatform({}, sqlite));
-  await expectWholeFarm(journal);
-  expect(journal.snapshot.local.link).toMatchObject({ server: 'https://sync.example.ch', account: 'available' });
+describe.each([1, 2])('version %i', (version) => {
+  test('a phone’s database opens whole', async () => {
+    const sqlite = deviceDatabase(version);
+    const journal = new Journal(testPlatform({}, sqlite));
+    await expectWholeFarm(journal, version);
+    expect(journal.snapshot.local.link).toMatchObject({ server: 'https://sync.example.ch', account: 'available' });
+    expect(sqlite.pragma('user_version', { simple: true })).toBe(2);
+  });
+
+  test('a browser’s database opens whole, and then no longer for version 1', async () => {
+    const name = `version-${version}`;
+    const old = await openDB(name, version, {
+      upgrade: (database) => ['documents', 'revision'].forEach((store) => database.createObjectStore(store)),
+    });
+    for (const { key, body } of deviceDatabase(version).prepare('SELECT * FROM documents').all())
+      await old.put('documents', body, key);
+    await old.put('revision', 8, 'value');
+    old.close();
+    await expectWholeFarm(new Journal(testPlatform({ openDatabase: () => openIndexedDatabase(name) })), version);
+    await expect(openDB(name, 1)).rejects.toMatchObject({ name: 'VersionError' });
+  });
+
+  test('a backup opens whole', async () => {
+    const journal = await newFarm();
+    await journal.run(importBackup(await checkBackup(backupFile(version), () => undefined), false));
+    await expectWholeFarm(journal, version, { withDeleted: false });
+  });
+
+  test('a server database opens, and its sync code still unseals the farm', async () => {
+    const dump = readFileSync(`server/fixtures/version-${version}.sql`, 'utf8');
+    const dataDir = scratchFolder();
+    new Sqlite(path.join(dataDir, 'farms.db')).exec(dump).close();
+    const server = await localServer({ dataDir });
+    onTestFinished(server.stop);
+    const journal = await newFarm();
+    const client = new SyncClient(journal, memoryVault(), httpApi);
+    await client.join(server.url, /sync code: (\S+)/.exec(dump)[1]);
+    await client.sync();
+    await expectWholeFarm(journal, version);
+  });
 });
 
-test('a version 1 server database opens, and its sync code still unseals the farm', async () => {
-  const dump = readFileSync('server/fixtures/version-1.sql', 'utf8');
-  const dataDir = scratchFolder();
-  new Sqlite(path.join(dataDir, 'farms.db')).exec(dump).close();
-  const server = await localServer({ dataDir });
-  onTestFinished(server.stop);
-  const journal = await journalWith(farmWith({ categories: [], locations: [] }), { premium: false });
-  const client = new SyncClient(journal, memoryVault(), httpApi);
-  await client.join(server.url, /sync code: (\S+)/.exec(dump)[1]);
-  await client.sync();
-  await expectWholeFarm(journal);
+test('an upgrade that is cut off at any statement loses nothing, and finishes on the next start', async () => {
+  let cuts = 0;
+  for (let finished = false; !finished; cuts += 1) {
+    const sqlite = deviceDatabase(1);
+    let left = cuts;
+    const dying =
+      (call) =>
+      (...args) =>
+        left-- > 0 ? call(...args) : Promise.reject(new Error('Power cut'));
+    const { execAsync, runAsync, ...connection } = asExpoConnection(sqlite);
+    const openDatabase = () =>
+      openSqliteDatabase({ ...connection, execAsync: dying(execAsync), runAsync: dying(runAsync) });
+    finished = await new Journal(testPlatform({ openDatabase })).load([]).then(
+      () => true,
+      () => false,
+    );
+    if (sqlite.inTransaction) sqlite.exec('ROLLBACK');
+    await expectWholeFarm(new Journal(testPlatform({}, sqlite)), 1);
+  }
+  expect(cuts).toBeGreaterThan(6);
+});
+
+test('after the upgrade, a device fetches again what it had set aside', async () => {
+  const sqlite = deviceDatabase(1);
+  sqlite.exec(`UPDATE documents SET body = replace(body, '"setAside":[]', '"setAside":["exemption:x"]')`);
+  const journal = new Journal(testPlatform({}, sqlite));
+  await journal.load([]);
+  expect(journal.snapshot.local.link.cursor).toBe(0);
 });

@@ -1,7 +1,10 @@
+import { weakMapMemoize } from 'reselect';
+
 import type { Month } from '@/src/rules/calendar';
 import { isLive, type Entry, type Row, type Tables } from '@/src/rules/records';
 
-import { headOf, headRows, type Bucket, type Head, type Local, type Tally } from './documents';
+import { headRows, headWith, type Bucket, type Head, type Local, type Tally } from './documents';
+import { followMerges, mergesOf, type Merges } from './merges';
 
 /** What is on disk at one revision, as far as it has been read. Parts that did not change keep their identity. */
 export interface Snapshot {
@@ -14,7 +17,7 @@ export interface Snapshot {
 
 export const UNREAD: Snapshot = {
   revision: -1,
-  head: headOf([]),
+  head: headWith({}, []),
   local: { link: null, storeAnswer: false },
   tallies: new Map(),
   buckets: new Map(),
@@ -26,16 +29,16 @@ export const hasPremium = ({ head }: Snapshot): boolean => head.premium?.active 
 export const holdsMonths = ({ tallies, buckets }: Snapshot, months: readonly Month[]): boolean =>
   months.every((month) => buckets.has(month) || !tallies.has(month));
 
-const liveOfBucket = new WeakMap<object, readonly Entry[]>();
 const NONE: readonly Entry[] = [];
 
-/** Keeps its identity until the month changes. */
-export function liveEntriesOf({ buckets }: Snapshot, month: Month): readonly Entry[] {
+const liveAmong = weakMapMemoize((stored: readonly Tables['entry'][], merges: Merges): readonly Entry[] =>
+  stored.filter(isLive<Entry>).map((entry) => followMerges('entry', entry, merges)),
+);
+
+/** Each points to the category and location that stand for its own. Keeps its identity until the month changes. */
+export function liveEntriesOf({ buckets, head }: Snapshot, month: Month): readonly Entry[] {
   const stored = buckets.get(month);
-  if (!stored) return NONE;
-  const live = liveOfBucket.get(stored) ?? stored.filter((entry) => isLive<Entry>(entry));
-  liveOfBucket.set(stored, live);
-  return live;
+  return stored ? liveAmong(stored, mergesOf(head)) : NONE;
 }
 
 export const liveEntries = (snapshot: Snapshot, months: readonly Month[]): Entry[] =>

@@ -1,39 +1,58 @@
-import type { Month } from '@/src/rules/calendar';
+import { weakMapMemoize } from 'reselect';
 
+import { dateIn, type CalendarDate, type Month } from '@/src/rules/calendar';
+
+import { mergesOf, survivorOf, type Merges } from './merges';
 import type { Snapshot } from './snapshot';
 
 /** Counts of live entries over all years, from the tallies alone. */
 export interface Usage {
   entries: number;
   byMonth: Map<Month, number>;
-  byCategory: Map<string, { entries: number; firstMonth: Month }>;
+  byCategory: Map<string, { entries: number; firstMonth: Month; lastMonth: Month; lastDay: number }>;
   byLocation: Map<string, number>;
 }
 
-const known = new WeakMap<Snapshot['tallies'], Usage>();
-
-export function usageOf(tallies: Snapshot['tallies']): Usage {
-  const usage = known.get(tallies) ?? addUp(tallies);
-  known.set(tallies, usage);
-  return usage;
-}
-
-function addUp(tallies: Snapshot['tallies']): Usage {
+const addUp = weakMapMemoize((tallies: Snapshot['tallies'], merges: Merges): Usage => {
   const usage: Usage = { entries: 0, byMonth: new Map(), byCategory: new Map(), byLocation: new Map() };
   tallies.forEach(({ categories, locations }, month) => {
     const before = usage.entries;
-    categories.forEach(([id, count]) => {
-      const category = usage.byCategory.get(id);
-      if (category) {
-        category.entries += count;
-        if (month < category.firstMonth) category.firstMonth = month;
-      } else usage.byCategory.set(id, { entries: count, firstMonth: month });
-      usage.entries += count;
+    categories.forEach((line) => {
+      const id = survivorOf(merges.category, line[0]);
+      const lastDay = Math.max(line[2], line[3]);
+      let category = usage.byCategory.get(id);
+      if (!category)
+        usage.byCategory.set(id, (category = { entries: 0, firstMonth: month, lastMonth: month, lastDay }));
+      category.entries += line[1];
+      if (month < category.firstMonth) category.firstMonth = month;
+      if (month > category.lastMonth || (month === category.lastMonth && lastDay > category.lastDay)) {
+        category.lastMonth = month;
+        category.lastDay = lastDay;
+      }
+      usage.entries += line[1];
     });
-    locations.forEach(([id, count]) => usage.byLocation.set(id, (usage.byLocation.get(id) ?? 0) + count));
+    locations.forEach((line) => {
+      const id = survivorOf(merges.location, line[0]);
+      usage.byLocation.set(id, (usage.byLocation.get(id) ?? 0) + line[1]);
+    });
     if (usage.entries > before) usage.byMonth.set(month, usage.entries - before);
   });
   return usage;
-}
+});
+
+export const usageOf = ({ tallies, head }: Pick<Snapshot, 'tallies' | 'head'>): Usage => addUp(tallies, mergesOf(head));
 
 export const monthsInUse = ({ byMonth }: Usage): Month[] => [...byMonth.keys()].sort();
+
+export function lastEntryOf({ byCategory }: Usage, categoryId: string): CalendarDate | null {
+  const category = byCategory.get(categoryId);
+  return category ? dateIn(category.lastMonth, category.lastDay) : null;
+}
+
+/** The months in which a category has entries. */
+export function monthsOfCategory({ tallies, head }: Snapshot, categoryId: string): Month[] {
+  const aliases = mergesOf(head).category;
+  return [...tallies]
+    .filter(([, { categories }]) => categories.some(([id]) => survivorOf(aliases, id) === categoryId))
+    .map(([month]) => month);
+}

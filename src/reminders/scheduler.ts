@@ -1,10 +1,12 @@
-import { labelList } from '@/src/i18n/phrases';
+import { labelList, tetherText } from '@/src/i18n/phrases';
 import type { Translate } from '@/src/i18n/translate';
 import type { Preferences } from '@/src/preferences/preferences';
+import { isIncomplete } from '@/src/records/figures';
 import type { Journal } from '@/src/records/journal';
-import { rosterOf } from '@/src/records/roster';
+import { rosterOf, type ShownCategory } from '@/src/records/roster';
 import { liveEntries } from '@/src/records/snapshot';
-import { wallClock, type CalendarDate } from '@/src/rules/calendar';
+import { lastEntryOf, usageOf } from '@/src/records/usage';
+import { wallClock, type CalendarDate, type Month } from '@/src/rules/calendar';
 import { monthsPlanned, planReminders, type Reminder } from '@/src/rules/reminderPlan';
 import { inTurn } from '@/src/tasks/inTurn';
 
@@ -17,6 +19,15 @@ interface Memory {
   planned: Pick<Reminder, 'date' | 'at'>[];
   remindedOn: CalendarDate | null;
 }
+
+const reminderText = (t: Translate, { date, atRisk, due, tethered }: Reminder<ShownCategory>): string =>
+  [
+    atRisk.length > 0 && t('notice.atRisk', { names: labelList(atRisk) }),
+    due.length > 0 && t('notice.due', { names: labelList(due) }),
+    ...tethered.map(({ category, deadline }) => tetherText(t, category.label, deadline, date)),
+  ]
+    .filter(Boolean)
+    .join('\n');
 
 export class ReminderScheduler {
   private readonly queued = inTurn();
@@ -45,17 +56,19 @@ export class ReminderScheduler {
         region: snapshot.head.farm.region,
         categories,
         entries: liveEntries(snapshot, months),
+        lastEntryOf: (id: string) => lastEntryOf(usageOf(snapshot), id),
+        isIncomplete: (month: Month) => isIncomplete(snapshot, month),
         now,
         time: notifyTime,
         remindedOn,
       };
       const plan = notifyEnabled && (await this.notifier.permission()) === 'granted' ? planReminders(situation) : [];
 
-      const warnings = plan.map(({ date, at, atRisk }) => ({
-        id: `at-risk-${date}`,
-        at,
+      const warnings = plan.map((reminder) => ({
+        id: `at-risk-${reminder.date}`,
+        at: reminder.at,
         title: t('reminder.title'),
-        body: t('notice.atRisk', { names: labelList(atRisk) }),
+        body: reminderText(t, reminder),
       }));
       await this.notifier.schedule(warnings, t('reminder.switch'));
       await storage.setItem(

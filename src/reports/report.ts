@@ -1,35 +1,32 @@
+import { entriesOfCategory, figuresIn } from '@/src/records/figures';
 import type { ShownCategory } from '@/src/records/roster';
-import { monthOf, type CalendarDate, type Month } from '@/src/rules/calendar';
-import { monthStatus, type MonthStatus } from '@/src/rules/monthStatus';
-import type { Entry, Region } from '@/src/rules/records';
+import type { Snapshot } from '@/src/records/snapshot';
+import { dateIn, lastDayOf, type CalendarDate, type Month } from '@/src/rules/calendar';
+import { overlaps } from '@/src/rules/exemptions';
+import type { MonthStatus } from '@/src/rules/monthStatus';
+import type { Entry } from '@/src/rules/records';
+import type { TrackedExemption } from '@/src/rules/tracking';
 
 export interface CategoryReport {
   category: ShownCategory;
   months: MonthStatus[];
+  exemptions: TrackedExemption[];
   /** In no particular order. */
   entries: Entry[];
 }
 
-interface Request {
-  region: Region;
-  categories: readonly ShownCategory[];
-  months: readonly Month[];
-  entries: readonly Entry[];
-  today: CalendarDate;
-}
-
-/** Each category's figures month by month, from the same rule as the Dashboard's. */
-export function reportOn({ region, categories, months, entries, today }: Request): CategoryReport[] {
-  const groups = new Map(
-    categories.map(({ id }) => [id, new Map(months.map((month): [Month, Entry[]] => [month, []]))]),
-  );
-  for (const entry of entries) groups.get(entry.categoryId)?.get(monthOf(entry.date))?.push(entry);
-  return categories.map((category) => {
-    const byMonth = [...(groups.get(category.id) ?? [])];
-    return {
-      category,
-      months: byMonth.map(([month, ofMonth]) => monthStatus({ region, category, month, entries: ofMonth, today })),
-      entries: byMonth.flatMap(([, ofMonth]) => ofMonth),
-    };
-  });
+/** A category's months, which must have been read. */
+export function reportOn(
+  snapshot: Snapshot,
+  category: ShownCategory,
+  months: readonly Month[],
+  today: CalendarDate,
+): CategoryReport {
+  const span = { first: dateIn(months[0], 1), last: lastDayOf(months[months.length - 1]) };
+  return {
+    category,
+    months: months.map((month) => figuresIn(snapshot, category, month, today)),
+    exemptions: category.exemptions.filter((exemption) => overlaps(exemption, span)),
+    entries: months.flatMap((month) => entriesOfCategory(snapshot, category.id, month)),
+  };
 }

@@ -1,18 +1,11 @@
 import escapeHtml from 'escape-html';
 
 import { monthTitle } from '@/src/i18n/dates';
-import {
-  categoryFacts,
-  groupedNumber,
-  joinFacts,
-  minimumText,
-  periodTitle,
-  reasonDaysText,
-  timesText,
-} from '@/src/i18n/phrases';
+import { categoryFacts, groupedNumber, joinFacts, loweredText, periodTitle, timesText } from '@/src/i18n/phrases';
 import type { Translate } from '@/src/i18n/translate';
 import { byId, type ShownLocation } from '@/src/records/roster';
 import { shortDate, type CalendarDate } from '@/src/rules/calendar';
+import { hasMinimum } from '@/src/rules/monthStatus';
 import { byDateAndTime } from '@/src/rules/outings';
 import type { Period } from '@/src/rules/periods';
 import type { Farm } from '@/src/rules/records';
@@ -61,16 +54,16 @@ function monthTable(t: Translate, { category, months }: CategoryReport): string 
     [
       [t('common.month'), 17],
       [t('report.days'), 8],
-      [t('report.required'), 31],
+      [t('report.required'), 10],
       [t('report.status'), 17],
-      [t('report.reasonDays'), 27],
+      [t('report.reason'), 48],
     ],
     months.map((figures) => [
       monthTitle(t.language, figures.month),
       figures.achieved,
-      category.countsTowardMinimum ? minimumText(t, figures) : '–',
+      hasMinimum(figures) ? figures.required : '–',
       t(`status.${figures.status}`),
-      reasonDaysText(t, figures),
+      loweredText(t, figures),
     ]),
   );
 }

@@ -8,6 +8,11 @@ export type CalendarDate = string;
 /** `YYYY-MM` */
 export type Month = string;
 
+export interface DateSpan {
+  first: CalendarDate;
+  last: CalendarDate;
+}
+
 export const FARM_ZONE = 'Europe/Zurich';
 
 // Not dayjs().tz(): it re-parses a locale string, which fails on Hermes and in a foreign device's DST gap.
@@ -35,6 +40,11 @@ export const monthNumber = (dateOrMonth: string): number => Number(dateOrMonth.s
 export const dayNumber = (date: CalendarDate): number => Number(date.slice(8, 10));
 export const monthIn = (year: number, month: number): Month => `${year}-${twoDigits(month)}`;
 export const dateIn = (month: Month, day: number): CalendarDate => `${month}-${twoDigits(day)}`;
+
+export const lastDayOf = (month: Month): CalendarDate => dateIn(month, daysInMonth(month));
+
+export const earlier = (one: CalendarDate, other: CalendarDate): CalendarDate => (one < other ? one : other);
+export const later = (one: CalendarDate, other: CalendarDate): CalendarDate => (one > other ? one : other);
 
 const asDate = (day: dayjs.Dayjs): CalendarDate => day.toISOString().slice(0, 10);
 
@@ -74,6 +84,14 @@ export function monthsFrom(first: Month, last: Month): Month[] {
   return Array.from({ length: Math.max(0, count) }, (_, offset) => addMonths(first, offset));
 }
 
+/** The months that reach from so many days before a date up to it. */
+export const monthsBack = (date: CalendarDate, days: number): Month[] =>
+  monthsFrom(monthOf(addDays(date, -days)), monthOf(date));
+
+export const monthsOf = (dated: readonly { date: CalendarDate }[]): Month[] => [
+  ...new Set(dated.map(({ date }) => monthOf(date))),
+];
+
 export const isMonth = (text: string): boolean => /^[12]\d{3}-(0[1-9]|1[0-2])$/.test(text);
 
 export function isCalendarDate(text: string): boolean {
@@ -81,6 +99,10 @@ export function isCalendarDate(text: string): boolean {
   const day = dayNumber(text);
   return day >= 1 && (day <= 28 || day <= daysInMonth(monthOf(text)));
 }
+
+/** For a value from an address. */
+export const dateOrNothing = (text: unknown): CalendarDate | undefined =>
+  typeof text === 'string' && isCalendarDate(text) ? text : undefined;
 
 export const isTime = (text: string): boolean => /^([01]\d|2[0-3]):[0-5]\d$/.test(text);
 

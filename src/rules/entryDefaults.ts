@@ -1,45 +1,69 @@
-import { monthOf, type CalendarDate } from './calendar';
-import type { EntryInput } from './forms';
-import { seasonOf } from './minimums';
+import {
+  addDays,
+  addMonths,
+  daysBetween,
+  earlier,
+  lastDayOf,
+  monthOf,
+  type CalendarDate,
+  type Month,
+} from './calendar';
+import type { EntryInput } from './entryForm';
 import { kindAt, lastSaved } from './outings';
-import type { Habits } from './predictions';
-import type { Entry, Kind, Location, Region } from './records';
+import { recentMonths, type Habits } from './predictions';
+import type { Entry, Location } from './records';
+import { stayOn } from './stays';
+import type { TrackedCategory } from './tracking';
 
 /** What the screen that opens the form knows already. */
 export interface Prefill {
-  categoryId?: string;
+  categoryIds?: string[];
   date?: CalendarDate;
   until?: CalendarDate;
 }
 
-/** The last used categories and location, so that a usual outing needs nothing but Save. */
+export const EVERY_WEEKDAY = [0, 1, 2, 3, 4, 5, 6];
+
+/** The months that `blankEntry` reads. `lastUsed` is the latest month with an entry. */
+export function prefillMonths({ date }: Prefill, today: CalendarDate, lastUsed: Month | undefined): Month[] {
+  const around = date ? [-1, 0, 1].map((offset) => addMonths(monthOf(date), offset)) : [];
+  return [...new Set([...(lastUsed ? [lastUsed] : []), ...recentMonths(today), ...around])];
+}
+
+/** The entry nearest to a day, and of two the earlier. A day in the yard for a reason says little of its neighbours. */
+function nearest(entries: readonly Entry[], date: CalendarDate): Entry | undefined {
+  const usual = entries.filter(({ reason }) => !reason);
+  const distance = (entry: Entry): number => Math.abs(daysBetween(entry.date, date)) + (entry.date > date ? 0.5 : 0);
+  return (usual.length > 0 ? usual : entries)
+    .map((entry) => ({ entry, distance: distance(entry) }))
+    .sort((one, other) => one.distance - other.distance)[0]?.entry;
+}
+
+/** The last used categories and location, so that a usual outing needs nothing but Save. For a past day, its neighbours' location. */
 export function blankEntry(
-  { categories, locations, entries }: Omit<Habits, 'today'>,
-  { categoryId, date, until }: Prefill,
+  { categories, locations, entries, today }: Habits<TrackedCategory>,
+  { categoryIds = [], date, until }: Prefill,
 ): EntryInput {
-  const usable = (records: readonly { id: string; archived: boolean }[], used: string[]): string[] => {
+  const usable = (records: readonly { id: string; archived: boolean }[], used: (string | undefined)[]): string[] => {
     const active = records.filter(({ archived }) => !archived).map(({ id }) => id);
-    return active.length === 1 ? active : active.filter((id) => used.includes(id));
+    return active.length === 1 ? active : used.filter((id): id is string => active.includes(id ?? ''));
   };
-  const given = categories.find(({ id }) => id === categoryId);
-  const ofGiven = entries.filter((entry) => entry.categoryId === given?.id);
+  const given = categories.filter(({ id }) => categoryIds.includes(id));
+  const ofGiven = entries.filter(({ categoryId }) => categoryId === given[0]?.id);
   const last = lastSaved(ofGiven.length > 0 ? ofGiven : entries);
+  const stay = given[0] && stayOn(given[0], date ?? today);
+  const neighbour = date ? nearest(ofGiven, date) : undefined;
   const severalDays = until !== undefined && until !== date;
   return {
     first: date ?? null,
     last: severalDays ? until : null,
-    severalDays,
-    categoryIds: given
-      ? [given.id]
-      : usable(
-          categories,
-          last.map((entry) => entry.categoryId),
-        ),
-    locationId:
-      usable(
-        locations,
-        last.map((entry) => entry.locationId),
-      )[0] ?? '',
+    extent: severalDays ? 'days' : 'day',
+    weekdays: EVERY_WEEKDAY,
+    categoryIds:
+      given.length > 0
+        ? given.map(({ id }) => id)
+        : usable(categories, [...new Set(last.map(({ categoryId }) => categoryId))]),
+    locationId: usable(locations, [stay?.locationId, neighbour?.locationId, last[0]?.locationId])[0] ?? '',
     kind: null,
     reason: null,
     start: '',
@@ -53,7 +77,8 @@ export function filledEntry(entry: Entry, location: Location | undefined): Entry
   return {
     first: entry.date,
     last: null,
-    severalDays: false,
+    extent: 'day',
+    weekdays: EVERY_WEEKDAY,
     categoryIds: [entry.categoryId],
     locationId: entry.locationId,
     kind: followsLocation ? null : entry.kind,
@@ -64,12 +89,17 @@ export function filledEntry(entry: Entry, location: Location | undefined): Entry
   };
 }
 
-/** The kind follows the location until the user picks one. */
-export function chosenKind(
-  picked: Kind | null,
-  location: Location | undefined,
-  region: Region,
-  date: CalendarDate,
-): Kind {
-  return picked ?? kindAt(location?.type ?? 'other', seasonOf(region, monthOf(date)) === 'summer');
+export const gapMonths = (first: CalendarDate): Month[] => [monthOf(first), addMonths(monthOf(first), 1)];
+
+/** The last of the forgotten days that begin on a past one: the day before these categories' next entry, or yesterday. */
+export function gapEnd(
+  first: CalendarDate,
+  categoryIds: readonly string[],
+  entries: readonly Entry[],
+  today: CalendarDate,
+): CalendarDate {
+  return entries
+    .filter(({ categoryId, date }) => date > first && categoryIds.includes(categoryId))
+    .map(({ date }) => addDays(date, -1))
+    .reduce(earlier, earlier(addDays(today, -1), lastDayOf(gapMonths(first)[1])));
 }

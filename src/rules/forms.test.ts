@@ -1,8 +1,11 @@
 import { describe, expect, test } from 'vitest';
 
-import { COWS } from '@/src/testing/fixtures';
+import { category, COWS, location, MEADOW, YARD } from '@/src/testing/fixtures';
 
-import { categoryForm, entryForm, farmForm, locationForm } from './forms';
+import { entryForm } from './entryForm';
+import { exemptionForm } from './exemptionForm';
+import { absenceWithout, lawfulDaysExceeded } from './exemptions';
+import { categoryForm, farmForm, locationForm } from './forms';
 import { freeEntriesLeft, exceedsFreeTier } from './limits';
 import { withLabels } from './names';
 import { expandPlan } from './outings';
@@ -18,14 +21,21 @@ const CATEGORY = {
   scheme: 'standard',
   colour: '#112233',
   archived: false,
+  pastMinimums: {},
+  tethered: false,
+  since: null,
+  movedOn: null,
 };
+const HENS = category('hens', 'Hens', { species: 'poultry', minimums: { 2016: 'daily' } });
+const today = () => '2027-07-20';
 const LOCATION = { name: 'Alp', type: 'alpine_pasture', altitudeM: '1850', areaAres: '', note: '', archived: false };
 const ENTRY = {
   first: null,
   last: null,
-  severalDays: false,
-  categoryIds: ['c'],
-  locationId: 'l',
+  extent: 'day',
+  weekdays: [0, 1, 2, 3, 4, 5, 6],
+  categoryIds: [COWS.id],
+  locationId: MEADOW.id,
   kind: null,
   reason: null,
   start: '',
@@ -35,14 +45,16 @@ const ENTRY = {
 
 describe('names', () => {
   test.each([' kühe ', 'KÜHE', 'Ku\u0308he', 'GROSSVIEH'])('"%s" is taken', (name) => {
-    expect(problems(categoryForm(['Kühe', 'Großvieh']), { ...CATEGORY, name })).toEqual({ name: 'nameTaken' });
+    expect(problems(categoryForm(['Kühe', 'Großvieh'], today), { ...CATEGORY, name })).toEqual({ name: 'nameTaken' });
   });
 
   test('have a length', () => {
-    expect(problems(categoryForm([]), { ...CATEGORY, name: 'x'.repeat(61) })).toEqual({ name: 'nameTooLong' });
-    expect(problems(farmForm, { name: '  ', region: 'valley' })).toEqual({ name: 'nameMissing' });
-    expect(problems(farmForm, { name: 'x'.repeat(80), region: 'valley' })).toEqual({});
-    expect(problems(farmForm, { name: 'x'.repeat(81), region: 'valley' })).toEqual({ name: 'farmNameTooLong' });
+    expect(problems(categoryForm([], today), { ...CATEGORY, name: 'x'.repeat(61) })).toEqual({ name: 'nameTooLong' });
+    expect(problems(farmForm, { name: '  ', region: 'valley', number: '' })).toEqual({ name: 'nameMissing' });
+    expect(problems(farmForm, { name: 'x'.repeat(80), region: 'valley', number: '' })).toEqual({});
+    expect(problems(farmForm, { name: 'x'.repeat(81), region: 'valley', number: '' })).toEqual({
+      name: 'farmNameTooLong',
+    });
   });
 
   test('equal ones from sync get a number that no other has', () => {
@@ -81,25 +93,39 @@ describe('numbers', () => {
 });
 
 test('every invalid field of a category is reported at once', () => {
-  expect(problems(categoryForm([]), { ...CATEGORY, name: '', headCount: '2.5', scheme: null })).toEqual({
+  expect(problems(categoryForm([], today), { ...CATEGORY, name: '', headCount: '2.5', since: '2027-07-21' })).toEqual({
     name: 'nameMissing',
     headCount: 'headCount',
-    scheme: 'schemeMissing',
+    since: 'dateInFuture',
   });
 });
 
 describe('the entry form on 20 July 2027', () => {
-  const form = (keptDate?) => entryForm(() => '2027-07-20', keptDate);
+  const form = (keptDate?) =>
+    entryForm(() => ({
+      region: 'valley',
+      categories: [COWS, HENS],
+      locations: [MEADOW, YARD, location('wood', 'Wood', { type: 'other' })],
+      today: today(),
+      keptDate,
+    }));
   test.each([
     [{}, {}],
     [{ first: '2027-07-21' }, { first: 'dateInFuture' }],
     [{ first: '2017-07-20' }, {}],
     [{ first: '2017-07-19' }, { first: 'dateTooOld' }],
     [{ first: '' }, { first: 'dateInvalid' }],
-    [{ severalDays: true, first: '2026-07-20' }, {}],
-    [{ severalDays: true, first: '2026-07-19' }, { last: 'spanTooLong' }],
-    [{ severalDays: true, first: '2027-07-10', last: '2027-07-09' }, { last: 'lastBeforeFirst' }],
-    [{ severalDays: true, last: '2027-07-21' }, { last: 'dateInFuture' }],
+    [{ extent: 'days', first: '2026-07-20' }, {}],
+    [{ extent: 'days', first: '2026-07-19' }, { last: 'spanTooLong' }],
+    [{ extent: 'days', first: '2027-07-10', last: '2027-07-09' }, { last: 'lastBeforeFirst' }],
+    [{ extent: 'days', last: '2027-07-21' }, { last: 'dateInFuture' }],
+    [{ extent: 'days', first: '2027-07-19', weekdays: [4] }, { weekdays: 'weekdayMissing' }],
+    [{ locationId: 'deleted meanwhile' }, { locationId: 'locationMissing' }],
+    [{ extent: 'days', first: '2027-04-25', last: '2027-06-05', locationId: 'wood' }, { kind: 'kindMissing' }],
+    [{ extent: 'days', first: '2027-04-25', last: '2027-06-05', locationId: 'wood', kind: 'pasture' }, {}],
+    [{ extent: 'stay', categoryIds: [COWS.id, HENS.id] }, { extent: 'stayUnfit' }],
+    [{ locationId: YARD.id, reason: 'dry_period' }, {}],
+    [{ locationId: YARD.id, reason: 'dry_period', categoryIds: [HENS.id] }, { reason: 'reasonUnfit' }],
     [{ start: '19:00', end: '06:00' }, { end: 'endBeforeStart' }],
     [{ start: '07:00', end: '07:00' }, { end: 'endBeforeStart' }],
     [{ start: '19:00' }, {}],
@@ -117,11 +143,54 @@ describe('the entry form on 20 July 2027', () => {
   });
 });
 
+test.each([
+  [{}, {}],
+  [{ last: '2027-08-30' }, {}],
+  [{ last: '2027-07-09' }, { last: 'lastBeforeFirst' }],
+  [{ last: '2207-07-16' }, { last: 'dateTooFar' }],
+  [{ last: '' }, { last: 'dateInvalid' }],
+  [{ last: '', reason: 'not_on_farm' }, {}],
+  [
+    { first: '', last: '', reason: 'not_on_farm' },
+    { first: 'dateInvalid', last: 'dateInvalid' },
+  ],
+  [{ reason: 'weather' }, { reason: 'reasonUnfit' }],
+  [{ reason: 'weather', categoryIds: [HENS.id] }, {}],
+  [{ reason: 'birth', categoryIds: [COWS.id, HENS.id] }, { reason: 'reasonUnfit' }],
+  [
+    { reason: null, categoryIds: [] },
+    { reason: 'groundMissing', categoryIds: 'categoryMissing' },
+  ],
+])('an exemption with %j', (changes, expected) => {
+  const input = { categoryIds: [COWS.id], reason: 'order', first: '2027-07-10', last: '2027-07-16', note: '' };
+  expect(problems(exemptionForm([COWS, HENS], today), { ...input, ...changes })).toEqual(expected);
+});
+
+test.each([
+  ['birth', 'cattle', '2027-07-21', null],
+  ['birth', 'cattle', '2027-07-22', 21],
+  ['birth', 'pigs', '2027-07-06', 5],
+  ['mating', 'pigs', '2027-07-10', null],
+  ['mating', 'pigs', '2027-07-11', 10],
+  ['sickness', 'cattle', '2027-12-31', null],
+])('%s of %s from 1 July to %s passes the law’s limit: %s', (reason, species, last, most) => {
+  expect(lawfulDaysExceeded({ reason, first: '2027-07-01', last }, species)).toBe(most);
+});
+
+test.each([
+  [[null, '2027-07-31'], { first: null, last: '2027-07-09' }],
+  [['2027-07-01', null], { first: '2027-07-13', last: null }],
+  [['2027-07-08', '2027-08-31'], { first: '2027-07-13', last: '2027-08-31' }],
+  [['2027-06-01', '2027-07-14'], { first: '2027-06-01', last: '2027-07-09' }],
+  [['2027-07-10', '2027-07-12'], null],
+])('outings on 10–12 July move the absence %j', ([first, last], rest) => {
+  expect(absenceWithout({ first, last }, { first: '2027-07-10', last: '2027-07-12' })).toEqual(rest);
+});
+
 test('over several days, a reason stays only in the pasture month', () => {
   const plan = {
     categories: [COWS],
-    first: '2027-10-31',
-    last: '2027-11-01',
+    dates: ['2027-10-31', '2027-11-01'],
     locationId: 'yard',
     kind: 'exercise_yard',
     reason: 'heavy_rain',

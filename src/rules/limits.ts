@@ -1,18 +1,24 @@
+import { addYears, type CalendarDate } from './calendar';
+
 export const FREE_TIER = { categories: 2, entries: 150, warnFromEntries: 120 } as const;
 
 export const LIMITS = {
   idLength: 64,
   farmNameLength: 80,
+  farmNumberLength: 40,
   nameLength: 60,
   noteLength: 500,
   altitudeM: 4500,
   headCount: 1_000_000,
   areaAres: 1_000_000,
   yearsBack: 10,
+  yearsAhead: 2,
   daysInOneSave: 366,
   backupBytes: 150_000_000,
   backupRecords: 200_000,
 } as const;
+
+export const earliestDate = (today: CalendarDate): CalendarDate => addYears(today, -LIMITS.yearsBack);
 
 export type LimitedList = 'categories' | 'entries';
 

@@ -1,6 +1,8 @@
 import { expect, test } from 'vitest';
 
-import { enrol, minimumFor, schemeIn } from './minimums';
+import { COWS } from '@/src/testing/fixtures';
+
+import { enrol, minimumFor, schemeIn, schemesOffered, withProgrammeFlag } from './minimums';
 
 test.each([
   ['valley', 'standard', '2027-04', 13, false],
@@ -19,7 +21,10 @@ test.each([
   ['valley', 'daily', '2027-07', 31, false],
   ['valley', 'daily', '2028-02', 29, false],
 ] as const)('%s, %s, %s: %i days, pasture only: %s', (region, scheme, month, required, pastureOnly) => {
-  expect(minimumFor(region, { minimums: { 2026: scheme } }, month)).toMatchObject({ required, pastureOnly });
+  expect(minimumFor(region, { species: 'cattle', minimums: { 2026: scheme } }, month)).toMatchObject({
+    base: required,
+    pastureOnly,
+  });
 });
 
 test('each year takes the latest choice up to it, and earlier years the first', () => {
@@ -33,19 +38,41 @@ test('each year takes the latest choice up to it, and earlier years the first', 
   ]);
 });
 
-test('a change applies from the current year and leaves the past alone', () => {
-  expect(enrol({ 2026: 'standard' }, 2028, 'pasture_contribution')).toEqual({
-    2026: 'standard',
-    2028: 'pasture_contribution',
-  });
-  expect(enrol({ 2026: 'standard' }, 2028, 'standard')).toEqual({ 2026: 'standard' });
-  expect(enrol({}, 2027, 'standard')).toEqual({ 2027: 'standard' });
+test.each([
+  ['pigs', 'daily', 'valley', '2027-07', false],
+  ['poultry', 'daily', 'valley', '2027-07', true],
+  ['poultry', 'daily', 'valley', '2027-04', false],
+  ['poultry', 'daily', 'mountain', '2027-05', true],
+  ['poultry', 'daily', 'mountain', '2027-10', true],
+  ['poultry', 'daily_pasture', 'valley', '2027-01', true],
+  ['cattle', 'none', 'valley', '2027-07', false],
+  ['cattle', 'permanent_yard', 'valley', '2027-07', false],
+])('%s on %s, %s, %s: pasture only: %s', (species, scheme, region, month, pastureOnly) => {
+  expect(minimumFor(region, { species, minimums: { 2026: scheme } }, month).pastureOnly).toBe(pastureOnly);
 });
 
-test('a change in the year of the first choice replaces it, except for earlier years that have entries', () => {
-  expect(enrol({ 2027: 'standard' }, 2027, 'pasture_contribution')).toEqual({ 2027: 'pasture_contribution' });
-  expect(enrol({ 2027: 'standard' }, 2027, 'pasture_contribution', 2025)).toEqual({
-    2025: 'standard',
-    2027: 'pasture_contribution',
-  });
+test('pigs and poultry start with every day, and all others with the standard', () => {
+  expect(['pigs', 'poultry', 'cattle', 'goats', 'other'].map((species) => schemesOffered(species)[0])).toEqual([
+    ...['daily', 'daily'],
+    ...['standard', 'standard', 'standard'],
+  ]);
+});
+
+test.each([
+  [{ 2026: 'standard' }, { 2028: 'none' }, 2026, { 2026: 'standard', 2028: 'none' }],
+  [{ 2026: 'none' }, { 2028: 'daily' }, 2026, { 2026: 'none', 2028: 'daily' }],
+  [{ 2026: 'standard' }, { 2028: 'standard' }, 2026, { 2026: 'standard' }],
+  [{ 2028: 'standard' }, { 2028: 'none' }, 2028, { 2028: 'none' }],
+  [{ 2028: 'standard' }, { 2028: 'none' }, 2025, { 2025: 'standard', 2028: 'none' }],
+  [{ 2026: 'standard' }, { 2027: 'none' }, 2026, { 2026: 'standard', 2027: 'none', 2028: 'standard' }],
+  [{ 2028: 'standard' }, { 2025: 'none' }, 2025, { 2025: 'none', 2026: 'standard' }],
+])('in 2028, %j with %j and records from %i changes no other year', (minimums, chosen, firstYear, expected) => {
+  expect(enrol(minimums, chosen, firstYear, 2028)).toEqual(expected);
+});
+
+test('a format 1 category that did not count has no minimum in any year, and upgrading twice changes nothing', () => {
+  const minimums = { 2025: 'standard', 2026: 'pasture_contribution' };
+  const upgraded = withProgrammeFlag({ ...COWS, minimums, countsTowardMinimum: false });
+  expect([2020, 2026, 2030].map((year) => schemeIn(upgraded.minimums, year))).toEqual(['none', 'none', 'none']);
+  expect(withProgrammeFlag(upgraded)).toBe(upgraded);
 });

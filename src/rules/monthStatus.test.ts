@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 
-import { dayWithEntries } from '@/src/testing/arbitraries';
-import { COWS, entry, everyDay, IN_YARD, tracked } from '@/src/testing/fixtures';
+import { dayWithEntries, dayWithHerd } from '@/src/testing/arbitraries';
+import { COWS, entry, everyDay, exemption, IN_YARD, stay, tracked } from '@/src/testing/fixtures';
 
 import { addDays, dayNumber, daysInMonth, monthNumber, monthOf } from './calendar';
 import { monthStatus } from './monthStatus';
@@ -13,16 +13,124 @@ const figuresOn = (today, entries, category = tracked(COWS), month = monthOf(tod
 const july = (first, last, changes = {}) =>
   everyDay(addDays('2027-06-30', first), addDays('2027-06-30', last), changes);
 
+const herd = (changes, ...exemptions) => tracked({ ...COWS, ...changes }, { exemptions });
+const RAIN = { ...IN_YARD, reason: 'heavy_rain' };
+const HENS = { species: 'poultry', minimums: { 2027: 'daily' } };
+const JUNE = everyDay('2027-06-01', '2027-06-22');
+const BOUGHT = herd({}, exemption('not_on_farm', null, '2027-09-17'));
+const SOLD = herd({ archived: true }, exemption('not_on_farm', '2027-08-13', null));
+
+test.each([
+  [
+    'rain days',
+    herd({}),
+    [...JUNE, ...everyDay('2027-06-23', '2027-06-30', RAIN)],
+    '2027-06-30',
+    '2027-06',
+    '22/18 met',
+  ],
+  [
+    'yard days',
+    herd({}),
+    [...JUNE, ...everyDay('2027-06-23', '2027-06-30', IN_YARD)],
+    '2027-06-30',
+    '2027-06',
+    '22/26 missed',
+  ],
+  ['rain so far', herd({}), [...july(1, 14), ...july(15, 18, RAIN)], '2027-07-20', '2027-07', '14/22 on_track'],
+  [
+    'a vet’s order',
+    herd({}, exemption('order', '2027-07-10', '2027-07-16')),
+    [...july(1, 9), ...july(17, 31)],
+    '2027-07-31',
+    '2027-07',
+    '24/21 met',
+  ],
+  ['bought', BOUGHT, everyDay('2027-09-18', '2027-09-30'), '2027-09-30', '2027-09', '13/12 met'],
+  ['not yet bought', BOUGHT, [], '2027-09-30', '2027-08', '0/0 not_on_farm'],
+  ['sold', SOLD, everyDay('2027-08-01', '2027-08-11'), '2028-01-06', '2027-08', '11/11 met'],
+  ['before the sale', SOLD, july(1, 26), '2028-01-06', '2027-07', '26/26 met'],
+  ['just come', herd({}, exemption('not_on_farm', null, '2027-01-17')), [], '2027-01-18', '2027-01', '0/6 on_track'],
+  ['hens in the yard', herd(HENS), july(1, 31, IN_YARD), '2027-07-31', '2027-07', '0/31 missed'],
+  [
+    'hens in snow',
+    herd(HENS, exemption('weather', '2027-01-29', '2027-01-31')),
+    everyDay('2027-01-01', '2027-01-28', IN_YARD),
+    '2027-01-31',
+    '2027-01',
+    '28/28 met',
+  ],
+  ['pigs', herd({ ...HENS, species: 'pigs' }), july(1, 19, IN_YARD), '2027-07-20', '2027-07', '19/31 on_track'],
+])('the worked example: %s', (_name, category, entries, today, month, expected) => {
+  const { achieved, required, status } = figuresOn(today, entries, category, month);
+  expect(`${achieved}/${required} ${status}`).toBe(expected);
+});
+
+test('overlapping exemptions count a day once, a logged day is not exempt, and days left leave out exempt ones', () => {
+  const category = herd(
+    {},
+    exemption('sickness', '2027-07-08', '2027-07-14'),
+    exemption('order', '2027-07-10', '2027-07-22'),
+  );
+  expect(figuresOn('2027-07-20', july(1, 9), category)).toMatchObject({
+    excusedDays: 13,
+    required: 16,
+    remainingDays: 9,
+  });
+});
+
+describe('a stay’s unconfirmed days', () => {
+  const onAlp = (changes = {}) => tracked(COWS, { stays: [stay('2027-07-01', '2027-07-03', changes)] });
+
+  test('do not count, and keep the month open', () => {
+    const figures = figuresOn('2027-07-28', july(1, 3), onAlp());
+    expect(figures).toMatchObject({ achieved: 3, status: 'on_track', remainingDays: 4 });
+    expect(figures.marks.filter((mark) => mark === 'unconfirmed')).toHaveLength(25);
+  });
+
+  test.each([
+    [{}, 'to_confirm'],
+    [{ last: '2027-07-26' }, 'to_confirm'],
+    [{ last: '2027-07-25' }, 'missed'],
+    [{ kind: 'exercise_yard' }, 'missed'],
+  ])('of a past month, with %j, give %s', (changes, status) => {
+    expect(figuresOn('2027-09-02', july(1, 3), onAlp(changes), '2027-07').status).toBe(status);
+  });
+});
+
+describe('a status gets no worse', () => {
+  const RANK = { missed: 0, at_risk: 1, on_track: 2 };
+  const rank = ({ status }) => RANK[status] ?? 3;
+  const onAnyDay = (check) =>
+    fc.assert(
+      fc.property(dayWithHerd, fc.nat(40), ({ today, entries, category }, back) => {
+        const date = addDays(today, -back);
+        const figures = (changed, more) => figuresOn(today, [...entries, ...more], changed, monthOf(date));
+        const after = check(date, category, figures, back);
+        expect(rank(after)).toBeGreaterThanOrEqual(rank(figures(category, [])));
+      }),
+      { numRuns: 1000 },
+    );
+
+  test('by one more outing that counts', () => onAnyDay((date, category, figures) => figures(category, [entry(date)])));
+
+  test('by exempting a past day', () =>
+    onAnyDay((date, category, figures, back) => {
+      fc.pre(back > 0);
+      return figures({ ...category, exemptions: [...category.exemptions, exemption('sickness', date, date)] }, []);
+    }));
+});
+
 describe('the card in July', () => {
   test.each([
-    [10, [1, 9], 'on_track', { reachable: true, needed: 17, spare: 5, gap: null }],
-    [20, [1, 14], 'at_risk', { reachable: true, needed: 12, spare: 0, gap: null }],
-    [20, [7, 20], 'at_risk', { reachable: false, possible: 25, gap: { first: '2027-07-01', last: '2027-07-06' } }],
-    [20, [1, 8], 'missed', { reachable: false, possible: 20, gap: { first: '2027-07-09', last: '2027-07-19' } }],
+    [10, [1, 9], 'on_track', { advice: 'go', needed: 17, spare: 5, gap: null }],
+    [20, [1, 14], 'at_risk', { advice: 'go', needed: 12, spare: 0, gap: null }],
+    [20, [7, 20], 'at_risk', { advice: 'short', possible: 25, gap: { first: '2027-07-01', last: '2027-07-06' } }],
+    [20, [1, 8], 'missed', { advice: 'short', possible: 20, gap: { first: '2027-07-09', last: '2027-07-19' } }],
     [28, [1, 27], 'met', null],
-    [20, [1, 17], 'at_risk', { reachable: true, needed: 9, spare: 3, gap: null }],
-    [20, [1, 18], 'on_track', { reachable: true, needed: 8, spare: 4, gap: null }],
-    [20, [1, 13], 'missed', { reachable: false, possible: 25, gap: { first: '2027-07-14', last: '2027-07-19' } }],
+    [20, [1, 17], 'at_risk', { advice: 'go', needed: 9, spare: 3, gap: null }],
+    [20, [1, 18], 'on_track', { advice: 'go', needed: 8, spare: 4, gap: null }],
+    [20, [1, 13], 'missed', { advice: 'short', possible: 25, gap: { first: '2027-07-14', last: '2027-07-19' } }],
   ])('on day %i with days %j', (day, [first, last], status, step) => {
     const today = `2027-07-${day}`;
     const figures = figuresOn(today, july(first, last));
@@ -32,7 +140,7 @@ describe('the card in July', () => {
 
   test('earlier days are not offered when each has an entry of some kind', () => {
     const figures = figuresOn('2027-07-20', [...july(1, 8), ...july(9, 19, IN_YARD)]);
-    expect(nextStep(COWS, figures, '2027-07-20')).toEqual({ reachable: false, possible: 20, gap: null });
+    expect(nextStep(COWS, figures, '2027-07-20')).toEqual({ advice: 'short', possible: 20, gap: null });
   });
 
   test('a farmer who starts mid-month is offered the days before, even with the minimum in reach', () => {
@@ -44,7 +152,7 @@ describe('the card in July', () => {
   });
 });
 
-test('yard days with a reason stand beside the count, unless the day counts anyway', () => {
+test('yard days with a reason lower the minimum and not the count, unless the day counts anyway', () => {
   const entries = [
     ...july(1, 24),
     ...july(24, 31, { ...IN_YARD, reason: 'heavy_rain' }),
@@ -52,9 +160,10 @@ test('yard days with a reason stand beside the count, unless the day counts anyw
   ];
   expect(figuresOn('2027-08-05', entries, tracked(COWS), '2027-07')).toMatchObject({
     achieved: 24,
-    status: 'missed',
+    required: 19,
+    status: 'met',
     remainingDays: 0,
-    reasonDays: { heavy_rain: 7, dry_period: 0 },
+    substituteDays: { heavy_rain: 7, dry_period: 0 },
   });
 });
 
@@ -73,13 +182,18 @@ test('an entry dated after today is shown, and counts once its day comes', () =>
 
 test.each([
   ['2027-07-10', [1, 10], 'on_track'],
-  ['2027-07-10', [1, 9], 'at_risk'],
+  ['2027-07-10', [1, 9], 'on_track'],
+  ['2027-07-10', [1, 8], 'at_risk'],
+  ['2027-07-10', [1, 6], 'at_risk'],
+  ['2027-07-10', [1, 5], 'missed'],
   ['2027-07-10', [2, 10], 'missed'],
+  ['2027-08-03', [1, 30], 'at_risk'],
+  ['2027-08-04', [1, 30], 'missed'],
   ['2027-07-31', [1, 31], 'met'],
 ])('every day, on %s with days %j: %s', (today, [first, last], status) => {
-  expect(figuresOn(today, july(first, last, IN_YARD), tracked({ ...COWS, minimums: { 2027: 'daily' } })).status).toBe(
-    status,
-  );
+  expect(
+    figuresOn(today, july(first, last, IN_YARD), tracked({ ...COWS, minimums: { 2027: 'daily' } }), '2027-07').status,
+  ).toBe(status);
 });
 
 describe('months without a status', () => {
@@ -89,10 +203,16 @@ describe('months without a status', () => {
     ['future', tracked(COWS), '2027-09'],
     ['not_recorded', tracked(newcomer), '2027-06'],
     ['missed', tracked(newcomer), '2027-07'],
-    ['missed', tracked(newcomer, '2027-05'), '2027-06'],
-    ['not_recorded', tracked(newcomer, '2027-05'), '2027-04'],
-    ['archived', tracked({ ...COWS, archived: true }), '2027-07'],
-    ['outside_programme', tracked({ ...COWS, countsTowardMinimum: false }), '2027-07'],
+    ['missed', tracked(newcomer, { firstMonth: '2027-05' }), '2027-06'],
+    ['not_recorded', tracked(newcomer, { firstMonth: '2027-05' }), '2027-04'],
+    ['not_on_farm', herd({}, exemption('not_on_farm', null, '2027-06-30')), '2027-06'],
+    [
+      'exempt',
+      herd({}, exemption('not_on_farm', null, '2027-06-10'), exemption('order', '2027-06-11', '2027-06-30')),
+      '2027-06',
+    ],
+    ['permanent_yard', herd({ minimums: { 2027: 'permanent_yard' } }), '2027-07'],
+    ['outside_programme', herd({ minimums: { 2027: 'none' } }), '2027-07'],
   ])('%s (case %#)', (status, category, month) => {
     expect(figuresOn('2027-08-10', july(1, 3), category, month)).toMatchObject({
       status,
@@ -101,14 +221,14 @@ describe('months without a status', () => {
   });
 });
 
-test('agrees with the plain wording of the rule, in any order of entries', () => {
+test('a farm that records no exception gets the spec’s result, in any order of entries', () => {
   fc.assert(
-    fc.property(dayWithEntries, ({ today, entries }) => {
+    fc.property(dayWithEntries, ({ today, entries: drawn }) => {
+      const entries = drawn.map((one) => ({ ...one, reason: null }));
       const summer = monthNumber(today) >= 5 && monthNumber(today) <= 10;
       const counting = entries.filter(
         (e) =>
           e.categoryId === COWS.id &&
-          !e.deleted &&
           monthOf(e.date) === monthOf(today) &&
           e.date <= today &&
           (!summer || e.kind === 'pasture'),
@@ -133,13 +253,17 @@ test('agrees with the plain wording of the rule, in any order of entries', () =>
 
 test('logging every open day reaches just what the line promises', () => {
   fc.assert(
-    fc.property(dayWithEntries, ({ today, entries }) => {
+    fc.property(dayWithEntries, ({ today, entries: drawn }) => {
+      const entries = drawn.filter(({ date }) => date <= today);
       const step = nextStep(COWS, figuresOn(today, entries), today);
       fc.pre(step !== null);
       const lastDay = `${monthOf(today)}-${daysInMonth(monthOf(today))}`;
       const atEnd = figuresOn(lastDay, [...entries, ...everyDay(today, lastDay)]);
-      expect(atEnd.achieved).toBe(step.reachable ? atEnd.required + step.spare : step.possible);
-      expect(atEnd.status === 'met').toBe(step.reachable);
+      const now = figuresOn(today, entries);
+      expect(atEnd.required - atEnd.achieved).toBe(
+        step.advice === 'go' ? 0 - step.spare : now.required - step.possible,
+      );
+      expect(atEnd.status === 'met').toBe(step.advice === 'go');
     }),
   );
 });

@@ -1,25 +1,28 @@
-import { dateIn, dayNumber, type CalendarDate } from './calendar';
-import { createdOn, isRated, type MonthStatus } from './monthStatus';
+import { dateIn, dayNumber, type CalendarDate, type DateSpan } from './calendar';
+import { isRated, type MonthStatus } from './monthStatus';
 import type { Category } from './records';
+import { createdOn } from './tracking';
 
-export interface DateSpan {
-  first: CalendarDate;
-  last: CalendarDate;
-}
+type Advice =
+  | { advice: 'go'; needed: number; spare: number }
+  | { advice: 'short'; possible: number }
+  | { advice: 'daily'; lacking: number };
 
-export type NextStep = ({ reachable: true; needed: number; spare: number } | { reachable: false; possible: number }) & {
+export type NextStep = Advice & {
   /** The earliest run of past days without any entry, where the farmer may have some to add. */
   gap: DateSpan | null;
 };
 
 /** What the card advises for the current month. */
 export function nextStep(category: Category, figures: MonthStatus, today: CalendarDate): NextStep | null {
-  if (!isRated(figures.status) || figures.status === 'met') return null;
-  const needed = figures.required - figures.achieved;
+  const { status, required, achieved, openDays, everyDay, lackingDays } = figures;
+  if (!isRated(status) || status === 'met') return null;
+  const needed = required - achieved;
   const gap = firstGap(figures, today);
-  if (needed > figures.openDays) return { reachable: false, possible: figures.achieved + figures.openDays, gap };
+  if (everyDay) return { advice: 'daily', lacking: lackingDays, gap };
+  if (needed > openDays) return { advice: 'short', possible: achieved + openDays, gap };
   const startedMidMonth = gap !== null && dayNumber(gap.first) === 1 && gap.first < createdOn(category);
-  return { reachable: true, needed, spare: figures.openDays - needed, gap: startedMidMonth ? gap : null };
+  return { advice: 'go', needed, spare: openDays - needed, gap: startedMidMonth ? gap : null };
 }
 
 function firstGap({ marks, month }: MonthStatus, today: CalendarDate): DateSpan | null {

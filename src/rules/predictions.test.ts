@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
 import { dayWithEntries } from '@/src/testing/arbitraries';
-import { COWS, entry, everyDay, HEIFERS, IN_YARD, MEADOW, YARD } from '@/src/testing/fixtures';
+import { COWS, entry, everyDay, HEIFERS, IN_YARD, MEADOW, tracked, YARD } from '@/src/testing/fixtures';
 
 import { daysBetween } from './calendar';
 import { unrecordedDays } from './catchUp';
@@ -12,7 +12,7 @@ import { predict, sameAsYesterday } from './predictions';
 
 const TODAY = '2027-07-29';
 const habits = (entries, changes = {}) => ({
-  categories: [COWS, HEIFERS],
+  categories: [tracked(COWS), tracked(HEIFERS)],
   locations: [MEADOW, YARD],
   entries,
   today: TODAY,
@@ -83,10 +83,10 @@ test('the form opens with the last save, and never mixes the categories of two p
   });
   const apart = [entry('2027-07-28'), entry('2027-07-28', { ...HEIFER, ...IN_YARD })];
   expect(blankEntry(habits(apart), {})).toMatchObject({ categoryIds: ['heifers'], locationId: 'yard' });
-  expect(blankEntry(habits(apart), { categoryId: 'cows', date: '2027-07-01', until: '2027-07-16' })).toMatchObject({
+  expect(blankEntry(habits(apart), { categoryIds: ['cows'], date: '2027-07-01', until: '2027-07-16' })).toMatchObject({
     categoryIds: ['cows'],
     locationId: 'meadow',
-    severalDays: true,
+    extent: 'days',
     last: '2027-07-16',
   });
 });

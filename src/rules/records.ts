@@ -3,10 +3,18 @@ import type { CalendarDate } from './calendar';
 export const LANGUAGES = ['de', 'fr', 'en', 'it', 'rm'] as const;
 export const REGIONS = ['valley', 'mountain'] as const;
 export const SPECIES = ['cattle', 'sheep', 'goats', 'horses', 'pigs', 'poultry', 'other'] as const;
-export const SCHEMES = ['standard', 'pasture_contribution', 'daily'] as const;
+export const SCHEMES = [
+  'standard',
+  'pasture_contribution',
+  'permanent_yard',
+  'daily',
+  'daily_pasture',
+  'none',
+] as const;
 export const LOCATION_TYPES = ['valley_pasture', 'alpine_pasture', 'exercise_yard', 'other'] as const;
 export const KINDS = ['pasture', 'exercise_yard'] as const;
 export const REASONS = ['heavy_rain', 'dry_period'] as const;
+export const GROUNDS = ['sickness', 'order', 'birth', 'mating', 'weather', 'age', 'not_on_farm'] as const;
 export const SOURCES = ['manual', 'quick_action'] as const;
 
 export type Language = (typeof LANGUAGES)[number];
@@ -16,12 +24,15 @@ export type Species = (typeof SPECIES)[number];
 export type Scheme = (typeof SCHEMES)[number];
 export type LocationType = (typeof LOCATION_TYPES)[number];
 export type Kind = (typeof KINDS)[number];
+/** Why the yard took the pasture's place. */
 export type Reason = (typeof REASONS)[number];
+/** Why no outing was owed. */
+export type Ground = (typeof GROUNDS)[number];
 
 /** An instant as `Date.toISOString` writes it, so that text order is time order. */
 export type Instant = string;
 
-interface Stamped {
+export interface Stamped {
   id: string;
   updatedAt: Instant;
 }
@@ -29,6 +40,8 @@ interface Stamped {
 export interface Farm extends Stamped {
   name: string;
   region: Region;
+  /** The official number, empty for none. Missing while only format 1 has written the record. */
+  number?: string;
   createdAt: Instant;
 }
 
@@ -41,11 +54,16 @@ export interface Category extends Stamped {
   name: string;
   species: Species;
   headCount: number | null;
+  /** Follows the newest year's minimum. */
   countsTowardMinimum: boolean;
   /** From each first year to the scheme that holds from then on. */
   minimums: Record<string, Scheme>;
+  /** Missing while only format 1 has written the record. */
+  tethered?: boolean;
   colour: string;
   archived: boolean;
+  /** The record that now stands for this one. What points here follows. */
+  mergedInto?: string;
   createdAt: Instant;
   deleted: boolean;
 }
@@ -57,6 +75,7 @@ export interface Location extends Stamped {
   areaAres: number | null;
   note: string | null;
   archived: boolean;
+  mergedInto?: string;
   deleted: boolean;
 }
 
@@ -77,21 +96,54 @@ export interface Entry extends Stamped {
 /** What an entry says, before it has an identity. */
 export type Outing = Omit<Entry, 'id' | 'createdAt' | 'updatedAt' | 'deleted'>;
 
+/** From a first to a last day. Null leaves that end open. */
+export interface OpenSpan {
+  first: CalendarDate | null;
+  last: CalendarDate | null;
+}
+
+/** A whole category owed no outing on these days. Only `not_on_farm` may have an open end. */
+export interface Exemption extends Stamped, OpenSpan {
+  categoryId: string;
+  reason: Ground;
+  note: string | null;
+  createdAt: Instant;
+  deleted: boolean;
+}
+
+/** The alp, or a pasture used for weeks. Its days count once they are confirmed, which writes entries. */
+export interface Stay extends Stamped {
+  categoryId: string;
+  locationId: string;
+  kind: Kind;
+  first: CalendarDate;
+  last: CalendarDate | null;
+  confirmedThrough: CalendarDate;
+  createdAt: Instant;
+  deleted: boolean;
+}
+
 /** All that is kept of a purged record: enough to stop an old device from bringing it back. */
 export interface Tombstone extends Stamped {
   deleted: true;
   purged: true;
 }
 
-export interface Tables {
+/** Every kind of record. A new one fails the type check until `TABLES` and `SCHEMAS` know it. */
+export interface Records {
   farm: Farm;
   premium: Premium;
-  category: Category | Tombstone;
-  location: Location | Tombstone;
-  entry: Entry | Tombstone;
+  category: Category;
+  location: Location;
+  exemption: Exemption;
+  stay: Stay;
+  entry: Entry;
 }
 
-export type Table = keyof Tables;
+export type Table = keyof Records;
+/** The kinds of which a farm has many, and which can be deleted. */
+export type ListTable = { [T in Table]: Records[T] extends { deleted: boolean } ? T : never }[Table];
+export type Tables = { [T in Table]: T extends ListTable ? Records[T] | Tombstone : Records[T] };
 export type Row = { [T in Table]: { table: T; record: Tables[T] } }[Table];
 
 export const isTombstone = (record: Stamped): record is Tombstone => 'purged' in record;

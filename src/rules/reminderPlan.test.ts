@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
 import { dayWithEntries } from '@/src/testing/arbitraries';
-import { COWS, everyDay, HEIFERS, tracked } from '@/src/testing/fixtures';
+import { COWS, everyDay, exemption, HEIFERS, IN_YARD, stay, tracked } from '@/src/testing/fixtures';
 
 import { addDays, datesFrom, monthOf, wallClock } from './calendar';
 import { monthStatus } from './monthStatus';
@@ -16,6 +16,8 @@ const plan = (now, entries, changes = {}) =>
     now: Date.parse(now),
     time: '07:00',
     remindedOn: null,
+    lastEntryOf: () => null,
+    isIncomplete: () => false,
     ...changes,
   });
 
@@ -65,4 +67,34 @@ test('covers every at-risk day of the next 30 once, and none that has had its re
       },
     ),
   );
+});
+
+test('rain days, an exemption, a stay and archiving each raise no warning', () => {
+  const dry = everyDay('2027-07-01', '2027-07-14');
+  const today = (entries, changes) =>
+    plan('2027-07-20T03:00:00Z', entries, { categories: [tracked(COWS, changes)] }).some(
+      ({ date }) => date === '2027-07-20',
+    );
+  expect(today(dry, {})).toBe(true);
+  expect([
+    today([...dry, ...everyDay('2027-07-15', '2027-07-18', { ...IN_YARD, reason: 'heavy_rain' })], {}),
+    today(dry, { exemptions: [exemption('order', '2027-07-15', '2027-07-19')] }),
+    today(dry, { stays: [stay('2027-07-01', '2027-07-14')] }),
+    today(dry, { archived: true }),
+  ]).toEqual([false, false, false, false]);
+});
+
+test('pigs are named each morning, and are at risk while a day can be written down, across the month’s end too', () => {
+  const pigs = tracked({ ...COWS, species: 'pigs', minimums: { 2027: 'daily' } });
+  const planned = plan('2027-07-31T03:00:00Z', everyDay('2027-07-01', '2027-07-30'), { categories: [pigs] });
+  expect(planned.slice(0, 2).map(({ date, due, atRisk }) => [date, due.length, atRisk.length])).toEqual([
+    ['2027-07-31', 1, 0],
+    ['2027-08-01', 0, 1],
+  ]);
+});
+
+test('tethered cows are named from the twelfth day after an outing, with their last lawful day', () => {
+  const cows = tracked({ ...COWS, tethered: true, minimums: { 2016: 'none' } });
+  const [first] = plan('2027-01-25T10:00:00Z', everyDay('2027-01-10', '2027-01-24'), { categories: [cows] });
+  expect(first).toMatchObject({ date: '2027-02-05', atRisk: [], tethered: [{ deadline: '2027-02-08' }] });
 });

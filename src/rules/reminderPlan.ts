@@ -1,18 +1,13 @@
 import dayjs from 'dayjs';
 import timezone from 'dayjs/plugin/timezone';
 
-import {
-  addDays,
-  datesFrom,
-  FARM_ZONE,
-  monthOf,
-  monthsFrom,
-  wallClock,
-  type CalendarDate,
-  type Month,
-} from './calendar';
-import { monthStatus, type TrackedCategory } from './monthStatus';
+import { addDays, datesFrom, FARM_ZONE, monthOf, monthsFrom, wallClock } from './calendar';
+import type { CalendarDate, Month } from './calendar';
+import { isRated, monthsAtStake, monthStatus } from './monthStatus';
 import type { Entry, Region } from './records';
+import { stayOn } from './stays';
+import { tetherDeadline, tetherMonths } from './tether';
+import type { TrackedCategory } from './tracking';
 
 dayjs.extend(timezone);
 
@@ -23,12 +18,18 @@ export interface Reminder<C = TrackedCategory> {
   date: CalendarDate;
   at: number;
   atRisk: C[];
+  /** Those that owe an outing every day, and have had none on this one. */
+  due: C[];
+  tethered: { category: C; deadline: CalendarDate }[];
 }
 
 interface Situation<C> {
   region: Region;
   categories: readonly C[];
+  /** Those of `monthsPlanned`. */
   entries: readonly Entry[];
+  lastEntryOf: (categoryId: string) => CalendarDate | null;
+  isIncomplete: (month: Month) => boolean;
   now: number;
   time: string;
   /** The last day on which a reminder has come. */
@@ -36,29 +37,41 @@ interface Situation<C> {
 }
 
 export const monthsPlanned = (today: CalendarDate): Month[] =>
-  monthsFrom(monthOf(today), monthOf(addDays(today, PLAN_DAYS - 1)));
+  monthsFrom(tetherMonths(today)[0], monthOf(addDays(today, PLAN_DAYS - 1)));
 
 /** A closed app cannot work out a status, so this plans ahead as if nothing more were logged. */
 export function planReminders<C extends TrackedCategory>({
   region,
   categories,
   entries,
+  lastEntryOf,
+  isIncomplete,
   now,
   time,
   remindedOn,
 }: Situation<C>): Reminder<C>[] {
   const today = wallClock(now).date;
-  const herds = categories.map((category) => ({
-    category,
-    entries: entries.filter(({ categoryId }) => categoryId === category.id),
-  }));
+  const herds = categories
+    .filter(({ archived }) => !archived)
+    .map((category) => ({ category, entries: entries.filter(({ categoryId }) => categoryId === category.id) }));
+
   return datesFrom(today, addDays(today, PLAN_DAYS - 1)).flatMap((date) => {
     if (date === remindedOn) return [];
-    const atRisk = herds
-      .filter((herd) => monthStatus({ ...herd, region, month: monthOf(date), today: date }).status === 'at_risk')
-      .map(({ category }) => category);
-    if (atRisk.length === 0) return [];
+    const reminder: Omit<Reminder<C>, 'at'> = { date, atRisk: [], due: [], tethered: [] };
+    const months = monthsAtStake(date);
+    for (const herd of herds) {
+      const { category } = herd;
+      const figures = months.map((month) =>
+        monthStatus({ ...herd, region, month, incomplete: isIncomplete(month), today: date }),
+      );
+      const { everyDay, openToday, status } = figures[figures.length - 1];
+      if (figures.some((month) => month.status === 'at_risk')) reminder.atRisk.push(category);
+      else if (everyDay && openToday && isRated(status) && !stayOn(category, date)) reminder.due.push(category);
+      const deadline = tetherDeadline({ ...herd, lastEntry: lastEntryOf(category.id), today: date });
+      if (deadline) reminder.tethered.push({ category, deadline });
+    }
+    if (reminder.atRisk.length + reminder.due.length + reminder.tethered.length === 0) return [];
     const at = dayjs.tz(`${date} ${time}`, FARM_ZONE).valueOf();
-    return at > now ? [{ date, at, atRisk }] : [];
+    return at > now ? [{ ...reminder, at }] : [];
   });
 }

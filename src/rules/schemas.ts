@@ -3,8 +3,8 @@ import * as z from 'zod/mini';
 import { isCalendarDate, isTime } from './calendar';
 import { COLOUR, endsAfterStart } from './fieldChecks';
 import { LIMITS } from './limits';
-import { KINDS, LOCATION_TYPES, REASONS, REGIONS, SCHEMES, SOURCES, SPECIES } from './records';
-import type { Category, Entry, Farm, Location, Premium, Tombstone } from './records';
+import { GROUNDS, KINDS, LOCATION_TYPES, REASONS, REGIONS, SCHEMES, SOURCES, SPECIES } from './records';
+import type { OpenSpan, Records, Table, Tombstone } from './records';
 
 // What a record from a backup or another device must satisfy. Rules that only forms apply are in forms.ts.
 
@@ -22,61 +22,90 @@ const instant = z.pipe(
   z.transform((value) => (CANONICAL_INSTANT.test(value) ? value : new Date(value).toISOString())),
 );
 
-export const farmSchema: z.ZodMiniType<Farm> = z.object({
-  id,
-  name: text(LIMITS.farmNameLength),
-  region: z._default(z.enum(REGIONS), 'valley'),
-  createdAt: instant,
-  updatedAt: instant,
-});
+const date = z.string().check(z.refine(isCalendarDate));
+const nullAsMissing = <T>(schema: z.ZodMiniType<T>): z.ZodMiniOptional<z.ZodMiniType<T | undefined>> =>
+  z.optional(
+    z.pipe(
+      z.nullable(schema),
+      z.transform((value) => value ?? undefined),
+    ),
+  );
+const inOrder = z.refine<OpenSpan>(({ first, last }) => !first || !last || first <= last, { path: ['last'] });
+const life = { createdAt: instant, updatedAt: instant, deleted: z.boolean() };
 
-export const premiumSchema: z.ZodMiniType<Premium> = z.object({ id, active: z.boolean(), updatedAt: instant });
-
-export const categorySchema: z.ZodMiniType<Category> = z.object({
-  id,
-  name: text(LIMITS.nameLength),
-  species: z.enum(SPECIES),
-  headCount: orNull(z.int().check(z.minimum(0))),
-  countsTowardMinimum: z.boolean(),
-  minimums: z
-    ._default(z.record(z.string().check(z.regex(/^\d{4}$/)), z.enum(SCHEMES)), {})
-    .check(z.refine((years) => Object.keys(years).length <= 100)),
-  colour: z.string().check(z.regex(COLOUR)),
-  archived: z.boolean(),
-  createdAt: instant,
-  updatedAt: instant,
-  deleted: z.boolean(),
-});
-
-export const locationSchema: z.ZodMiniType<Location> = z.object({
-  id,
-  name: text(LIMITS.nameLength),
-  type: z.enum(LOCATION_TYPES),
-  altitudeM: z.int().check(z.minimum(0), z.maximum(LIMITS.altitudeM)),
-  areaAres: orNull(z.number().check(z.minimum(0))),
-  note,
-  archived: z.boolean(),
-  updatedAt: instant,
-  deleted: z.boolean(),
-});
-
-export const entrySchema: z.ZodMiniType<Entry> = z
-  .object({
+export const SCHEMAS: { [T in Table]: z.ZodMiniType<Records[T]> } = {
+  farm: z.object({
     id,
-    categoryId: id,
-    locationId: id,
-    date: z.string().check(z.refine(isCalendarDate)),
-    kind: z.enum(KINDS),
-    reason: orNull(z.enum(REASONS)),
-    start: time,
-    end: time,
-    note,
-    source: z.enum(SOURCES),
+    name: text(LIMITS.farmNameLength),
+    region: z._default(z.enum(REGIONS), 'valley'),
+    number: nullAsMissing(z.string().check(z.maxLength(LIMITS.farmNumberLength))),
     createdAt: instant,
     updatedAt: instant,
+  }),
+  premium: z.object({ id, active: z.boolean(), updatedAt: instant }),
+  category: z.object({
+    id,
+    name: text(LIMITS.nameLength),
+    species: z.enum(SPECIES),
+    headCount: orNull(z.int().check(z.minimum(0))),
+    countsTowardMinimum: z.boolean(),
+    minimums: z
+      ._default(z.record(z.string().check(z.regex(/^\d{4}$/)), z.enum(SCHEMES)), {})
+      .check(z.refine((years) => Object.keys(years).length <= 100)),
+    tethered: nullAsMissing(z.boolean()),
+    colour: z.string().check(z.regex(COLOUR)),
+    archived: z.boolean(),
+    mergedInto: nullAsMissing(id),
+    ...life,
+  }),
+  location: z.object({
+    id,
+    name: text(LIMITS.nameLength),
+    type: z.enum(LOCATION_TYPES),
+    altitudeM: z.int().check(z.minimum(0), z.maximum(LIMITS.altitudeM)),
+    areaAres: orNull(z.number().check(z.minimum(0))),
+    note,
+    archived: z.boolean(),
+    mergedInto: nullAsMissing(id),
+    updatedAt: instant,
     deleted: z.boolean(),
-  })
-  .check(z.refine(({ start, end }) => endsAfterStart(start, end), { path: ['end'] }));
+  }),
+  exemption: z
+    .object({ id, categoryId: id, first: orNull(date), last: orNull(date), reason: z.enum(GROUNDS), note, ...life })
+    .check(
+      inOrder,
+      // An open end would excuse every month for good.
+      z.refine(({ first, reason }) => first !== null || reason === 'not_on_farm', { path: ['first'] }),
+      z.refine(({ last, reason }) => last !== null || reason === 'not_on_farm', { path: ['last'] }),
+    ),
+  stay: z
+    .object({
+      id,
+      categoryId: id,
+      locationId: id,
+      kind: z.enum(KINDS),
+      first: date,
+      last: orNull(date),
+      confirmedThrough: date,
+      ...life,
+    })
+    .check(inOrder),
+  entry: z
+    .object({
+      id,
+      categoryId: id,
+      locationId: id,
+      date,
+      kind: z.enum(KINDS),
+      reason: orNull(z.enum(REASONS)),
+      start: time,
+      end: time,
+      note,
+      source: z.enum(SOURCES),
+      ...life,
+    })
+    .check(z.refine(({ start, end }) => endsAfterStart(start, end), { path: ['end'] })),
+};
 
 export const tombstoneSchema: z.ZodMiniType<Tombstone> = z.object({
   id,

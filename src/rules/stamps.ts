@@ -2,6 +2,9 @@ import type { Instant, Tombstone } from './records';
 
 const KEEP_DELETED_MS = 30 * 24 * 60 * 60 * 1000;
 
+/** Leaves room below every edit for a follow-up and a purge of the version that it replaces. */
+const EDIT_STEP_MS = 10;
+
 interface Version {
   updatedAt: Instant;
   deleted?: boolean;
@@ -9,13 +12,22 @@ interface Version {
 
 const asInstant = (epochMs: number): Instant => new Date(epochMs).toISOString();
 
+/** Older than anything that a user has written. */
+export const NEVER = asInstant(0);
+
+/** An edit is always newer than the version it replaces, also on a device whose clock is behind. */
+export const editStamp = (now: number, previous: Version | undefined, step = EDIT_STEP_MS): Instant =>
+  asInstant(previous ? Math.max(now, Date.parse(previous.updatedAt) + step) : now);
+
 /**
- * An edit is always newer than the version it replaces, also on a device whose clock is behind.
- * One that brings back a deleted record skips a millisecond: another device may give that one to the purge.
+ * For a change that replaces this very version and must lose to any edit made elsewhere.
+ * After a delete it skips a millisecond: another device may give that one to the purge.
  */
-export function editStamp(now: number, previous: Version | undefined): Instant {
-  return asInstant(previous ? Math.max(now, Date.parse(previous.updatedAt) + (previous.deleted ? 2 : 1)) : now);
-}
+export const followUpStamp = ({ updatedAt, deleted }: Version, steps = 1): Instant =>
+  asInstant(Date.parse(updatedAt) + steps + (deleted ? 1 : 0));
+
+export const wasEdited = ({ createdAt, updatedAt }: Version & { createdAt: Instant }): boolean =>
+  Date.parse(updatedAt) - Date.parse(createdAt) >= EDIT_STEP_MS;
 
 export const purgeIsDue = (deletedAt: Instant, now: number): boolean => Date.parse(deletedAt) + KEEP_DELETED_MS <= now;
 

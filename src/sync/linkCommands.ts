@@ -1,11 +1,12 @@
 import type { SessionMode } from '@/src/protocol/wire';
-import { requireFarm } from '@/src/records/commands/farm';
+import { requireFarm } from '@/src/records/commands/guards';
 import type { SyncLink } from '@/src/records/documents';
 import type { Draft } from '@/src/records/draft';
 import type { Command } from '@/src/records/journal';
 import { MOST_LISTED } from '@/src/records/outbox';
 import { everyRow } from '@/src/records/snapshot';
 import type { Instant } from '@/src/rules/records';
+import { NEVER } from '@/src/rules/stamps';
 
 /** Ties the device to an account, and queues all that it holds. */
 export const linkDevice =
@@ -32,7 +33,7 @@ export const linkDevice =
     else for (const row of everyRow(await draft.whole())) draft.put(row);
 
     // Backdated, this device's name and region lose to those of the farm it joins.
-    if (mode === 'join') draft.put({ table: 'farm', record: { ...farm, updatedAt: new Date(0).toISOString() } });
+    if (mode === 'join') draft.put({ table: 'farm', record: { ...farm, updatedAt: NEVER } });
   };
 
 export const unlinkDevice: Command<void> = (draft) => draft.setLocal({ link: null });

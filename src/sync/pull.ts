@@ -9,19 +9,11 @@ import type { Session } from './session';
 
 const MOST_SET_ASIDE = 1000;
 
-/** A device takes a tie and the server does not, so all settle on the version that arrived first. */
-function replaces(pulled: Row, local: Row | undefined): boolean {
-  if (!local || pulled.record.updatedAt > local.record.updatedAt) return true;
-  return (
-    pulled.record.updatedAt === local.record.updatedAt && JSON.stringify(pulled.record) !== JSON.stringify(local.record)
-  );
-}
-
 /** The page's records and its cursor are one write. */
 async function storePage(draft: Draft, link: SyncLink, page: PullReply, opened: (Row | null)[]): Promise<void> {
   const rows = opened.filter((row) => row !== null);
-  const locals = await draft.find(rows.map(rowKey));
-  rows.forEach((row, index) => replaces(row, locals[index]) && draft.receive(row));
+  await draft.find(rows.map(rowKey));
+  for (const row of rows) draft.merge(row, 'server');
 
   const setAside = new Set(link.setAside);
   page.records.forEach(({ id }, index) => (opened[index] ? setAside.delete(id) : setAside.add(id)));

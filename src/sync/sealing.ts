@@ -1,29 +1,14 @@
 import { xchacha20poly1305 } from '@noble/ciphers/chacha.js';
 import { toByteArray } from 'base64-js';
-import * as z from 'zod/mini';
 
 import type { SealedRecord } from '@/src/protocol/wire';
 import { rowKey } from '@/src/records/documents';
 import { isDeleted, type Row } from '@/src/rules/records';
-import {
-  categorySchema,
-  entrySchema,
-  farmSchema,
-  locationSchema,
-  premiumSchema,
-  tombstoneSchema,
-} from '@/src/rules/schemas';
+import { SCHEMAS, tombstoneSchema } from '@/src/rules/schemas';
+import { isListTable, isTable, rowOf, upgraded } from '@/src/rules/tables';
 
 export const NONCE_BYTES = 24;
 const TAG_BYTES = 16;
-
-const SCHEMAS = new Map<string, z.ZodMiniType<Row['record']>>([
-  ['farm', farmSchema],
-  ['premium', premiumSchema],
-  ['category', z.union([categorySchema, tombstoneSchema])],
-  ['location', z.union([locationSchema, tombstoneSchema])],
-  ['entry', z.union([entrySchema, tombstoneSchema])],
-]);
 
 const encoder = new TextEncoder();
 const decoder = new TextDecoder();
@@ -66,7 +51,9 @@ export function unseal(sealed: SealedRecord, key: Uint8Array): Row | null {
     return null;
   }
   const [table] = sealed.id.split(':', 1);
-  const record = SCHEMAS.get(table)?.safeParse(content).data;
-  const row = record && ({ table, record } as Row);
-  return row && rowKey(row) === sealed.id ? row : null;
+  if (!isTable(table)) return null;
+  const schema = 'purged' in content && isListTable(table) ? tombstoneSchema : SCHEMAS[table];
+  const record = schema.safeParse(content).data;
+  const row = record && rowOf(table, record);
+  return row && rowKey(row) === sealed.id ? upgraded(row) : null;
 }

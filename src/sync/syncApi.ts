@@ -15,6 +15,10 @@ export type SyncProblem =
   | 'foreign_reply'
   | 'unauthorized'
   | 'farm_deleted'
+  /** The farm holds a later format than this app knows. */
+  | 'app_outdated'
+  /** The server would let an older app at the farm's records. */
+  | 'server_outdated'
   | 'farm_full'
   | 'too_many_accounts'
   | 'mistyped_code'

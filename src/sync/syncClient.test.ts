@@ -1,60 +1,27 @@
 import { afterAll, describe, expect, test } from 'vitest';
 
 import { noteStoreAnswer } from '@/src/billing/billing';
-import { changeEntry, deleteEntry, undoChange } from '@/src/records/commands/entries';
-import { saveFarm } from '@/src/records/commands/farm';
+import { changeEntry, deleteEntry } from '@/src/records/commands/entries';
+import { changeFarm } from '@/src/records/commands/farm';
 import { purgeDeleted } from '@/src/records/commands/purge';
+import { undoable, undoChange } from '@/src/records/commands/undo';
 import { hasPremium } from '@/src/records/snapshot';
+import { outingOf } from '@/src/rules/outings';
 import { COWS, entry, FARM, farmWith, HEIFERS } from '@/src/testing/fixtures';
 import { generatedFarm } from '@/src/testing/generatedFarm';
 import { localServer } from '@/src/testing/localServer';
 import { MemoryServer } from '@/src/testing/memoryServer';
-import { allEntries, journalWith, memoryStorage, memoryVault, testPlatform } from '@/src/testing/testDevice';
+import { devicesOn, EMPTY } from '@/src/testing/syncedDevices';
+import { allEntries } from '@/src/testing/testDevice';
 
-import { httpApi } from './httpApi';
 import { SyncError } from './syncApi';
-import { SyncClient } from './syncClient';
 import { deriveKeys, readCode, writeCode } from './syncCode';
 
 const server = await localServer();
 afterAll(server.stop);
 
-const EMPTY = {
-  farm: { ...FARM, id: 'other', name: 'Tablet', region: 'mountain', updatedAt: '2030-01-01T00:00:00.000Z' },
-  categories: [],
-  locations: [],
-  entries: [],
-};
+const { device, pair } = devicesOn(server.url);
 const [A, B, C] = ['2027-07-01', '2027-07-02', '2027-07-03'].map((date) => entry(date));
-
-async function device(records, target = httpApi(server.url)) {
-  const clock = { now: Date.parse('2027-07-20T08:00:00Z') };
-  const items = new Map();
-  const journal = await journalWith(records, {
-    premium: false,
-    platform: testPlatform({ now: () => clock.now, storage: memoryStorage(items) }),
-  });
-  const api = { ...target };
-  const client = new SyncClient(journal, memoryVault(), () => api);
-  const add = (...entries) => journal.run((draft) => entries.forEach((one) => draft.edit('entry', one)));
-  const ids = async () => (await allEntries(journal)).map(({ id }) => id).sort();
-  return { clock, items, journal, api, client, add, ids, account: () => journal.snapshot.local.link.account };
-}
-
-async function pair(records = farmWith(), second = EMPTY, target = undefined) {
-  const [phone, tablet] = [await device(records, target), await device(second, target)];
-  await phone.client.createAccount(server.url);
-  await phone.client.sync();
-  await tablet.client.join(server.url, await phone.client.vault.read());
-  await tablet.client.sync();
-  return {
-    phone,
-    tablet,
-    both: async () => {
-      for (const { client } of [phone, tablet, phone]) await client.sync();
-    },
-  };
-}
 
 test("joining merges the records and takes the farm's name and region", async () => {
   const own = entry('2027-07-05', { categoryId: HEIFERS.id });
@@ -70,7 +37,7 @@ test("joining merges the records and takes the farm's name and region", async ()
 test('premium reaches a device without a store, and a rename does not clear it', async () => {
   const { phone, tablet, both } = await pair();
   await phone.journal.run(noteStoreAnswer(true));
-  await tablet.journal.run(saveFarm({ name: 'Renamed', region: 'valley' }));
+  await tablet.journal.run(changeFarm({ name: 'Renamed' }));
   await both();
   for (const { journal } of [phone, tablet])
     expect([hasPremium(journal.snapshot), journal.snapshot.head.farm.name]).toEqual([true, 'Renamed']);
@@ -105,7 +72,7 @@ describe('faults that similar apps shipped', () => {
   test('create A, sync, delete B, edit A, sync: one A', async () => {
     const { phone, tablet, both } = await pair(farmWith({ entries: [A, B] }));
     await phone.journal.run(deleteEntry(B));
-    await phone.journal.run(changeEntry(A, { ...A, date: '2027-06-01' }, 'ask'));
+    await phone.journal.run(changeEntry(A, { ...outingOf(A), date: '2027-06-01' }));
     await both();
     expect(await allEntries(tablet.journal)).toMatchObject([{ id: A.id, date: '2027-06-01' }]);
   });
@@ -134,7 +101,7 @@ describe('faults that similar apps shipped', () => {
 test("an undo made offline beats another device's purge, also on a clock that is behind", async () => {
   const ahead = { ...A, updatedAt: '2027-07-21T00:00:00.000Z' };
   const { phone, tablet, both } = await pair(farmWith({ entries: [ahead] }));
-  const { undo } = await phone.journal.run(deleteEntry(ahead));
+  const { undo } = await phone.journal.run(undoable(deleteEntry(ahead)));
   await both();
   await phone.journal.run(undoChange(undo));
   tablet.clock.now += 40 * 86_400_000;

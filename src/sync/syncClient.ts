@@ -8,7 +8,7 @@ import { pullChanges } from './pull';
 import { pendingCount, pushChanges } from './push';
 import { safeAddress } from './serverAddress';
 import { LinkGone, Session } from './session';
-import { problemOf, SyncError, type SyncApi } from './syncApi';
+import { problemOf, SyncError, type SyncApi, type SyncProblem } from './syncApi';
 import { CODE_BYTES, deriveKeys, readCode, writeCode } from './syncCode';
 
 /** Where the sync code is kept. */
@@ -17,6 +17,13 @@ export interface Vault {
   write(code: string): Promise<void>;
   clear(): Promise<void>;
 }
+
+const ACCOUNT_STATES: Partial<Record<SyncProblem, SyncLink['account']>> = {
+  farm_deleted: 'deleted',
+  unauthorized: 'missing',
+  app_outdated: 'app_outdated',
+  server_outdated: 'server_outdated',
+};
 
 /** No reply from the server ever erases a record on the device. */
 export class SyncClient {
@@ -113,14 +120,14 @@ export class SyncClient {
     return (this.session = new Session(this.journal, link.id, this.connect(link.server), deriveKeys(code)));
   }
 
-  /** Remembers what a 401 says about the account. */
+  /** Remembers what a refusal says about the account. */
   private async trackingAccount(link: SyncLink, task: () => Promise<unknown>): Promise<void> {
     try {
       await task();
     } catch (error) {
       if (error instanceof LinkGone) return;
       const problem = problemOf(error);
-      const account = problem === 'farm_deleted' ? 'deleted' : problem === 'unauthorized' ? 'missing' : null;
+      const account = problem && ACCOUNT_STATES[problem];
       await this.journal.run((draft) => {
         const latest = draft.snapshot.local.link;
         if (account && latest?.id === link.id && latest.account !== account)

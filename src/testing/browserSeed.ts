@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import type { FarmRecords } from '@/src/backup/backupFormat';
+import { FORMAT } from '@/src/protocol/format';
 
 import { journalWith } from './testDevice';
 
@@ -11,7 +12,7 @@ export async function seedBrowser(page: Page, url: string, records: FarmRecords,
   await page.goto(`${url}/health`);
   await page.evaluate(
     async (stored) => {
-      const opening = indexedDB.open('pasture-log', 1);
+      const opening = indexedDB.open('pasture-log', stored.version);
       opening.onupgradeneeded = () =>
         ['documents', 'revision'].forEach((store) => opening.result.createObjectStore(store));
       await new Promise((opened) => (opening.onsuccess = opened));
@@ -21,6 +22,6 @@ export async function seedBrowser(page: Page, url: string, records: FarmRecords,
       await new Promise((done) => (transaction.oncomplete = done));
       opening.result.close();
     },
-    { revision, documents: [...documents] },
+    { revision, version: FORMAT, documents: [...documents] },
   );
 }

@@ -1,7 +1,7 @@
 import type { FarmRecords } from '@/src/backup/backupFormat';
 import { datesFrom, type CalendarDate } from '@/src/rules/calendar';
-import type { TrackedCategory } from '@/src/rules/monthStatus';
-import type { Category, Entry, Farm, Location } from '@/src/rules/records';
+import type { Category, Entry, Exemption, Farm, Ground, Location, Stay } from '@/src/rules/records';
+import type { TrackedCategory } from '@/src/rules/tracking';
 
 const LONG_AGO = '2016-01-01T06:00:00.000Z';
 
@@ -42,9 +42,42 @@ export const YARD = location('yard', 'Yard', { type: 'exercise_yard' });
 
 export const IN_YARD = { kind: 'exercise_yard', locationId: YARD.id } as const;
 
-export const tracked = (record: Category, firstMonth: string | null = null): TrackedCategory => ({
+export const tracked = (record: Category, changes: Partial<TrackedCategory> = {}): TrackedCategory => ({
   ...record,
-  firstMonth,
+  firstMonth: null,
+  exemptions: [],
+  stays: [],
+  ...changes,
+});
+
+const SINCE_LONG_AGO = { createdAt: LONG_AGO, updatedAt: LONG_AGO, deleted: false };
+
+export const exemption = (
+  reason: Ground,
+  first: CalendarDate | null,
+  last: CalendarDate | null,
+  categoryId = COWS.id,
+): Exemption => ({
+  id: `${categoryId}-${reason}-${first}`,
+  categoryId,
+  first,
+  last,
+  reason,
+  note: null,
+  ...SINCE_LONG_AGO,
+});
+
+/** The cows on the meadow, unless `changes` say otherwise. */
+export const stay = (first: CalendarDate, confirmedThrough: CalendarDate, changes: Partial<Stay> = {}): Stay => ({
+  id: `${changes.categoryId ?? COWS.id}-${first}`,
+  categoryId: COWS.id,
+  locationId: MEADOW.id,
+  kind: 'pasture',
+  first,
+  last: null,
+  confirmedThrough,
+  ...SINCE_LONG_AGO,
+  ...changes,
 });
 
 /** The cows on the meadow, unless `changes` say otherwise. */
@@ -77,6 +110,8 @@ export const farmWith = (records: Partial<FarmRecords> = {}): FarmRecords => ({
   farm: FARM,
   categories: [COWS],
   locations: [MEADOW, YARD],
+  exemptions: [],
+  stays: [],
   entries: [],
   ...records,
 });

@@ -1,10 +1,10 @@
 import { CATEGORY_COLOURS } from '@/constants/theme';
 import type { FarmRecords } from '@/src/backup/backupFormat';
-import { addDays, monthOf, type CalendarDate } from '@/src/rules/calendar';
+import { addDays, daysBetween, monthOf, type CalendarDate } from '@/src/rules/calendar';
 import { seasonOf } from '@/src/rules/minimums';
 import type { Entry } from '@/src/rules/records';
 
-import { category, entry, FARM, location } from './fixtures';
+import { category, entry, exemption, FARM, location } from './fixtures';
 import { seededRandom } from './random';
 
 const HERDS = [
@@ -30,10 +30,12 @@ interface Request {
   /** The entries go back from the day before. */
   today: CalendarDate;
   categories?: number;
+  exemptions?: number;
 }
 
 /** A plausible farm: most categories go out on most days. Twelve of them reach 40,000 entries in about ten years. */
-export function generatedFarm({ seed, entries: count, today, categories: herds = HERDS.length }: Request): FarmRecords {
+export function generatedFarm(request: Request): FarmRecords {
+  const { seed, entries: count, today, categories: herds = HERDS.length, exemptions: excused = 0 } = request;
   const random = seededRandom(seed);
   const id = (): string => Buffer.from(random.bytes(10)).toString('hex');
   const colours = Object.values(CATEGORY_COLOURS);
@@ -70,5 +72,12 @@ export function generatedFarm({ seed, entries: count, today, categories: herds =
       );
     });
   }
-  return { farm: FARM, categories, locations: [...fields, yard], entries };
+  // Spread evenly over the years, the latest in the month before today.
+  const days = entries.length > 0 ? daysBetween(entries[entries.length - 1].date, today) : 365;
+  const exemptions = Array.from({ length: excused }, (_, index) => {
+    const first = addDays(today, -10 - Math.floor((index * days) / excused));
+    const ground = random.pick(['sickness', 'order', 'birth'] as const);
+    return { ...exemption(ground, first, addDays(first, random.below(8)), categories[index % herds].id), id: id() };
+  });
+  return { farm: FARM, categories, locations: [...fields, yard], exemptions, stays: [], entries };
 }

@@ -1,76 +1,89 @@
 import { router } from 'expo-router';
-import { memo, type ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import type { ReactElement } from 'react';
 
 import { AppText } from '@/components/AppText';
-import { DayMarks } from '@/components/DayMarks';
+import { Box } from '@/components/base/Box';
+import { Tappable } from '@/components/base/Tappable';
 import { Dot } from '@/components/Dot';
 import { Icon } from '@/components/Icon';
 import { LinkButton } from '@/components/LinkButton';
 import { ProgressLine } from '@/components/ProgressLine';
-import { sameValues } from '@/components/sameValues';
 import { StatusTag } from '@/components/StatusTag';
-import type { CategoryMonth } from '@/src/hooks/useMonthFigures';
+import { useFigures, useTetherDeadline } from '@/src/hooks/useFigures';
+import { useToday } from '@/src/hooks/useToday';
 import { useTranslate } from '@/src/hooks/useTranslate';
-import { countText, joinFacts, reasonDaysText } from '@/src/i18n/phrases';
-import type { Translate } from '@/src/i18n/translate';
-import { dayNumber, type CalendarDate } from '@/src/rules/calendar';
-import { isRated } from '@/src/rules/monthStatus';
-import { nextStep, type NextStep } from '@/src/rules/nextStep';
+import { countText, joinFacts, loweredText, programmeText, verdictText } from '@/src/i18n/phrases';
+import type { ShownCategory } from '@/src/records/roster';
+import { monthOf, shortDate } from '@/src/rules/calendar';
+import { hasMinimum } from '@/src/rules/monthStatus';
+import { nextStep } from '@/src/rules/nextStep';
 
-function stepText(t: Translate, step: NextStep): string {
-  if (!step.reachable) return t('card.atMost', { count: step.possible });
-  const needed = t('card.needed', { count: step.needed });
-  return step.spare === 0 ? t('card.noneToSpare', { needed }) : t('card.toSpare', { needed, count: step.spare });
-}
+import { stepText, todayState } from './cardTexts';
 
-function Card({ category, figures, today }: CategoryMonth & { today: CalendarDate }): ReactElement {
+export function CategoryCard({ category }: { category: ShownCategory }): ReactElement {
   const t = useTranslate();
-  const { achieved, required, remainingDays, status, marks, month } = figures;
+  const today = useToday();
+  const figures = useFigures(category, monthOf(today));
+  const deadline = useTetherDeadline(category);
+  const { achieved, required, remainingDays, status, month } = figures;
   const step = nextStep(category, figures, today);
   const gap = step?.gap;
-  const reasons = reasonDaysText(t, figures);
-  const out = marks[dayNumber(today) - 1] !== 'none';
-  const countsToday = figures.openDays < remainingDays;
-  const todayText = t(!out ? 'card.notOutToday' : countsToday ? 'card.outToday' : 'card.yardOnlyToday');
+  const advice = step ? stepText(t, step, figures) : '';
+  const state = todayState(t, figures, today);
   const daysLeft = t('card.daysLeft', { count: remainingDays });
-  const days = isRated(status) ? t('card.daysOf', { achieved, required }) : t('common.days', { count: achieved });
+  const why = joinFacts(loweredText(t, figures), programmeText(t, category, figures));
+  const tether = deadline && t(deadline < today ? 'card.tetheredLate' : 'card.tethered', { date: shortDate(deadline) });
 
   return (
-    <View className="grow rounded-tile bg-fill">
-      <Pressable
-        role="button"
-        aria-label={`${category.label}: ${days}, ${t(`status.${status}`)}, ${daysLeft}`}
-        accessibilityHint={joinFacts(step && stepText(t, step), todayText)}
+    <Box className="grow border-t border-rule">
+      <Tappable
+        summary={`${category.label}: ${verdictText(t, figures)}, ${daysLeft}`}
+        hint={joinFacts(state.text, advice, why, tether)}
         onPress={() => router.navigate({ pathname: '/timeline', params: { month, category: category.id } })}
-        className="gap-1.5 p-3 active:opacity-60"
+        className="py-2 active:opacity-60"
       >
-        <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
+        <Box className="flex-row flex-wrap items-center gap-x-2">
           <Dot colour={category.colour} />
-          <AppText size="body" face="title" className="shrink grow basis-[7rem]">
+          <AppText size="body" face="title" className="shrink grow basis-[5rem]">
             {category.label}
           </AppText>
-          <StatusTag status={status} />
-        </View>
-        <View className="flex-row flex-wrap items-baseline justify-between gap-x-2">
-          <AppText size="count" face="title">
+          <AppText size="body" face="title">
             {countText(figures)}
           </AppText>
-          <AppText tone="secondary">{daysLeft}</AppText>
-        </View>
-        {!!reasons && <AppText tone="secondary">{t('card.and', { reasons })}</AppText>}
-        {isRated(status) && <ProgressLine share={achieved / required} colour={category.colour} />}
-        <DayMarks stretch marks={marks} elapsed={dayNumber(today)} pitch={11} size={8} />
-        {step && <AppText face="label">{stepText(t, step)}</AppText>}
-        <View className="flex-row items-center gap-1.5">
-          <Icon name={countsToday ? 'check' : 'circle-outline'} size={16} tone="secondary" />
-          <AppText tone="secondary" className="shrink">
-            {todayText}
+          <StatusTag status={status} />
+        </Box>
+        {hasMinimum(figures) && (
+          <Box className="py-1">
+            <ProgressLine share={required === 0 ? 1 : achieved / required} colour={category.colour} />
+          </Box>
+        )}
+        <Box className="flex-row flex-wrap items-center gap-x-1">
+          <Icon name={state.settled ? 'check' : 'circle-outline'} size={14} tone="secondary" />
+          <AppText size="small" tone="secondary" className="shrink grow basis-[8rem]">
+            {state.text}
           </AppText>
-        </View>
-      </Pressable>
+          <AppText size="small" tone="secondary">
+            {daysLeft}
+          </AppText>
+        </Box>
+        {!!advice && (
+          <AppText size="small" face="label">
+            {advice}
+          </AppText>
+        )}
+        {!!why && (
+          <AppText size="small" tone="secondary">
+            {why}
+          </AppText>
+        )}
+        {!!tether && (
+          <AppText size="small" face="label" tone="danger">
+            {tether}
+          </AppText>
+        )}
+      </Tappable>
       {gap && (
-        <View className="-mt-3 px-3">
+        <Box className="-mb-1 -mt-3">
           <LinkButton
             label={t('card.addEarlier')}
             onPress={() =>
@@ -80,10 +93,8 @@ function Card({ category, figures, today }: CategoryMonth & { today: CalendarDat
               })
             }
           />
-        </View>
+        </Box>
       )}
-    </View>
+    </Box>
   );
 }
-
-export const CategoryCard = memo(Card, sameValues);

@@ -3,13 +3,14 @@ import type { ReactElement } from 'react';
 
 import { LinkButton } from '@/components/LinkButton';
 import { Notice } from '@/components/Notice';
-import { atRisk, useCurrentFigures } from '@/src/hooks/useMonthFigures';
+import { useActiveCategories, useAtRisk, useTetherDeadline } from '@/src/hooks/useFigures';
 import { usePreference } from '@/src/hooks/usePreference';
 import { useEntries, usePremium, useRoster, useSnapshot, useUsage } from '@/src/hooks/useRecords';
 import { useToday } from '@/src/hooks/useToday';
 import { useTranslate } from '@/src/hooks/useTranslate';
 import { dayTitle } from '@/src/i18n/dates';
-import { labelList } from '@/src/i18n/phrases';
+import { labelList, tetherText } from '@/src/i18n/phrases';
+import type { ShownCategory } from '@/src/records/roster';
 import { addDays } from '@/src/rules/calendar';
 import { unrecordedDays } from '@/src/rules/catchUp';
 import { freeEntriesLeft } from '@/src/rules/limits';
@@ -17,8 +18,15 @@ import { recentMonths } from '@/src/rules/predictions';
 
 function RiskNotice(): ReactElement | null {
   const t = useTranslate();
-  const categories = atRisk(useCurrentFigures()).map(({ category }) => category);
+  const categories = useAtRisk();
   return categories.length > 0 ? <Notice problem text={t('notice.atRisk', { names: labelList(categories) })} /> : null;
+}
+
+function TetherNotice({ category }: { category: ShownCategory }): ReactElement | null {
+  const t = useTranslate();
+  const today = useToday();
+  const deadline = useTetherDeadline(category);
+  return deadline ? <Notice problem text={tetherText(t, category.label, deadline, today)} /> : null;
 }
 
 function CatchUpNotice(): ReactElement | null {
@@ -67,7 +75,16 @@ function SyncNotice(): ReactElement | null {
   const account = useSnapshot(({ local }) => local.link?.account ?? 'available');
   if (account === 'available') return null;
   return (
-    <Notice problem text={t(account === 'missing' ? 'sync.missing' : 'sync.deletedElsewhere')}>
+    <Notice
+      problem
+      text={t(
+        account === 'missing'
+          ? 'sync.missing'
+          : account === 'deleted'
+            ? 'sync.deletedElsewhere'
+            : `syncProblem.${account}`,
+      )}
+    >
       <LinkButton label={t('notice.openSettings')} onPress={() => router.navigate('/settings')} />
     </Notice>
   );
@@ -75,9 +92,13 @@ function SyncNotice(): ReactElement | null {
 
 /** All derived from the records: none is stored. */
 export function DashboardNotices(): ReactElement {
+  const tethered = useActiveCategories().filter((category) => category.tethered);
   return (
     <>
       <RiskNotice />
+      {tethered.map((category) => (
+        <TetherNotice key={category.id} category={category} />
+      ))}
       <CatchUpNotice />
       <FreeTierNotice />
       <RecoveredNotice />

@@ -6,8 +6,8 @@ import { EmptyState } from '@/components/EmptyState';
 import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
 import { TileFlow } from '@/components/TileFlow';
-import { useCurrentFigures } from '@/src/hooks/useMonthFigures';
-import { useFarm, usePremium, useRoster } from '@/src/hooks/useRecords';
+import { useActiveCategories } from '@/src/hooks/useFigures';
+import { useFarm, useMonthsRead, usePremium, useRoster } from '@/src/hooks/useRecords';
 import { useToday } from '@/src/hooks/useToday';
 import { useTranslate } from '@/src/hooks/useTranslate';
 import { monthTitle } from '@/src/i18n/dates';
@@ -24,13 +24,10 @@ import { ReportsRow } from '../reports/ReportsRow';
 const SeasonCharts = afterPaint('SeasonCharts');
 
 function Cards(): ReactElement {
-  const today = useToday();
+  const categories = useActiveCategories();
+  const read = useMonthsRead([monthOf(useToday())]);
   return (
-    <TileFlow>
-      {useCurrentFigures().map(({ category, figures }) => (
-        <CategoryCard key={category.id} category={category} figures={figures} today={today} />
-      ))}
-    </TileFlow>
+    <TileFlow>{read && categories.map((category) => <CategoryCard key={category.id} category={category} />)}</TileFlow>
   );
 }
 

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
+import { Box } from '@/components/base/Box';
+import { Tappable } from '@/components/base/Tappable';
 import { Icon } from '@/components/Icon';
 import { Section } from '@/components/Section';
 import { useAction } from '@/src/hooks/useAction';
@@ -24,24 +25,23 @@ function QuickAction({ offer, onLog }: { offer: Offer; onLog: (offer: Offer) => 
   const place = placeText(t, offer);
   const name = t('quick.action', { category: category.label, location: place });
   return (
-    <Pressable
-      role="button"
-      aria-label={joinFacts(name, loggedToday && t('quick.done'), !counts && t('quick.doesNotCount'))}
+    <Tappable
+      label={joinFacts(name, loggedToday && t('quick.done'), !counts && t('quick.doesNotCount'))}
       onPress={() => log(offer)}
       className="min-h-[56px] shrink grow basis-[19rem] flex-row items-center gap-2.5 rounded-tile border border-outline px-3 py-1.5 active:bg-fill"
     >
-      <View
+      <Box
         className={`h-[34px] w-[34px] items-center justify-center rounded-full ${loggedToday ? 'bg-fill' : 'bg-ink'}`}
       >
         <Icon name={loggedToday ? 'check' : 'plus'} tone={loggedToday ? 'ink' : 'page'} />
-      </View>
-      <View className="flex-1">
+      </Box>
+      <Box className="flex-1">
         <AppText size="body" face="label">
           {name}
         </AppText>
         {!counts && <AppText tone="secondary">{t('quick.doesNotCount')}</AppText>}
-      </View>
-    </Pressable>
+      </Box>
+    </Tappable>
   );
 }
 
@@ -54,23 +54,22 @@ function RepeatAction({ offers, onRepeat }: { offers: Offer[]; onRepeat: () => P
     return joinFacts(line, there.some(({ counts }) => !counts) && t('quick.doesNotCount'));
   });
   return (
-    <Pressable
-      role="button"
-      aria-label={t('quick.repeat')}
-      accessibilityHint={lines.join('. ')}
+    <Tappable
+      summary={t('quick.repeat')}
+      hint={lines.join('. ')}
       onPress={() => repeat()}
       className="flex-row items-center gap-2.5 rounded-tile bg-ink px-3 py-2.5 active:opacity-70"
     >
-      <View className="w-[34px] items-center">
+      <Box className="w-[34px] items-center">
         <Icon name="repeat" size={26} tone="page" />
-      </View>
-      <View className="flex-1">
+      </Box>
+      <Box className="flex-1">
         <AppText size="body" face="title" tone="page">
           {t('quick.repeat')}
         </AppText>
         <AppText tone="page">{lines.join('\n')}</AppText>
-      </View>
-    </Pressable>
+      </Box>
+    </Tappable>
   );
 }
 
@@ -82,11 +81,11 @@ export function QuickActions(): ReactElement | null {
   return (
     <Section label={t('quick.title')}>
       {predicted.length > 0 && (
-        <View className="flex-row flex-wrap gap-1.5">
+        <Box className="flex-row flex-wrap gap-1.5">
           {predicted.map((offer) => (
             <QuickAction key={tripKey(offer)} offer={offer} onLog={log} />
           ))}
-        </View>
+        </Box>
       )}
       {yesterday.length > 0 && <RepeatAction offers={yesterday} onRepeat={repeat} />}
     </Section>

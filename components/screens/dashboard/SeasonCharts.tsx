@@ -1,118 +1,125 @@
-import { memo, type ReactElement } from 'react';
-import { Text, View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
+import type { ReactElement } from 'react';
 
 import { AppText } from '@/components/AppText';
-import { sameValues } from '@/components/sameValues';
+import { Box } from '@/components/base/Box';
+import { Drawing } from '@/components/base/Drawing';
+import { Words } from '@/components/base/Words';
 import { Section } from '@/components/Section';
 import { TileFlow } from '@/components/TileFlow';
 import { useAfterPaint } from '@/src/hooks/useAfterPaint';
 import { usePalette } from '@/src/hooks/usePalette';
-import { useEntries, useFarm, useRoster } from '@/src/hooks/useRecords';
+import { useSnapshotWith } from '@/src/hooks/useRecords';
 import { useToday } from '@/src/hooks/useToday';
 import { useTranslate } from '@/src/hooks/useTranslate';
-import { monthName, shortMonthName } from '@/src/i18n/dates';
-import { periodTitle } from '@/src/i18n/phrases';
-import { reportOn } from '@/src/reports/report';
-import { monthOf, type Month } from '@/src/rules/calendar';
-import { halfYearOf, monthsOfPeriod, periodYears, type Period } from '@/src/rules/periods';
-import type { Entry } from '@/src/rules/records';
-
-interface ChartProps {
-  label: string;
-  colour: string;
-  period: Period;
-  columns: { month: Month; days: number; required: number; yearBefore: number }[];
-}
+import { monthName, monthsTitle, shortMonthName } from '@/src/i18n/dates';
+import { countText, verdictText } from '@/src/i18n/phrases';
+import type { Translate } from '@/src/i18n/translate';
+import { figuresIn } from '@/src/records/figures';
+import { rosterOf, type ShownCategory } from '@/src/records/roster';
+import { holdsMonths, type Snapshot } from '@/src/records/snapshot';
+import { hasMinimum, type MonthStatus } from '@/src/rules/monthStatus';
+import { chartMonths, isCharted, seasonChart, type SeasonChart } from '@/src/rules/seasonChart';
 
 // In the drawing's own units: a month is 10 wide, and a day 1 high.
 const PITCH = 10;
 const TOP = 32;
+const LEFT = { now: 1.5, before: 5.5 };
+const LABEL = 'text-center text-[12px] leading-[16px]';
 
-const bar = (x: number, days: number): string => `M${x} ${TOP}v${-days}h3v${days}z`;
-const yearBefore = (period: Period): Period => ({ ...period, year: period.year - 1 });
+const bar = ({ achieved }: MonthStatus, x: number): string => `M${x} ${TOP}v${-achieved}h3v${achieved}z`;
+const minimumLine = (figures: MonthStatus, x: number): string =>
+  hasMinimum(figures) ? `M${x - 0.4} ${TOP - figures.required}h3.8` : '';
 
-function Chart({ label, colour, period, columns }: ChartProps): ReactElement {
+function columnText(t: Translate, { now, before }: SeasonChart['columns'][number]): string {
+  const verdict = isCharted(now) ? verdictText(t, now) : t(`status.${now.status}`);
+  const yearBefore = isCharted(before) ? `, ${t('chart.yearBefore', { verdict: verdictText(t, before) })}` : '';
+  return `${monthName(t.language, now.month)}: ${verdict}${yearBefore}`;
+}
+
+function Chart({ category, columns, comparison }: SeasonChart & { category: ShownCategory }): ReactElement {
   const t = useTranslate();
   const { ink, outline } = usePalette();
-  const path = (draw: (column: ChartProps['columns'][number], x: number) => string): string =>
-    columns.map((column, index) => draw(column, index * PITCH)).join('');
-  const total = (of: Period, key: 'days' | 'yearBefore'): string =>
-    `${periodYears(of)}: ${t('common.days', { count: columns.reduce((sum, column) => sum + column[key], 0) })}`;
-  const inWords = columns
-    .map((column) => t('chart.month', { ...column, month: monthName(t.language, column.month) }))
-    .join('; ');
+  const path = (year: keyof typeof LEFT, draw: typeof bar): string =>
+    columns
+      .map((column, index) => (isCharted(column[year]) ? draw(column[year], index * PITCH + LEFT[year]) : ''))
+      .join('');
+  const days = (count: number): string => t('common.days', { count });
   return (
-    <View className="grow gap-1.5 rounded-group border border-rule p-3">
+    <Box className="grow gap-1.5 border-t border-rule py-3">
       <AppText size="body" face="title">
-        {label}
+        {category.label}
       </AppText>
-      <View role="img" accessible aria-label={`${label}. ${inWords}`}>
-        <Svg
-          aria-hidden
+      <Box role="img" aria-label={`${category.label}. ${columns.map((column) => columnText(t, column)).join('; ')}`}>
+        <Drawing
           width="100%"
-          height={96}
-          viewBox={`0 0 ${columns.length * PITCH} ${TOP}`}
-          preserveAspectRatio="none"
-        >
-          <Path d={path(({ days }, x) => bar(x + 1.75, days))} fill={colour} />
-          <Path d={path((column, x) => bar(x + 5.25, column.yearBefore))} fill={outline} opacity={0.5} />
-          <Path d={path(({ required }, x) => `M${x + 0.75} ${TOP - required}h8.5`)} stroke={ink} strokeWidth={0.5} />
-        </Svg>
-        <View className="flex-row border-t border-outline pt-1">
-          {columns.map((column) => (
-            <Text
-              key={column.month}
-              allowFontScaling={false}
-              className="flex-1 text-center font-book text-[12px] leading-[16px] text-secondary"
-            >
-              {`${shortMonthName(t.language, column.month)}\n${column.days} · ${column.yearBefore}`}
-            </Text>
+          height={80}
+          box={[columns.length * PITCH, TOP]}
+          shapes={[
+            { d: path('now', bar), fill: category.colour },
+            { d: path('before', bar), fill: outline, opacity: 0.5 },
+            { d: path('now', minimumLine) + path('before', minimumLine), stroke: ink, strokeWidth: 0.6 },
+          ]}
+        />
+        <Box className="flex-row border-t border-outline pt-1">
+          {columns.map(({ now, before }) => (
+            <Box key={now.month} className="flex-1">
+              <Words fixed className={`${LABEL} font-book text-secondary`}>
+                {shortMonthName(t.language, now.month)}
+              </Words>
+              <Words
+                fixed
+                className={`${LABEL} font-title ${now.status === 'missed' || now.status === 'at_risk' ? 'text-danger' : 'text-ink'}`}
+              >
+                {isCharted(now) ? countText(now) : '–'}
+              </Words>
+              <Words fixed className={`${LABEL} font-book text-hint`}>
+                {isCharted(before) ? countText(before) : ''}
+              </Words>
+            </Box>
           ))}
-        </View>
-      </View>
-      <AppText tone="secondary">{`${total(period, 'days')} · ${total(yearBefore(period), 'yearBefore')}`}</AppText>
-    </View>
+        </Box>
+      </Box>
+      {comparison && (
+        <AppText size="small" tone="secondary">
+          {t('chart.comparison', { now: days(comparison.now), before: days(comparison.before) })}
+        </AppText>
+      )}
+    </Box>
   );
 }
 
-const SeasonChart = memo(Chart, sameValues);
-
-const monthsCharted = (period: Period): Month[] => [...monthsOfPeriod(yearBefore(period)), ...monthsOfPeriod(period)];
-
-/** The extended Dashboard. It follows a save only after the cards have. */
-export function SeasonCharts(): ReactElement | null {
-  const period = halfYearOf(monthOf(useToday()));
-  const entries = useAfterPaint(useEntries(monthsCharted(period)), null);
-  return entries && <Charts period={period} entries={entries} />;
-}
-
-function Charts({ period, entries }: { period: Period; entries: readonly Entry[] }): ReactElement | null {
+function Charts({ snapshot }: { snapshot: Snapshot }): ReactElement | null {
   const t = useTranslate();
   const today = useToday();
-  const { region } = useFarm();
-  const categories = useRoster().categories.filter(
-    ({ archived, countsTowardMinimum }) => !archived && countsTowardMinimum,
-  );
-  const months = monthsCharted(period);
-  if (categories.length === 0) return null;
+  if (!holdsMonths(snapshot, chartMonths(today))) return null;
+  const charts = rosterOf(snapshot, t('herd.recoveredName'))
+    .categories.map((category) => ({
+      category,
+      ...seasonChart(today, (month, day) => figuresIn(snapshot, category, month, day)),
+    }))
+    .filter(({ columns }) => columns.some(({ now }) => hasMinimum(now)));
+  if (charts.length === 0) return null;
   return (
-    <Section label={periodTitle(t, period)}>
-      <AppText tone="secondary">{t('chart.about')}</AppText>
+    <Section
+      label={monthsTitle(
+        t.language,
+        charts[0].columns.map(({ now }) => now.month),
+      )}
+    >
+      <AppText size="small" tone="secondary">
+        {t('chart.about')}
+      </AppText>
       <TileFlow>
-        {reportOn({ region, categories, months, entries, today }).map(
-          ({ category: { id, label, colour }, months: figures }) => {
-            const before = figures.slice(0, figures.length / 2);
-            const columns = figures.slice(before.length).map(({ month, achieved, required }, index) => ({
-              month,
-              days: achieved,
-              required,
-              yearBefore: before[index].achieved,
-            }));
-            return <SeasonChart key={id} label={label} colour={colour} period={period} columns={columns} />;
-          },
-        )}
+        {charts.map((chart) => (
+          <Chart key={chart.category.id} {...chart} />
+        ))}
       </TileFlow>
     </Section>
   );
+}
+
+/** The extended Dashboard. It follows a save only after the cards have. */
+export function SeasonCharts(): ReactElement | null {
+  const snapshot = useAfterPaint(useSnapshotWith(chartMonths(useToday())), null);
+  return snapshot && <Charts snapshot={snapshot} />;
 }

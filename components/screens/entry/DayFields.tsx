@@ -1,68 +1,81 @@
 import type { ReactElement } from 'react';
 
-import { DateTimeField } from '@/components/DateTimeField';
+import { ManyChoices } from '@/components/Choices';
+import { DateField } from '@/components/DateField';
 import { Notice } from '@/components/Notice';
 import { Pair } from '@/components/Pair';
 import { SwitchRow } from '@/components/SwitchRow';
 import type { EntryFormState } from '@/src/hooks/useEntryForm';
 import { useFormField } from '@/src/hooks/useFormField';
+import { useEntries } from '@/src/hooks/useRecords';
 import { useToday } from '@/src/hooks/useToday';
 import { useTranslate } from '@/src/hooks/useTranslate';
-import { dayTitle } from '@/src/i18n/dates';
-import { joinPhrases } from '@/src/i18n/phrases';
+import { weekdayOptions } from '@/src/i18n/dates';
+import { forecastText } from '@/src/i18n/phrases';
 import { isCalendarDate } from '@/src/rules/calendar';
-import { earliestDate } from '@/src/rules/forms';
+import { gapEnd, gapMonths } from '@/src/rules/entryDefaults';
+import { earliestDate } from '@/src/rules/limits';
+import { owesEveryDay } from '@/src/rules/minimums';
 
-export function DayFields({
-  state: { form, forecast },
-  singleDay,
-}: {
+interface Props {
   state: EntryFormState;
   singleDay: boolean;
-}): ReactElement {
+}
+
+export function DayFields({ state: { form, plan, forecast }, singleDay }: Props): ReactElement {
   const t = useTranslate();
   const today = useToday();
   const first = useFormField(form.control, 'first');
   const last = useFormField(form.control, 'last');
-  const severalDays = useFormField(form.control, 'severalDays');
+  const extent = useFormField(form.control, 'extent');
+  const weekdays = useFormField(form.control, 'weekdays');
 
-  const dateField = (label: string, { value, error, onChange }: typeof first): ReactElement => {
-    const date = value ?? today;
-    // A browser lays the date out in its own way, so the hint spells it the Swiss way.
-    const hint = isCalendarDate(date) ? dayTitle(t.language, date) : undefined;
-    return (
-      <DateTimeField
-        mode="date"
-        label={label}
-        hint={hint}
-        error={error}
-        value={date}
-        onChange={onChange}
-        min={earliestDate(today)}
-        max={today}
-      />
-    );
+  const forgotten =
+    !singleDay && first.value && isCalendarDate(first.value) && first.value < today ? first.value : null;
+  const following = useEntries(forgotten ? gapMonths(forgotten) : []);
+  const setSeveralDays = (on: boolean): void => {
+    if (on && forgotten && last.value === null)
+      last.onChange(following ? gapEnd(forgotten, form.getValues('categoryIds'), following, today) : forgotten);
+    extent.onChange(on ? 'days' : 'day');
   };
+  const dateField = (label: string, { value, error, onChange }: typeof first): ReactElement => (
+    <DateField
+      label={label}
+      error={error}
+      value={value ?? today}
+      onChange={onChange}
+      min={earliestDate(today)}
+      max={today}
+    />
+  );
+  const mayStay = extent.value === 'stay' || !plan.categories.some(({ species }) => owesEveryDay(species));
 
   return (
     <>
-      {severalDays.value ? (
+      {extent.value === 'days' ? (
         <Pair>
           {dateField(t('entry.firstDay'), first)}
           {dateField(t('entry.lastDay'), last)}
         </Pair>
       ) : (
-        dateField(t('entry.date'), first)
+        dateField(t(extent.value === 'stay' ? 'entry.firstDay' : 'entry.date'), first)
       )}
-      {!singleDay && <SwitchRow label={t('entry.severalDays')} {...severalDays} />}
-      {forecast && (
-        <Notice
-          text={joinPhrases(
-            t('entry.willSave', { count: forecast.fresh }),
-            forecast.skipped > 0 && t('entry.willSkip', { count: forecast.skipped }),
-          )}
+      {!singleDay && (
+        <SwitchRow label={t('entry.severalDays')} value={extent.value === 'days'} onChange={setSeveralDays} />
+      )}
+      {extent.value === 'days' && (
+        <ManyChoices compact label={t('entry.weekdays')} options={weekdayOptions(t.language)} {...weekdays} />
+      )}
+      {!singleDay && mayStay && (
+        <SwitchRow
+          label={t('stay.switch')}
+          hint={extent.value === 'stay' ? t('stay.about') : undefined}
+          error={extent.error}
+          value={extent.value === 'stay'}
+          onChange={(on) => extent.onChange(on ? 'stay' : 'day')}
         />
       )}
+      {forecast && plan.categories.length > 0 && <Notice text={forecastText(t, forecast)} />}
     </>
   );
 }

@@ -1,21 +1,22 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useFormState } from 'react-hook-form';
 
-import { AfterDoubleTap } from '@/components/AfterDoubleTap';
 import { Button } from '@/components/Button';
 import { SaveFooter } from '@/components/SaveFooter';
 import { Screen } from '@/components/Screen';
-import { inlineExit } from '@/src/hooks/useEditorExit';
-import { useEntryForm } from '@/src/hooks/useEntryForm';
+import { inlineExit, useUnsavedReport } from '@/src/hooks/useEditorExit';
+import { useEntryForm, type EntryFormState } from '@/src/hooks/useEntryForm';
 import { useToday } from '@/src/hooks/useToday';
 import { useTranslate } from '@/src/hooks/useTranslate';
 import { dayTitle } from '@/src/i18n/dates';
-import type { EntryInput } from '@/src/rules/forms';
+import { spanText } from '@/src/i18n/phrases';
+import type { EntryInput } from '@/src/rules/entryForm';
 import type { Entry } from '@/src/rules/records';
 
 import { DayFields } from './DayFields';
 import { DetailFields } from './DetailFields';
 import { TripFields } from './TripFields';
+import { ExemptionEditor } from '../exemption/ExemptionEditor';
 import { CategoryEditor } from '../herd/CategoryEditor';
 import { LocationEditor } from '../herd/LocationEditor';
 
@@ -25,41 +26,57 @@ interface Props {
   onUnsaved: (unsaved: boolean) => void;
   onDone: () => void;
   onBack?: () => void;
+  /** What the screen puts above the fields, and beside the title. */
+  lead?: (state: EntryFormState) => ReactNode;
+  aside?: (state: EntryFormState) => ReactNode;
 }
 
-export function EntryEditor({ values, entry, onUnsaved, onDone, onBack }: Props): ReactElement {
+export function EntryEditor({ values, entry, onUnsaved, onDone, onBack, lead, aside }: Props): ReactElement {
   const t = useTranslate();
   const today = useToday();
   const state = useEntryForm(values, entry, onDone);
-  const { control, setValue, getValues } = state.form;
-  const { isDirty, errors, isSubmitted } = useFormState({ control });
-  // A missing category or location is added in this screen's place, so the form keeps what was typed.
-  const [adding, setAdding] = useState<'category' | 'location' | null>(null);
-  const [cameBack, setCameBack] = useState(false);
-  const unsaved = isDirty || adding !== null;
-  useEffect(() => onUnsaved(unsaved), [onUnsaved, unsaved]);
+  const { form, plan } = state;
+  const { errors } = useFormState({ control: form.control });
+  // Another form opens in this screen's place, so that this one keeps what was typed.
+  const [adding, setAdding] = useState<'category' | 'location' | 'exemption' | null>(null);
+  useUnsavedReport(form, { onUnsaved }, adding !== null);
 
   const exit = inlineExit((id) => {
-    const asEdit = { shouldDirty: true, shouldValidate: isSubmitted };
-    if (id && adding === 'location') setValue('locationId', id, asEdit);
-    if (id && adding === 'category') setValue('categoryIds', entry ? [id] : [...getValues('categoryIds'), id], asEdit);
+    if (id && adding === 'exemption') return onDone();
+    if (id && adding === 'location') form.setValue('kind', null);
+    if (id && adding === 'location') form.setValue('locationId', id);
+    if (id && adding === 'category')
+      form.setValue('categoryIds', entry ? [id] : [...form.getValues('categoryIds'), id]);
     setAdding(null);
-    setCameBack(true);
   });
-  if (adding) return adding === 'category' ? <CategoryEditor exit={exit} /> : <LocationEditor exit={exit} />;
+  if (adding === 'category') return <CategoryEditor exit={exit} />;
+  if (adding === 'location') return <LocationEditor exit={exit} />;
+  if (adding === 'exemption')
+    return <ExemptionEditor categoryIds={plan.categories.map(({ id }) => id)} span={plan.span} exit={exit} />;
 
-  const footer = <SaveFooter invalid={Object.keys(errors).length > 0} onSave={state.save} />;
+  const { first, last } = plan.span;
+  const day = (): string =>
+    first === today ? t('entry.todayIs', { day: dayTitle(t.language, first) }) : dayTitle(t.language, first);
+  const trip = <TripFields state={state} opened={values} single={!!entry} onAdd={setAdding} />;
+  const days = <DayFields state={state} singleDay={!!entry} />;
   return (
     <Screen
       title={t(entry ? 'entry.edit' : 'entry.new')}
-      context={t('entry.todayIs', { day: dayTitle(t.language, today) })}
+      context={plan.dates.length === 0 ? ' ' : first === last ? day() : spanText(t, plan.span)}
       onBack={onBack}
-      footer={cameBack ? <AfterDoubleTap>{footer}</AfterDoubleTap> : footer}
+      aside={aside?.(state)}
+      footer={
+        <SaveFooter invalid={Object.keys(errors).length > 0} onSave={state.save}>
+          {entry && <Button look="caution" label={t('entry.delete')} onPress={state.remove} />}
+        </SaveFooter>
+      }
     >
-      <TripFields state={state} opened={values} single={!!entry} onAdd={setAdding} />
-      <DayFields state={state} singleDay={!!entry} />
+      {lead?.(state)}
+      {entry && days}
+      {trip}
+      {!entry && days}
       <DetailFields state={state} />
-      {entry && <Button look="caution" icon="trash-can-outline" label={t('entry.delete')} onPress={state.remove} />}
+      {!entry && <Button look="outline" label={t('exemption.add')} onPress={() => setAdding('exemption')} />}
     </Screen>
   );
 }

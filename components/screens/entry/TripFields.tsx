@@ -6,8 +6,9 @@ import type { EntryFormState } from '@/src/hooks/useEntryForm';
 import { useFormField } from '@/src/hooks/useFormField';
 import { useRoster } from '@/src/hooks/useRecords';
 import { useTranslate } from '@/src/hooks/useTranslate';
-import type { EntryInput } from '@/src/rules/forms';
-import { KINDS, REASONS } from '@/src/rules/records';
+import type { EntryInput } from '@/src/rules/entryForm';
+import { reasonsOffered } from '@/src/rules/outings';
+import { KINDS } from '@/src/rules/records';
 
 interface Props {
   state: EntryFormState;
@@ -35,6 +36,17 @@ export function TripFields({ state, opened, single, onAdd }: Props): ReactElemen
     .filter(({ id, archived }) => !archived || id === opened.locationId || id === locationId.value)
     .map(({ id, label }) => ({ value: id, label }));
   const addCategory = <Chip icon="plus" label={t('category.add')} onPress={() => onAdd('category')} />;
+  const chooseLocation = (id: string): void => {
+    if (id !== locationId.value) kind.onChange(null);
+    locationId.onChange(id);
+  };
+  const { needingReason } = state.plan;
+  const reasons = [
+    ...new Set([
+      ...reasonsOffered(needingReason.map(({ species }) => species)),
+      ...(reason.value ? [reason.value] : []),
+    ]),
+  ];
 
   return (
     <>
@@ -54,20 +66,21 @@ export function TripFields({ state, opened, single, onAdd }: Props): ReactElemen
         options={locations}
         extra={<Chip icon="plus" label={t('location.add')} onPress={() => onAdd('location')} />}
         {...locationId}
+        onChange={chooseLocation}
       />
       <OneChoice
         label={t('entry.kind')}
         options={KINDS.map((value) => ({ value, label: t(`kind.${value}`) }))}
         {...kind}
-        value={state.kind}
+        value={state.plan.kind}
       />
-      {state.takesReason && (
+      {needingReason.length > 0 && (
         <OneChoice
           label={t('entry.reason')}
           hint={t('entry.reasonHint')}
           options={[
             { value: null, label: t('reason.none') },
-            ...REASONS.map((value) => ({ value, label: t(`reason.${value}`) })),
+            ...reasons.map((value) => ({ value, label: t(`reason.${value}`) })),
           ]}
           {...reason}
         />

@@ -2,10 +2,10 @@ import { SplashScreen, Stack } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 
+import { DialogHost } from '@/components/DialogFrame';
 import { PageStack } from '@/components/PageStack';
 import { QuestionDialog } from '@/components/QuestionDialog';
 import { ThemeFrame } from '@/components/ThemeFrame';
-import { ToastBar } from '@/components/ToastBar';
 import { useSnapshot } from '@/src/hooks/useRecords';
 import { followClock } from '@/src/shell/clock';
 import { followOtherTabs, start, startup } from '@/src/shell/start';
@@ -34,8 +34,8 @@ function Routes(): ReactElement {
           <Stack.Screen name="onboarding" />
         </Stack.Protected>
       </PageStack>
-      <ToastBar />
       <QuestionDialog />
+      <DialogHost />
       <Chores />
     </>
   );

@@ -2,18 +2,19 @@ import type { ReactElement } from 'react';
 
 import { Button } from '@/components/Button';
 import { CentredPage } from '@/components/CentredPage';
+import { setUpFarm } from '@/src/actions/farm';
 import { useAction } from '@/src/hooks/useAction';
+import { useCheckedForm } from '@/src/hooks/useCheckedForm';
 import { useTranslate } from '@/src/hooks/useTranslate';
-import { saveFarm } from '@/src/records/commands/farm';
-import { journal } from '@/src/records/deviceJournal';
+import { farmForm } from '@/src/rules/forms';
 
-import { FarmFields, useFarmForm } from '../settings/FarmFields';
+import { FarmFields } from '../settings/FarmFields';
 import { LanguageField } from '../settings/LanguageField';
 
 export function OnboardingScreen(): ReactElement {
   const t = useTranslate();
-  const form = useFarmForm();
-  const finish = useAction(form.handleSubmit((values) => journal.run(saveFarm(values))));
+  const form = useCheckedForm(farmForm, { name: '', region: 'valley', number: '' });
+  const finish = useAction(form.handleSubmit(setUpFarm));
   return (
     <CentredPage icon="cow" title={t('app.name')} text={t('onboarding.about')}>
       <LanguageField />

@@ -1,5 +1,7 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState, type ComponentType, type ReactElement } from 'react';
 
+import { InView } from '@/src/hooks/useRecords';
 import { halt } from '@/src/shell/start';
 
 // All but the Dashboard loads as one piece after it shows. One piece, because Metro
@@ -27,7 +29,16 @@ function lazily(name: keyof Parts, delay: number, onFailure: (error: unknown) =>
   };
 }
 
-export const later = (screen: keyof Parts): ComponentType => lazily(screen, 0, halt);
+export function later(screen: keyof Parts): ComponentType {
+  const Screen = lazily(screen, 0, halt);
+  return function LaterScreen(): ReactElement {
+    return (
+      <InView value={useIsFocused()}>
+        <Screen />
+      </InView>
+    );
+  };
+}
 
 /** For what the Dashboard can do without: should the piece not arrive, outings can still be logged. */
 export const afterPaint = (part: keyof Parts): ComponentType => lazily(part, AFTER_FIRST_PAINT_MS, console.warn);

@@ -1,5 +1,6 @@
 export { SeasonCharts } from '../dashboard/SeasonCharts';
-export { EntryScreen, LogScreen } from '../entry/EntryScreens';
+export { EntryScreen } from '../entry/EntryScreen';
+export { LogScreen } from '../entry/LogScreen';
 export { CategoryScreen, LocationScreen } from '../herd/EditorScreens';
 export { CategoriesScreen } from '../herd/CategoriesScreen';
 export { LocationsScreen } from '../herd/LocationsScreen';
@@ -11,3 +12,4 @@ export { TimelineScreen } from '../timeline/TimelineScreen';
 export { Chores } from './Chores';
 export { NotFoundScreen } from './NotFoundScreen';
 export { OnboardingScreen } from './OnboardingScreen';
+export { ExemptionScreen } from '../exemption/ExemptionScreen';

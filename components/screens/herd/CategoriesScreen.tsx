@@ -1,17 +1,16 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
+import { Box } from '@/components/base/Box';
 import type { IconName } from '@/components/iconSet';
 import { ListRow } from '@/components/ListRow';
 import { Toggle } from '@/components/Toggle';
+import { offerToArchiveCategory } from '@/src/actions/herd';
 import { useAction } from '@/src/hooks/useAction';
 import { useRoster } from '@/src/hooks/useRecords';
 import { useTranslate } from '@/src/hooks/useTranslate';
 import { categoryFacts, joinFacts } from '@/src/i18n/phrases';
-import { archiveCategory } from '@/src/records/commands/categories';
-import { journal } from '@/src/records/deviceJournal';
 import type { ShownCategory } from '@/src/records/roster';
 import type { Species } from '@/src/rules/records';
 
@@ -30,7 +29,7 @@ const SPECIES_ICONS: Record<Species, IconName> = {
 function CategoryRow({ category }: { category: ShownCategory }): ReactElement {
   const t = useTranslate();
   const { id, label, species, countsTowardMinimum, colour, archived } = category;
-  const setArchived = useAction((value: boolean) => journal.run(archiveCategory(category, value)));
+  const setArchived = useAction((value: boolean) => offerToArchiveCategory(category, value));
   return (
     <ListRow
       icon={SPECIES_ICONS[species]}
@@ -39,12 +38,12 @@ function CategoryRow({ category }: { category: ShownCategory }): ReactElement {
       detail={joinFacts(categoryFacts(t, category), !countsTowardMinimum && t('status.outside_programme'))}
       onPress={() => router.push({ pathname: '/categories/edit', params: { id } })}
       aside={
-        <View className="max-w-[35%] items-end">
+        <Box className="max-w-[35%] items-end">
           <Toggle name={`${t('status.archived')}: ${label}`} value={archived} onChange={setArchived} />
           <AppText tone="hint" className="-mt-2">
-            {t('herd.archive')}
+            {t(archived ? 'status.archived' : 'herd.archive')}
           </AppText>
-        </View>
+        </Box>
       }
     />
   );

@@ -1,80 +1,81 @@
-import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
-import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
+import { useState, type ReactElement } from 'react';
 
 import { OneChoice } from '@/components/Choices';
+import { DateField } from '@/components/DateField';
 import { EditorScreen } from '@/components/EditorScreen';
 import { SwitchRow } from '@/components/SwitchRow';
 import { TextField } from '@/components/TextField';
 import { CATEGORY_COLOURS } from '@/constants/theme';
 import { offerToDeleteCategory, storeCategory } from '@/src/actions/herd';
-import type { EditorExit } from '@/src/hooks/useEditorExit';
+import { useCheckedForm } from '@/src/hooks/useCheckedForm';
+import { inlineExit, type EditorExit } from '@/src/hooks/useEditorExit';
 import { useFormField } from '@/src/hooks/useFormField';
 import { useRoster } from '@/src/hooks/useRecords';
 import { useToday } from '@/src/hooks/useToday';
 import { useTranslate } from '@/src/hooks/useTranslate';
-import { joinPhrases } from '@/src/i18n/phrases';
 import type { ShownCategory } from '@/src/records/roster';
 import { yearOf } from '@/src/rules/calendar';
-import { categoryForm, type CategoryInput, type CategoryValues } from '@/src/rules/forms';
-import { schemeIn, schemesOffered } from '@/src/rules/minimums';
+import { categoryValuesOf } from '@/src/rules/categoryValues';
+import { categoryForm, type CategoryInput } from '@/src/rules/forms';
+import { earliestDate } from '@/src/rules/limits';
+import { canBeTethered, schemesOffered } from '@/src/rules/minimums';
 import { namesTaken } from '@/src/rules/names';
-import { SCHEMES, SPECIES, type Category, type Species } from '@/src/rules/records';
+import { SPECIES, type Category, type Scheme, type Species } from '@/src/rules/records';
+import { readToday } from '@/src/shell/clock';
 
 import { ColourField } from './ColourField';
+import { MinimumFields } from './MinimumFields';
+import { ExemptionEditor, type ExemptionOpening } from '../exemption/ExemptionEditor';
+import { ExemptionList } from '../exemption/ExemptionList';
 
 const PRESETS = Object.values(CATEGORY_COLOURS);
 
-function openingValues(category: Category | undefined, others: readonly Category[], year: number): CategoryInput {
-  if (category) {
-    const { name, species, headCount, countsTowardMinimum, minimums, colour, archived } = category;
-    return {
-      name,
-      species,
-      headCount: String(headCount ?? ''),
-      countsTowardMinimum,
-      scheme: schemeIn(minimums, year),
-      colour,
-      archived,
-    };
-  }
-  const colour =
-    PRESETS.find((preset) => others.every((other) => other.colour !== preset)) ??
-    PRESETS[others.length % PRESETS.length];
+function openingValues(category: ShownCategory | undefined, others: readonly Category[], year: number): CategoryInput {
+  if (category) return { ...categoryValuesOf(category, year), headCount: String(category.headCount ?? '') };
+  const unused = PRESETS.find((preset) => others.every(({ colour }) => colour !== preset));
   return {
     name: '',
     species: 'cattle',
     headCount: '',
     countsTowardMinimum: true,
     scheme: 'standard',
-    colour,
+    pastMinimums: {},
+    tethered: false,
+    colour: unused ?? PRESETS[others.length % PRESETS.length],
     archived: false,
+    since: null,
+    movedOn: null,
   };
 }
 
 export function CategoryEditor({ category, exit }: { category?: ShownCategory; exit: EditorExit }): ReactElement {
   const t = useTranslate();
-  const year = yearOf(useToday());
+  const today = useToday();
   const { categories } = useRoster();
-  const form = useForm<CategoryInput, unknown, CategoryValues>({
-    defaultValues: openingValues(category, categories, year),
-    resolver: standardSchemaResolver(categoryForm(namesTaken(categories, category))),
-  });
+  const form = useCheckedForm(
+    categoryForm(namesTaken(categories, category), readToday),
+    openingValues(category, categories, yearOf(today)),
+  );
   const name = useFormField(form.control, 'name');
   const species = useFormField(form.control, 'species');
   const headCount = useFormField(form.control, 'headCount');
-  const counts = useFormField(form.control, 'countsTowardMinimum');
   const scheme = useFormField(form.control, 'scheme');
+  const tethered = useFormField(form.control, 'tethered');
   const colour = useFormField(form.control, 'colour');
   const archived = useFormField(form.control, 'archived');
+  const since = useFormField(form.control, 'since');
+  const movedOn = useFormField(form.control, 'movedOn');
+  const [exempting, setExempting] = useState<ExemptionOpening | null>(null);
 
-  const offered = SCHEMES.filter((value) => value === scheme.value || schemesOffered(species.value).includes(value));
+  // A slip of the thumb onto another species and back must not cost the minimum.
+  const [schemeOf, remember] = useState<Partial<Record<Species, Scheme>>>({});
   const chooseSpecies = (chosen: Species): void => {
     if (chosen === species.value) return;
+    remember({ ...schemeOf, [species.value]: scheme.value });
     species.onChange(chosen);
-    // Pigs and poultry owe every day, so for them nothing is preselected.
-    scheme.onChange(schemesOffered(chosen).includes('daily') ? null : 'standard');
+    scheme.onChange(schemeOf[chosen] ?? schemesOffered(chosen)[0]);
   };
+  const pastDays = { min: earliestDate(today), max: today };
 
   return (
     <EditorScreen
@@ -83,7 +84,8 @@ export function CategoryEditor({ category, exit }: { category?: ShownCategory; e
       form={form}
       exit={exit}
       store={(values) => storeCategory(values, category)}
-      remove={category && (() => offerToDeleteCategory(category))}
+      remove={category && ((saveForm) => offerToDeleteCategory(category, saveForm))}
+      cover={exempting && <ExemptionEditor {...exempting} exit={inlineExit(() => setExempting(null))} />}
     >
       <TextField label={t('form.name')} placeholder={t('category.example')} {...name} />
       <OneChoice
@@ -93,20 +95,33 @@ export function CategoryEditor({ category, exit }: { category?: ShownCategory; e
         onChange={chooseSpecies}
       />
       <TextField label={t('category.headCount')} hint={t('form.optional')} inputMode="numeric" {...headCount} />
-      <SwitchRow label={t('category.counts')} hint={t('category.countsHint')} {...counts} />
-      {counts.value && offered.length > 1 && (
-        <OneChoice
-          label={t('category.minimum')}
-          hint={joinPhrases(
-            t(offered.includes('daily') ? 'category.dailyHint' : 'category.contributionHint'),
-            category && t('category.fromYear', { year }),
-          )}
-          options={offered.map((value) => ({ value, label: t(`scheme.${value}`) }))}
-          {...scheme}
+      {!category && (
+        <DateField
+          optional
+          label={t('category.since')}
+          hint={t('category.sinceHint')}
+          {...pastDays}
+          error={since.error}
+          value={since.value ?? ''}
+          onChange={(date) => since.onChange(date || null)}
         />
       )}
+      <MinimumFields form={form} species={species.value} existing={!!category} />
+      {canBeTethered(species.value) && (
+        <SwitchRow label={t('category.tethered')} hint={t('category.tetheredHint')} {...tethered} />
+      )}
+      {category && <ExemptionList categoryId={category.id} onOpen={setExempting} />}
       <ColourField {...colour} />
       {category && <SwitchRow label={t('status.archived')} hint={t('category.archivedHint')} {...archived} />}
+      {category && archived.value !== category.archived && (
+        <DateField
+          label={t(archived.value ? 'move.archiveDay' : 'move.restoreDay')}
+          {...pastDays}
+          error={movedOn.error}
+          value={movedOn.value ?? today}
+          onChange={movedOn.onChange}
+        />
+      )}
     </EditorScreen>
   );
 }

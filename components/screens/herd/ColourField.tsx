@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
 import ColorPicker from 'react-native-wheel-color-picker';
 
+import { Box } from '@/components/base/Box';
+import { Tappable } from '@/components/base/Tappable';
 import { Chip } from '@/components/Chip';
 import { Field } from '@/components/Field';
 import { Icon } from '@/components/Icon';
-import { onSpaceKey } from '@/components/spaceKey';
 import { CATEGORY_COLOURS } from '@/constants/theme';
 import { useTranslate } from '@/src/hooks/useTranslate';
 
@@ -27,18 +27,17 @@ function Swatch({
   onPress: () => void;
 }): ReactElement {
   return (
-    <Pressable
+    <Tappable
       role="radio"
-      aria-label={name}
-      aria-checked={selected}
+      label={name}
+      on={selected}
       onPress={onPress}
-      {...onSpaceKey(onPress)}
       className={`h-target w-target rounded-full border-2 p-0.5 active:opacity-60 ${selected ? 'border-ink' : 'border-transparent'}`}
     >
-      <View className="flex-1 items-center justify-center rounded-full" style={{ backgroundColor: colour }}>
+      <Box className="flex-1 items-center justify-center rounded-full" style={{ backgroundColor: colour }}>
         {selected && <Icon name="check" tone="page" />}
-      </View>
-    </Pressable>
+      </Box>
+    </Tappable>
   );
 }
 
@@ -53,7 +52,7 @@ export function ColourField({ value, onChange, error }: Props): ReactElement {
   };
   return (
     <Field label={t('category.colour')} error={error}>
-      <View role="radiogroup" aria-label={t('category.colour')} className="flex-row flex-wrap">
+      <Box role="radiogroup" aria-label={t('category.colour')} className="flex-row flex-wrap">
         {presets.map(([name, colour]) => (
           <Swatch
             key={name}
@@ -66,16 +65,16 @@ export function ColourField({ value, onChange, error }: Props): ReactElement {
         {presets.every(([, colour]) => colour !== value) && (
           <Swatch colour={value} name={t('colour.own')} selected onPress={() => setWheel('open')} />
         )}
-      </View>
-      <View className="flex-row">
+      </Box>
+      <Box className="flex-row">
         <Chip
           icon="palette-outline"
           label={t('colour.wheel')}
           onPress={() => setWheel(wheel === 'closed' ? 'open' : 'closed')}
         />
-      </View>
+      </Box>
       {wheel !== 'closed' && (
-        <View role="img" aria-label={t('colour.wheel')} className="h-[260px] w-full max-w-[280px] self-center">
+        <Box role="img" aria-label={t('colour.wheel')} className="h-[260px] w-full max-w-[280px] self-center">
           <ColorPicker
             color={value}
             swatches={false}
@@ -84,7 +83,7 @@ export function ColourField({ value, onChange, error }: Props): ReactElement {
             onInteractionStart={() => setWheel('touched')}
             onColorChangeComplete={(colour) => wheel === 'touched' && onChange(colour.toUpperCase())}
           />
-        </View>
+        </Box>
       )}
     </Field>
   );

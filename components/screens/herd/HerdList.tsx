@@ -1,13 +1,13 @@
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
+import { Box } from '@/components/base/Box';
+import { Tappable } from '@/components/base/Tappable';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
-import { onSpaceKey } from '@/components/spaceKey';
 import { useTranslate } from '@/src/hooks/useTranslate';
 
 const LISTS = {
@@ -20,26 +20,25 @@ type List = keyof typeof LISTS;
 function ListSwitch({ current }: { current: List }): ReactElement {
   const t = useTranslate();
   return (
-    <View role="tablist" className="flex-row flex-wrap rounded-dialog bg-fill p-0.5">
+    <Box role="tablist" className="flex-row flex-wrap rounded-dialog bg-fill p-0.5">
       {(['category', 'location'] as const).map((list) => {
         const selected = list === current;
         const open = (): void => (selected ? undefined : router.replace(LISTS[list].address));
         return (
-          <Pressable
+          <Tappable
             key={list}
             role="tab"
-            aria-selected={selected}
+            on={selected}
             onPress={open}
-            {...onSpaceKey(open)}
             className={`min-h-target grow basis-[7rem] items-center justify-center rounded-dialog active:opacity-70 ${selected ? 'bg-ink' : ''}`}
           >
             <AppText face="label" tone={selected ? 'page' : 'secondary'}>
               {t(`${list}.list`)}
             </AppText>
-          </Pressable>
+          </Tappable>
         );
       })}
-    </View>
+    </Box>
   );
 }
 

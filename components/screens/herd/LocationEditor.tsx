@@ -1,21 +1,18 @@
-import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
 
 import { OneChoice } from '@/components/Choices';
 import { EditorScreen } from '@/components/EditorScreen';
 import { Pair } from '@/components/Pair';
 import { SwitchRow } from '@/components/SwitchRow';
 import { TextField } from '@/components/TextField';
-import { offerToDeleteLocation } from '@/src/actions/herd';
+import { offerToDeleteLocation, storeLocation } from '@/src/actions/herd';
+import { useCheckedForm } from '@/src/hooks/useCheckedForm';
 import type { EditorExit } from '@/src/hooks/useEditorExit';
 import { useFormField } from '@/src/hooks/useFormField';
 import { useRoster } from '@/src/hooks/useRecords';
 import { useTranslate } from '@/src/hooks/useTranslate';
-import { saveLocation } from '@/src/records/commands/locations';
-import { journal } from '@/src/records/deviceJournal';
 import type { ShownLocation } from '@/src/records/roster';
-import { locationForm, type LocationInput, type LocationValues } from '@/src/rules/forms';
+import { locationForm, type LocationInput } from '@/src/rules/forms';
 import { namesTaken } from '@/src/rules/names';
 import { LOCATION_TYPES, type Location } from '@/src/rules/records';
 
@@ -28,10 +25,7 @@ function openingValues(location: Location | undefined): LocationInput {
 export function LocationEditor({ location, exit }: { location?: ShownLocation; exit: EditorExit }): ReactElement {
   const t = useTranslate();
   const { locations } = useRoster();
-  const form = useForm<LocationInput, unknown, LocationValues>({
-    defaultValues: openingValues(location),
-    resolver: standardSchemaResolver(locationForm(namesTaken(locations, location))),
-  });
+  const form = useCheckedForm(locationForm(namesTaken(locations, location)), openingValues(location));
   const name = useFormField(form.control, 'name');
   const type = useFormField(form.control, 'type');
   const altitude = useFormField(form.control, 'altitudeM');
@@ -45,8 +39,8 @@ export function LocationEditor({ location, exit }: { location?: ShownLocation; e
       context={location?.label}
       form={form}
       exit={exit}
-      store={(values) => journal.run(saveLocation(values, location?.id))}
-      remove={location && (() => offerToDeleteLocation(location))}
+      store={(values) => storeLocation(values, location)}
+      remove={location && ((saveForm) => offerToDeleteLocation(location, saveForm))}
     >
       <TextField label={t('form.name')} placeholder={t('location.example')} {...name} />
       <OneChoice

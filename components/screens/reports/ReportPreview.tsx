@@ -10,7 +10,7 @@ import { ValueRow } from '@/components/ValueRow';
 import { useRoster } from '@/src/hooks/useRecords';
 import { useTranslate } from '@/src/hooks/useTranslate';
 import { monthTitle } from '@/src/i18n/dates';
-import { countText, joinFacts, reasonDaysText, timesText } from '@/src/i18n/phrases';
+import { countText, joinFacts, loweredText, timesText } from '@/src/i18n/phrases';
 import { byId } from '@/src/records/roster';
 import type { CategoryReport } from '@/src/reports/report';
 import { shortDate } from '@/src/rules/calendar';
@@ -62,7 +62,7 @@ export function ReportPreview({ reports }: { reports: CategoryReport[] }): React
             {months.map((figures) => (
               <ValueRow
                 key={figures.month}
-                label={joinFacts(monthTitle(t.language, figures.month), reasonDaysText(t, figures))}
+                label={joinFacts(monthTitle(t.language, figures.month), loweredText(t, figures))}
                 value={countText(figures)}
               >
                 <StatusTag status={figures.status} />

@@ -4,7 +4,7 @@ import { Button } from '@/components/Button';
 import { ManyChoices, OneChoice } from '@/components/Choices';
 import { Screen } from '@/components/Screen';
 import { YearField } from '@/components/YearField';
-import { goBack } from '@/src/hooks/useLeave';
+import { goBack } from '@/src/actions/leave';
 import { usePremium, useRoster } from '@/src/hooks/useRecords';
 import { useReport } from '@/src/hooks/useReport';
 import { useTranslate } from '@/src/hooks/useTranslate';

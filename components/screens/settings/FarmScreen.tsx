@@ -1,23 +1,31 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { EditorScreen } from '@/components/EditorScreen';
+import { TextField } from '@/components/TextField';
+import { storeFarm } from '@/src/actions/farm';
+import { useCheckedForm } from '@/src/hooks/useCheckedForm';
 import { useScreenExit } from '@/src/hooks/useEditorExit';
+import { useFormField } from '@/src/hooks/useFormField';
+import { useFarm } from '@/src/hooks/useRecords';
 import { useTranslate } from '@/src/hooks/useTranslate';
-import { saveFarm } from '@/src/records/commands/farm';
-import { journal } from '@/src/records/deviceJournal';
+import { farmForm } from '@/src/rules/forms';
 
-import { FarmFields, useFarmForm } from './FarmFields';
+import { FarmFields } from './FarmFields';
 
 export function FarmScreen(): ReactElement {
-  const form = useFarmForm();
+  const t = useTranslate();
+  const { name, region, number = '' } = useFarm();
+  const [opened] = useState({ name, region, number });
+  const form = useCheckedForm(farmForm, opened);
   return (
     <EditorScreen
-      title={useTranslate()('farm.title')}
+      title={t('farm.title')}
       form={form}
       exit={useScreenExit()}
-      store={(values) => journal.run(saveFarm(values))}
+      store={(values) => storeFarm(opened, values).then(() => 'farm')}
     >
       <FarmFields form={form} />
+      <TextField label={t('farm.number')} hint={t('farm.numberHint')} {...useFormField(form.control, 'number')} />
     </EditorScreen>
   );
 }

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 
+import { Box } from '@/components/base/Box';
 import { Button } from '@/components/Button';
 import { Group } from '@/components/Group';
 import { LinkButton } from '@/components/LinkButton';
@@ -80,10 +80,10 @@ function SyncStatus({ link, onStep }: { link: SyncLink; onStep: (step: AccountSt
       {link.setAside.length > 0 && <ValueRow label={t('sync.setAside')} value={groupedNumber(link.setAside.length)} />}
       <ListRow ruled={false} title={t('sync.server')} detail={link.server} onPress={() => onStep('move')} />
       <SyncCode linkId={link.id} />
-      <View className="gap-2">
+      <Box className="gap-2">
         <Button look="outline" label={t('sync.now')} onPress={() => void syncNow()} />
         <Button look="outline" label={t('sync.turnOff')} onPress={turnOff} />
-      </View>
+      </Box>
     </Group>
   );
 }

@@ -1,6 +1,6 @@
 import type { ComponentProps, ReactElement } from 'react';
-import { View } from 'react-native';
 
+import { Box } from '@/components/base/Box';
 import { ListRow } from '@/components/ListRow';
 import { ProgressLine } from '@/components/ProgressLine';
 import type { Progress } from '@/src/hooks/useProgress';
@@ -11,14 +11,14 @@ export function TaskRow({ share, ...row }: ComponentProps<typeof ListRow> & { sh
     <>
       <ListRow ruled={false} {...row} />
       {share !== null && (
-        <View
+        <Box
           role="progressbar"
           aria-label={row.title}
           aria-valuenow={share === 'busy' ? undefined : Math.round(share * 100)}
           className="pt-2"
         >
           <ProgressLine share={share} />
-        </View>
+        </Box>
       )}
     </>
   );

@@ -1,10 +1,11 @@
-import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
+import type { ReactElement } from 'react';
 
+import { Box } from '@/components/base/Box';
 import { DayMarks } from '@/components/DayMarks';
-import { sameValues } from '@/components/sameValues';
 import { openDay } from '@/src/actions/openDay';
 import { useTranslate } from '@/src/hooks/useTranslate';
+import { markText } from '@/src/i18n/phrases';
+import type { ShownCategory } from '@/src/records/roster';
 import { datesOfMonth, shortDate, type CalendarDate, type Month } from '@/src/rules/calendar';
 import type { DayMark } from '@/src/rules/monthStatus';
 
@@ -12,8 +13,7 @@ import { DayCells } from './DayCells';
 import { unlessSwiping } from './swipe';
 
 interface Props {
-  categoryId: string;
-  label: string;
+  category: ShownCategory;
   month: Month;
   marks: DayMark[];
   today: CalendarDate;
@@ -21,21 +21,19 @@ interface Props {
   height: number;
 }
 
-function Row({ categoryId, label, month, marks, today, cell, height }: Props): ReactElement {
+export function DayRow({ category, month, marks, today, cell, height }: Props): ReactElement {
   const t = useTranslate();
   const dates = datesOfMonth(month);
   const cells = dates.map((date, index) => ({
-    name: `${label}, ${shortDate(date)}: ${t(`kind.${marks[index]}`)}`,
+    name: `${category.label}, ${shortDate(date)}: ${markText(t, marks[index])}`,
     // An entry from a device with a wrong clock must stay within reach.
     disabled: date > today && marks[index] === 'none',
-    onPress: unlessSwiping(() => void openDay(categoryId, label, date)),
+    onPress: unlessSwiping(() => void openDay(category, date)),
   }));
   return (
-    <View className="justify-center border-t border-rule" style={{ height, width: cell * marks.length }}>
+    <Box className="justify-center border-t border-rule" style={{ height, width: cell * marks.length }}>
       <DayMarks marks={marks} elapsed={dates.filter((date) => date <= today).length} pitch={cell} size={18} />
       <DayCells cells={cells} />
-    </View>
+    </Box>
   );
 }
-
-export const DayRow = memo(Row, sameValues);

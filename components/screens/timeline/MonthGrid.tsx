@@ -4,9 +4,9 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { LAYOUT } from '@/constants/theme';
-import type { CategoryMonth } from '@/src/hooks/useMonthFigures';
 import { dayNumber, daysInMonth, monthOf, type CalendarDate, type Month } from '@/src/rules/calendar';
 
+import type { CategoryMonth } from './categoryMonth';
 import { DayHeadings, HEADINGS_HEIGHT } from './DayHeadings';
 import { DayRow } from './DayRow';
 import { RowTitle } from './RowTitle';
@@ -94,16 +94,15 @@ export function MonthGrid({ month, rows, today, onTurn }: Props): ReactElement {
                   />
                 )}
                 <DayHeadings month={month} todayIndex={todayIndex} cell={cell} />
-                {rows.map(({ category: { id, label }, figures: { marks } }) => (
+                {rows.map(({ category, figures: { marks } }) => (
                   <DayRow
-                    key={id}
-                    categoryId={id}
-                    label={label}
+                    key={category.id}
+                    category={category}
                     month={month}
                     marks={marks}
                     today={today}
                     cell={cell}
-                    height={heights.get(id) ?? USUAL_ROW_HEIGHT}
+                    height={heights.get(category.id) ?? USUAL_ROW_HEIGHT}
                   />
                 ))}
               </View>

@@ -53,7 +53,12 @@ export function MonthHeader({ month, onTurn, onPick }: Props): ReactElement {
     <>
       <GestureDetector gesture={monthSwipe(onTurn)} touchAction="pan-y">
         <View collapsable={false} className="flex-row items-center justify-between rounded-tile bg-fill">
-          <IconButton icon="chevron-left" label={t('timeline.previous')} onPress={unlessSwiping(() => onTurn(-1))} />
+          <IconButton
+            repeats
+            icon="chevron-left"
+            label={t('timeline.previous')}
+            onPress={unlessSwiping(() => onTurn(-1))}
+          />
           <Pressable
             role="button"
             aria-label={`${title}, ${t('timeline.choose')}`}
@@ -65,7 +70,12 @@ export function MonthHeader({ month, onTurn, onPick }: Props): ReactElement {
             </AppText>
             <Icon name="chevron-down" />
           </Pressable>
-          <IconButton icon="chevron-right" label={t('timeline.next')} onPress={unlessSwiping(() => onTurn(1))} />
+          <IconButton
+            repeats
+            icon="chevron-right"
+            label={t('timeline.next')}
+            onPress={unlessSwiping(() => onTurn(1))}
+          />
         </View>
       </GestureDetector>
       {picking && <MonthPicker month={month} onClose={close} />}

@@ -1,22 +1,27 @@
-import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
+import type { ReactElement } from 'react';
 
 import { AppText } from '@/components/AppText';
-import { sameValues } from '@/components/sameValues';
+import { Box } from '@/components/base/Box';
 import { StatusTag } from '@/components/StatusTag';
-import type { CategoryMonth } from '@/src/hooks/useMonthFigures';
-import { countText } from '@/src/i18n/phrases';
+import { useTranslate } from '@/src/hooks/useTranslate';
+import { countText, loweredText } from '@/src/i18n/phrases';
 
-function Title({ category, figures }: CategoryMonth): ReactElement {
+import type { CategoryMonth } from './categoryMonth';
+
+export function RowTitle({ category, figures }: CategoryMonth): ReactElement {
+  const lowered = loweredText(useTranslate(), figures);
   return (
-    <View className="min-h-[57px] justify-center gap-0.5 border-t border-rule py-1.5 pr-1">
+    <Box className="min-h-[57px] justify-center gap-0.5 border-t border-rule py-1.5 pr-1">
       <AppText face="title">{category.label}</AppText>
-      <View className="flex-row flex-wrap items-center gap-x-1.5">
+      <Box className="flex-row flex-wrap items-center gap-x-1.5">
         <AppText tone="secondary">{countText(figures)}</AppText>
         {figures.status !== 'future' && <StatusTag status={figures.status} />}
-      </View>
-    </View>
+      </Box>
+      {!!lowered && (
+        <AppText size="small" tone="secondary">
+          {lowered}
+        </AppText>
+      )}
+    </Box>
   );
 }
-
-export const RowTitle = memo(Title, sameValues);

@@ -1,31 +1,34 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { AppText } from '@/components/AppText';
+import { Box } from '@/components/base/Box';
 import { Button } from '@/components/Button';
 import { Chip } from '@/components/Chip';
 import { DayMarks } from '@/components/DayMarks';
 import { Screen } from '@/components/Screen';
-import { useMonthFigures, type CategoryMonth } from '@/src/hooks/useMonthFigures';
-import { useFarm } from '@/src/hooks/useRecords';
+import { useFarm, useRoster, useSnapshotWith } from '@/src/hooks/useRecords';
 import { useToday } from '@/src/hooks/useToday';
 import { useTranslate } from '@/src/hooks/useTranslate';
+import { figuresIn } from '@/src/records/figures';
 import { addMonths, isMonth, monthOf, type Month } from '@/src/rules/calendar';
 import { seasonOf } from '@/src/rules/minimums';
 
+import type { CategoryMonth } from './categoryMonth';
 import { MonthGrid } from './MonthGrid';
 import { MonthHeader } from './MonthHeader';
 
-const hasEntries = ({ figures }: CategoryMonth): boolean => figures.marks.some((mark) => mark !== 'none');
+const hasEntries = ({ figures }: CategoryMonth): boolean =>
+  figures.marks.some((mark) => mark !== 'none' && mark !== 'not_on_farm');
 
 function CategoryFilter({ rows, chosen }: { rows: CategoryMonth[]; chosen: string | undefined }): ReactElement {
   const t = useTranslate();
   const choose = (category: string | undefined): void => router.setParams({ category });
   return (
     <ScrollView horizontal className="grow-0">
-      <View role="radiogroup" aria-label={t('timeline.filter')} className="flex-row gap-1.5">
+      <Box role="radiogroup" aria-label={t('timeline.filter')} className="flex-row gap-1.5">
         <Chip
           role="radio"
           label={t('timeline.all')}
@@ -42,7 +45,7 @@ function CategoryFilter({ rows, chosen }: { rows: CategoryMonth[]; chosen: strin
             onPress={() => choose(id)}
           />
         ))}
-      </View>
+      </Box>
     </ScrollView>
   );
 }
@@ -50,16 +53,16 @@ function CategoryFilter({ rows, chosen }: { rows: CategoryMonth[]; chosen: strin
 function Legend(): ReactElement {
   const t = useTranslate();
   return (
-    <View className="flex-row flex-wrap gap-x-4 gap-y-1">
+    <Box className="flex-row flex-wrap gap-x-4 gap-y-1">
       {(['pasture', 'exercise_yard', 'both', 'none'] as const).map((mark) => (
-        <View key={mark} className="max-w-full flex-row items-center gap-1.5">
+        <Box key={mark} className="max-w-full flex-row items-center gap-1.5">
           <DayMarks marks={[mark]} elapsed={1} pitch={16} size={16} />
           <AppText tone="secondary" className="shrink">
             {t(`kind.${mark}`)}
           </AppText>
-        </View>
+        </Box>
       ))}
-    </View>
+    </Box>
   );
 }
 
@@ -69,7 +72,12 @@ export function TimelineScreen(): ReactElement {
   const { region } = useFarm();
   const params = useLocalSearchParams<{ month?: string; category?: string }>();
   const month = typeof params.month === 'string' && isMonth(params.month) ? params.month : monthOf(today);
-  const { shownMonth, all } = useMonthFigures(month);
+  const { categories } = useRoster();
+  const snapshot = useSnapshotWith([month]);
+  const shownMonth = snapshot && month;
+  const all = snapshot
+    ? categories.map((category) => ({ category, figures: figuresIn(snapshot, category, month, today) }))
+    : [];
 
   const rows = all.filter((row) => !row.category.archived || hasEntries(row) || row.category.id === params.category);
   const chosen = rows.find(({ category }) => category.id === params.category);

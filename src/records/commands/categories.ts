@@ -1,68 +1,138 @@
-import { yearOf, type Month } from '@/src/rules/calendar';
+import { addDays, earlier, yearOf, type CalendarDate } from '@/src/rules/calendar';
+import { categoryValuesOf, chosenMinimums } from '@/src/rules/categoryValues';
+import { changedFields } from '@/src/rules/changes';
+import { isDeparture } from '@/src/rules/exemptions';
 import type { CategoryValues } from '@/src/rules/forms';
 import { exceedsFreeTier } from '@/src/rules/limits';
-import { enrol } from '@/src/rules/minimums';
-import { isLive, type Category } from '@/src/rules/records';
+import { canBeTethered, enrol, schemeIn } from '@/src/rules/minimums';
+import type { Category } from '@/src/rules/records';
+import { NEVER } from '@/src/rules/stamps';
+import { firstYearOf } from '@/src/rules/tracking';
 
+import { keyOf } from '../documents';
 import type { Draft } from '../draft';
 import type { Command } from '../journal';
+import { Objection } from '../objection';
 import { plainCategory, type ShownCategory } from '../roster';
 import { hasPremium } from '../snapshot';
-import { requireFarm } from './farm';
+import { monthsOfCategory } from '../usage';
+import { addAbsence } from './exemptions';
+import { findCategory, requireFarm } from './guards';
+import { closeStay } from './stays';
 
-/** Another tab or device may have changed the category since the screen showed it. */
-const latest = (draft: Draft, shown: ShownCategory): Category =>
-  draft.snapshot.head.categories.filter((stored) => isLive<Category>(stored)).find(({ id }) => id === shown.id) ??
-  plainCategory(shown);
-
-function fieldsOf(
-  draft: Draft,
-  { scheme, ...values }: CategoryValues,
-  minimums: Category['minimums'],
-  firstMonth: Month | null,
-): Omit<Category, 'id' | 'createdAt' | 'updatedAt'> {
-  const year = yearOf(draft.today);
-  return {
-    ...values,
-    minimums: scheme ? enrol(minimums, year, scheme, firstMonth ? yearOf(firstMonth) : year) : minimums,
-    deleted: false,
-  };
+/** Another tab or device may have changed, merged or deleted the category since the screen showed it. */
+export function latestCategory(draft: Draft, shown: ShownCategory): ShownCategory {
+  requireFarm(draft);
+  const category = findCategory(draft, shown.id) ?? shown;
+  return category.name ? category : { ...category, name: shown.name };
 }
 
+export function writeCategory(draft: Draft, category: ShownCategory, changes: Partial<Category>): void {
+  const stored = draft.row(keyOf('category', category.id))?.record;
+  // A recovered category shows the month of its first entry in place of its creation.
+  const createdAt = stored && 'createdAt' in stored ? stored.createdAt : category.createdAt;
+  const record = { ...plainCategory(category), createdAt, ...changes };
+  if (stored) draft.edit('category', record);
+  // A stand-in for a record that has not arrived must never replace it.
+  else draft.put({ table: 'category', record: { ...record, updatedAt: NEVER } });
+}
+
+/** Gives the id. */
 export const addCategory =
-  (values: CategoryValues): Command<{ outcome: 'saved'; id: string } | { outcome: 'limit' }> =>
+  (values: CategoryValues): Command<string> =>
   (draft) => {
     requireFarm(draft);
-    const existing = draft.snapshot.head.categories.filter(({ deleted }) => !deleted).length;
-    if (exceedsFreeTier('categories', existing, 1, hasPremium(draft.snapshot))) return { outcome: 'limit' };
+    const existing = draft.roster.categories.filter(({ recovered }) => !recovered).length;
+    if (exceedsFreeTier('categories', existing, 1, hasPremium(draft.snapshot)))
+      throw new Objection({ cause: 'limit', list: 'categories' });
+    const { name, species, headCount, countsTowardMinimum, tethered, colour, since } = values;
     const id = draft.freshId();
-    draft.edit('category', { id, ...fieldsOf(draft, values, {}, null), createdAt: draft.now });
-    return { outcome: 'saved', id };
+    draft.edit('category', {
+      id,
+      name,
+      species,
+      headCount,
+      countsTowardMinimum,
+      minimums: chosenMinimums(values, yearOf(draft.today)),
+      tethered: tethered && canBeTethered(species),
+      colour,
+      archived: false,
+      createdAt: draft.now,
+      deleted: false,
+    });
+    if (since) addAbsence(draft, id, { first: null, last: addDays(since, -1) });
+    return id;
   };
 
-export const changeCategory =
-  (shown: ShownCategory, values: CategoryValues): Command<{ outcome: 'saved'; id: string }> =>
-  (draft) => {
-    requireFarm(draft);
-    const category = latest(draft, shown);
-    draft.edit('category', { ...category, ...fieldsOf(draft, values, category.minimums, shown.firstMonth) });
-    return { outcome: 'saved', id: category.id };
-  };
+/** `day` is the animals' last one on the farm. No month before it changes. */
+function recordDeparture(draft: Draft, category: ShownCategory, day: CalendarDate): void {
+  const first = addDays(day, 1);
+  const recorded = category.exemptions.filter(isDeparture);
+  if (recorded.length === 0) addAbsence(draft, category.id, { first, last: null });
+  for (const departure of recorded)
+    draft.edit('exemption', { ...departure, first: departure.first && earlier(departure.first, first) });
+  for (const stay of category.stays.filter(({ last }) => last === null))
+    closeStay(draft, stay, day, stay.confirmedThrough);
+}
+
+/** `day` is the one on which they came back. */
+function recordReturn(draft: Draft, category: ShownCategory, day: CalendarDate): void {
+  const last = addDays(day, -1);
+  for (const departure of category.exemptions.filter(isDeparture)) {
+    const wereAway = departure.first === null || departure.first <= last;
+    if (!departure.assumed) draft.edit('exemption', { ...departure, ...(wereAway ? { last } : { deleted: true }) });
+    else if (wereAway) addAbsence(draft, category.id, { first: departure.first, last });
+  }
+}
+
+function recordMove(draft: Draft, category: ShownCategory, archived: boolean, day: CalendarDate): void {
+  if (archived !== category.archived) (archived ? recordDeparture : recordReturn)(draft, category, day);
+}
 
 export const archiveCategory =
-  (shown: ShownCategory, archived: boolean): Command<void> =>
-  (draft) =>
-    draft.edit('category', { ...latest(draft, shown), archived });
+  (shown: ShownCategory, archived: boolean, day: CalendarDate): Command<void> =>
+  (draft) => {
+    const category = latestCategory(draft, shown);
+    writeCategory(draft, category, { archived });
+    recordMove(draft, category, archived, day);
+  };
 
-/** Its entries go with it. */
+/** Writes only what the user changed since the form showed the category. Gives the id. */
+export const changeCategory =
+  (shown: ShownCategory, values: CategoryValues): Command<string> =>
+  (draft) => {
+    const category = latestCategory(draft, shown);
+    const year = yearOf(draft.today);
+    const opened = categoryValuesOf(shown, year);
+    const { scheme: _s, pastMinimums: _p, since: _d, movedOn: _m, ...fields } = changedFields(opened, values);
+    const chosen = changedFields(chosenMinimums(opened, year), chosenMinimums(values, year)) as Category['minimums'];
+    const unchanged = Object.keys({ ...fields, ...chosen }).length === 0;
+    if (unchanged && !category.recovered) return category.id;
+
+    const minimums =
+      Object.keys(chosen).length > 0
+        ? enrol(category.minimums, chosen, firstYearOf(category), year)
+        : category.minimums;
+    const { species, tethered = false, archived } = { ...category, ...fields };
+    writeCategory(draft, category, {
+      ...fields,
+      minimums,
+      countsTowardMinimum: schemeIn(minimums, Infinity) !== 'none',
+      tethered: tethered && canBeTethered(species),
+    });
+    recordMove(draft, category, archived, values.movedOn ?? draft.today);
+    return category.id;
+  };
+
+/** Its entries, exemptions and stays go with it. */
 export const deleteCategory =
   (shown: ShownCategory): Command<void> =>
   async (draft) => {
-    const months = [...draft.snapshot.tallies]
-      .filter(([, { categories }]) => categories.some(([id]) => id === shown.id))
-      .map(([month]) => month);
-    for (const entry of await draft.entriesIn(months)) {
-      if (entry.categoryId === shown.id) draft.edit('entry', { ...entry, deleted: true });
-    }
-    draft.edit('category', { ...latest(draft, shown), deleted: true });
+    const category = latestCategory(draft, shown);
+    for (const entry of await draft.entriesIn(monthsOfCategory(draft.snapshot, category.id)))
+      if (entry.categoryId === category.id) draft.edit('entry', { ...entry, deleted: true });
+    for (const exemption of category.exemptions)
+      if (!exemption.assumed) draft.edit('exemption', { ...exemption, deleted: true });
+    for (const stay of category.stays) draft.edit('stay', { ...stay, deleted: true });
+    writeCategory(draft, category, { deleted: true });
   };

@@ -1,54 +1,57 @@
-import { monthOf } from '@/src/rules/calendar';
-import { exceedsFreeTier } from '@/src/rules/limits';
-import { quickOuting, sameSlot, splitDuplicates } from '@/src/rules/outings';
-import { recentMonths, sameAsYesterday } from '@/src/rules/predictions';
-import { isLive, type Category, type Entry, type Location, type Outing } from '@/src/rules/records';
+import { monthsOf } from '@/src/rules/calendar';
+import { changedFields } from '@/src/rules/changes';
+import { outingOf, planSpan, sameSlot, splitDuplicates } from '@/src/rules/outings';
+import { isLive, type Entry, type Outing } from '@/src/rules/records';
+import { isStayEntry } from '@/src/rules/stays';
 
 import { keyOf } from '../documents';
 import type { Draft } from '../draft';
 import type { Command } from '../journal';
-import { hasPremium } from '../snapshot';
-import { usageOf } from '../usage';
-import { requireFarm } from './farm';
+import { makeRoomFor } from './exemptions';
+import { requireFarm, requirePlaces, requireRoomForEntries } from './guards';
+import { leaveStaysFor } from './stays';
 
-/** The entries as they were before a change. One that did not exist stands here as deleted. */
-export type Undo = Omit<Entry, 'updatedAt'>[];
+// Each command gives how many entries it wrote.
 
-export type EntryResult =
-  { outcome: 'saved'; undo: Undo } | { outcome: 'duplicate'; duplicates: Outing[] } | { outcome: 'limit' };
+export function addEntries(draft: Draft, outings: readonly Outing[]): number {
+  makeRoomFor(draft, outings);
+  for (const outing of outings)
+    draft.edit('entry', { id: draft.freshId(), ...outing, createdAt: draft.now, deleted: false });
+  requireRoomForEntries(draft);
+  return outings.length;
+}
 
-/** What to do with an outing whose category has an entry of that kind that day. */
-export type OnDuplicate = 'ask' | 'save' | 'skip';
+async function askAboutDuplicates(draft: Draft, outings: readonly Outing[]): Promise<void> {
+  const { duplicates } = splitDuplicates(outings, await draft.entriesIn(monthsOf(outings)));
+  if (duplicates.length > 0) draft.ask({ cause: 'duplicate', outings: duplicates });
+}
 
 export const logOutings =
-  (outings: readonly Outing[], onDuplicate: OnDuplicate): Command<EntryResult> =>
+  (given: readonly Outing[]): Command<number> =>
   async (draft) => {
-    requireFarm(draft);
-    const months = [...new Set(outings.map(({ date }) => monthOf(date)))];
-    const { fresh, duplicates } = splitDuplicates(outings, await draft.entriesIn(months));
-    if (onDuplicate === 'ask' && duplicates.length > 0) return { outcome: 'duplicate', duplicates };
-
-    const adding = onDuplicate === 'skip' ? fresh : outings;
-    const existing = usageOf(draft.snapshot.tallies).entries;
-    if (exceedsFreeTier('entries', existing, adding.length, hasPremium(draft.snapshot))) return { outcome: 'limit' };
-
-    const entries = adding.map((outing) => ({ id: draft.freshId(), ...outing, createdAt: draft.now, deleted: false }));
-    for (const entry of entries) draft.edit('entry', entry);
-    return { outcome: 'saved', undo: entries.map((entry) => ({ ...entry, deleted: true })) };
+    const outings = requirePlaces(draft, given);
+    await leaveStaysFor(draft, outings);
+    await askAboutDuplicates(draft, outings);
+    return addEntries(draft, outings);
   };
 
-/** Works out "yesterday" at the tap, from the newest records, so a second tap finds nothing left to repeat. */
-export const repeatYesterday: Command<EntryResult> = async (draft) => {
-  const { today } = draft;
-  const entries = await draft.entriesIn(recentMonths(today));
-  const categories = draft.snapshot.head.categories.filter(isLive<Category>);
-  const locations = draft.snapshot.head.locations.filter(isLive<Location>);
-  const trips = sameAsYesterday({ categories, locations, entries, today });
-  return logOutings(
-    trips.map((trip) => quickOuting(trip, today)),
-    'skip',
-  )(draft);
-};
+/** For many days at once: see `planSpan` for what it skips. */
+export const logSpan =
+  (given: readonly Outing[]): Command<number> =>
+  async (draft) => {
+    const outings = requirePlaces(draft, given);
+    await leaveStaysFor(draft, outings);
+    const { fresh, excused } = planSpan(outings, await draft.entriesIn(monthsOf(outings)), draft.roster.categories);
+    for (const entry of excused) draft.edit('entry', entry);
+    return addEntries(draft, fresh) + excused.length;
+  };
+
+/** A stay's entry has its date in its id, so on another date it needs another. */
+export function rewriteEntry(draft: Draft, before: Entry, outing: Outing): void {
+  const moves = isStayEntry(before) && outing.date !== before.date;
+  if (moves) draft.edit('entry', { ...before, deleted: true });
+  draft.edit('entry', { ...before, ...outing, id: moves ? draft.freshId() : before.id, deleted: false });
+}
 
 async function latest(draft: Draft, shown: Entry): Promise<Entry> {
   requireFarm(draft);
@@ -56,31 +59,34 @@ async function latest(draft: Draft, shown: Entry): Promise<Entry> {
   return row?.table === 'entry' && isLive<Entry>(row.record) ? row.record : { ...shown, deleted: true };
 }
 
+// These go together, or half of each device's edit could make an outing that neither meant.
+const FIELD_GROUPS: (keyof Outing)[][] = [
+  ['locationId', 'kind', 'reason'],
+  ['start', 'end'],
+];
+
+/** Writes only what the user changed since the form showed the entry. */
 export const changeEntry =
-  (shown: Entry, outing: Outing, onDuplicate: OnDuplicate): Command<EntryResult> =>
+  (shown: Entry, saved: Outing): Command<number> =>
   async (draft) => {
     const before = await latest(draft, shown);
-    if (onDuplicate === 'ask' && !sameSlot(before, outing)) {
-      const { duplicates } = splitDuplicates([outing], await draft.entriesIn([monthOf(outing.date)]));
-      if (duplicates.length > 0) return { outcome: 'duplicate', duplicates };
+    const changes = changedFields(outingOf(shown), { ...saved, source: shown.source });
+    for (const group of FIELD_GROUPS.filter((fields) => fields.some((field) => field in changes)))
+      Object.assign(changes, Object.fromEntries(group.map((field) => [field, saved[field]])));
+    if (Object.keys(changes).length === 0 && !before.deleted) return 1;
+
+    const [outing] = requirePlaces(draft, [{ ...outingOf(before), ...changes }]);
+    if (before.deleted || !sameSlot({ ...before, categoryId: shown.categoryId }, outing)) {
+      await askAboutDuplicates(draft, [outing]);
+      makeRoomFor(draft, [outing]);
     }
-    draft.edit('entry', { ...before, ...outing, source: before.source, deleted: false });
-    return { outcome: 'saved', undo: [before] };
+    rewriteEntry(draft, before, outing);
+    return 1;
   };
 
 export const deleteEntry =
-  (shown: Entry): Command<EntryResult> =>
+  (shown: Entry): Command<number> =>
   async (draft) => {
-    const before = await latest(draft, shown);
-    draft.edit('entry', { ...before, deleted: true });
-    return { outcome: 'saved', undo: [before] };
-  };
-
-/** A new edit, so that it reaches devices that have the change already. */
-export const undoChange =
-  (undo: Undo): Command<void> =>
-  async (draft) => {
-    requireFarm(draft);
-    await draft.find(undo.map(({ id }) => keyOf('entry', id)));
-    for (const entry of undo) draft.edit('entry', entry);
+    draft.edit('entry', { ...(await latest(draft, shown)), deleted: true });
+    return 1;
   };

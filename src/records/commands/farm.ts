@@ -1,19 +1,16 @@
-import type { Farm } from '@/src/rules/records';
+import type { FarmValues } from '@/src/rules/forms';
 
-import type { Draft } from '../draft';
 import type { Command } from '../journal';
+import { requireFarm } from './guards';
 
-export const saveFarm =
-  (values: Pick<Farm, 'name' | 'region'>): Command<string> =>
+export const createFarm =
+  (values: FarmValues): Command<void> =>
+  (draft) =>
+    draft.edit('farm', { id: draft.freshId(), createdAt: draft.now, ...draft.head.farm, ...values });
+
+export const changeFarm =
+  (changes: Partial<FarmValues>): Command<void> =>
   (draft) => {
-    const farm = draft.snapshot.head.farm ?? { id: draft.freshId(), createdAt: draft.now };
-    draft.edit('farm', { ...farm, ...values });
-    return farm.id;
+    const farm = requireFarm(draft);
+    if (Object.keys(changes).length > 0) draft.edit('farm', { ...farm, ...changes });
   };
-
-/** Stops a form that is still open from writing into a device that another tab has erased. */
-export function requireFarm(draft: Draft): Farm {
-  const { farm } = draft.snapshot.head;
-  if (!farm) throw new Error('The farm has been erased');
-  return farm;
-}

@@ -1,24 +1,51 @@
+import { changedFields } from '@/src/rules/changes';
 import type { LocationValues } from '@/src/rules/forms';
+import type { Location } from '@/src/rules/records';
+import { NEVER } from '@/src/rules/stamps';
 
+import { keyOf } from '../documents';
+import type { Draft } from '../draft';
 import type { Command } from '../journal';
 import { plainLocation, type ShownLocation } from '../roster';
 import { usageOf } from '../usage';
-import { requireFarm } from './farm';
+import { findLocation, requireFarm } from './guards';
 
-/** Without an id it adds one. Gives the id. */
-export const saveLocation =
-  (values: LocationValues, existingId?: string): Command<string> =>
+/** Changes the location as it is by now. Gives the id. */
+export function writeLocation(draft: Draft, shown: ShownLocation, changes: Partial<Location>): string {
+  requireFarm(draft);
+  const location = findLocation(draft, shown.id) ?? shown;
+  const record = { ...plainLocation(location), name: location.name || shown.name, ...changes };
+  if (draft.row(keyOf('location', record.id))) draft.edit('location', record);
+  // A stand-in for a record that has not arrived must never replace it.
+  else draft.put({ table: 'location', record: { ...record, updatedAt: NEVER } });
+  return record.id;
+}
+
+/** Gives the id. */
+export const addLocation =
+  (values: LocationValues): Command<string> =>
   (draft) => {
     requireFarm(draft);
-    const id = existingId ?? draft.freshId();
+    const id = draft.freshId();
     draft.edit('location', { id, ...values, deleted: false });
     return id;
+  };
+
+/** Writes only what the user changed since the form showed the location. Gives the id. */
+export const changeLocation =
+  (shown: ShownLocation, values: Partial<LocationValues>): Command<string> =>
+  (draft) => {
+    const changes = changedFields<Partial<LocationValues>>(shown, values);
+    return Object.keys(changes).length > 0 || shown.recovered ? writeLocation(draft, shown, changes) : shown.id;
   };
 
 export const deleteLocation =
   (shown: ShownLocation): Command<'deleted' | 'in_use'> =>
   (draft) => {
-    if (usageOf(draft.snapshot.tallies).byLocation.has(shown.id)) return 'in_use';
-    draft.edit('location', { ...plainLocation(shown), deleted: true });
+    const { id } = findLocation(draft, shown.id) ?? shown;
+    if (usageOf(draft.snapshot).byLocation.has(id)) return 'in_use';
+    for (const stay of draft.roster.categories.flatMap(({ stays }) => stays))
+      if (stay.locationId === id) draft.edit('stay', { ...stay, deleted: true });
+    writeLocation(draft, shown, { deleted: true });
     return 'deleted';
   };

@@ -3,6 +3,7 @@ export interface Database {
   revision(): Promise<number>;
   /** The documents whose keys lie from `first` to `last`, with the revision that they belong to. */
   read(first: string, last: string): Promise<{ revision: number; documents: Map<string, string> }>;
+  keys(first: string, last: string): Promise<string[]>;
   /** All or none, and on disk when it resolves. Throws `StaleRevision` unless the store is at `revision`. */
   write(revision: number, documents: ReadonlyMap<string, string>): Promise<void>;
   /** Removes every document. The revision goes on, so that other tabs notice. */

@@ -16,6 +16,8 @@ const MIGRATIONS: readonly ((connection: IDBPDatabase<Layout>) => void)[] = [
     connection.createObjectStore('documents');
     connection.createObjectStore('revision');
   },
+  // Format 2 changes documents only. The version rises so that an earlier release cannot write to them.
+  () => undefined,
 ];
 
 export async function openIndexedDatabase(name: string): Promise<Database> {
@@ -63,6 +65,7 @@ export async function openIndexedDatabase(name: string): Promise<Database> {
       ]);
       return { revision, documents: new Map(keys.map((key, index) => [key, bodies[index]])) };
     },
+    keys: (first, last) => connection.getAllKeys('documents', IDBKeyRange.bound(first, last)),
     write: (revision, documents) =>
       change(revision, function* (transaction) {
         for (const [key, body] of documents) yield transaction.objectStore('documents').put(body, key);

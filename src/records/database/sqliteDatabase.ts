@@ -15,6 +15,8 @@ const MIGRATIONS: readonly string[] = [
   `CREATE TABLE documents (key TEXT PRIMARY KEY, body TEXT NOT NULL);
    CREATE TABLE revision (value INTEGER NOT NULL);
    INSERT INTO revision VALUES (0);`,
+  // Format 2 changes documents only. The version rises so that an earlier release cannot write to them.
+  '',
 ];
 
 export async function openSqliteDatabase(connection: SqliteConnection): Promise<Database> {
@@ -38,6 +40,10 @@ export async function openSqliteDatabase(connection: SqliteConnection): Promise<
         [first, last],
       );
       return { revision: await revision(), documents: new Map(rows.map(({ key, body }) => [key, body])) };
+    },
+    async keys(first, last) {
+      const sql = 'SELECT key FROM documents WHERE key BETWEEN ? AND ? ORDER BY key';
+      return (await connection.getAllAsync<{ key: string }>(sql, [first, last])).map(({ key }) => key);
     },
     write: (expected, documents) =>
       connection.withTransactionAsync(async () => {

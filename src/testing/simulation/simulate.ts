@@ -5,7 +5,7 @@ import path from 'node:path';
 import { backUp, restore } from '@/server/backups';
 import { openService, type Service } from '@/server/service';
 import { importBackup } from '@/src/backup/mergeBackup';
-import type { Undo } from '@/src/records/commands/entries';
+import type { Undo } from '@/src/records/draft';
 import { byId, rosterOf } from '@/src/records/roster';
 import { http, httpApi } from '@/src/sync/httpApi';
 import { SyncError } from '@/src/sync/syncApi';
@@ -31,7 +31,13 @@ function wireUp(service: Service): void {
       body: config.data as string,
     });
     const response = await service.fetch(request, { incoming: { socket: {} } });
-    return { config, status: response.status, statusText: '', headers: {}, data: await response.text() };
+    return {
+      config,
+      status: response.status,
+      statusText: '',
+      headers: Object.fromEntries(response.headers),
+      data: await response.text(),
+    };
   };
 }
 

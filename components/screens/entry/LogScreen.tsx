@@ -1,0 +1,67 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useState, type ComponentProps, type ReactElement } from 'react';
+
+import { LinkButton } from '@/components/LinkButton';
+import { Notice } from '@/components/Notice';
+import { useAfterPaint } from '@/src/hooks/useAfterPaint';
+import { useScreenExit } from '@/src/hooks/useEditorExit';
+import type { EntryFormState } from '@/src/hooks/useEntryForm';
+import { useEntryOpening } from '@/src/hooks/useEntryOpening';
+import { useToday } from '@/src/hooks/useToday';
+import { useTranslate } from '@/src/hooks/useTranslate';
+
+import { EntryEditor } from './EntryEditor';
+
+function BlankEditor(props: Omit<ComponentProps<typeof EntryEditor>, 'values'>): ReactElement | null {
+  const opening = useEntryOpening(undefined, {});
+  return typeof opening === 'string' ? null : <EntryEditor {...opening} {...props} />;
+}
+
+interface DraftProps {
+  form: EntryFormState['form'];
+  /** The draft is from another day, so its days no longer say what the user means. */
+  stale: boolean;
+  onDiscard: () => void;
+}
+
+function DraftNotice({ form, stale, onDiscard }: DraftProps): ReactElement {
+  const t = useTranslate();
+  const { setValue } = form;
+  useEffect(() => {
+    if (!stale) return;
+    setValue('first', null);
+    setValue('last', null);
+    setValue('extent', 'day');
+  }, [stale, setValue]);
+  return (
+    <Notice text={t(stale ? 'entry.draftMoved' : 'entry.draft')}>
+      <LinkButton label={t('form.discard')} onPress={onDiscard} />
+    </Notice>
+  );
+}
+
+/** The plus tab. It opens afresh each time, unless it holds input that was not saved. */
+export function LogScreen(): ReactElement | null {
+  const focused = useIsFocused();
+  const today = useToday();
+  const { unsaved, onUnsaved, onDone } = useScreenExit();
+  const wasFocused = useAfterPaint(focused, false);
+  const [visit, setVisit] = useState({ focused, serial: 0, visits: 0, leftOn: today, draft: false, stale: false });
+  if (focused && !visit.focused) {
+    const draft = { draft: unsaved, stale: unsaved && visit.leftOn !== today };
+    // The form lingers until the next screen is drawn. Coming back before that must not find the saved one.
+    setVisit({ ...visit, ...draft, focused, serial: visit.serial + Number(!unsaved), visits: visit.visits + 1 });
+  } else if (!focused && visit.focused) setVisit({ ...visit, focused, leftOn: today });
+
+  const discard = (): void => setVisit({ ...visit, serial: visit.serial + 1, draft: false });
+  return focused || wasFocused || unsaved ? (
+    <BlankEditor
+      key={visit.serial}
+      onUnsaved={onUnsaved}
+      onDone={() => onDone(null)}
+      lead={({ form }) =>
+        visit.draft && <DraftNotice key={visit.visits} form={form} stale={visit.stale} onDiscard={discard} />
+      }
+    />
+  ) : null;
+}

@@ -1,0 +1,52 @@
+import { useShallow } from 'zustand/react/shallow';
+
+import { entriesOfCategory, figuresIn, isIncomplete } from '@/src/records/figures';
+import type { ShownCategory } from '@/src/records/roster';
+import { holdsMonths, liveEntries } from '@/src/records/snapshot';
+import { lastEntryOf, usageOf } from '@/src/records/usage';
+import type { CalendarDate, Month } from '@/src/rules/calendar';
+import { monthsAtStake, monthStatus, type MonthStatus } from '@/src/rules/monthStatus';
+import { tetherDeadline, tetherMonths } from '@/src/rules/tether';
+
+import { useFarm, useMonthsRead, useRoster, useSnapshot } from './useRecords';
+import { useToday } from './useToday';
+
+/** A category's figures for a month that has been read. They keep their identity while other categories are logged. */
+export function useFigures(category: ShownCategory, month: Month): MonthStatus {
+  const { region } = useFarm();
+  const today = useToday();
+  const entries = useSnapshot(useShallow((snapshot) => entriesOfCategory(snapshot, category.id, month)));
+  const incomplete = useSnapshot((snapshot) => isIncomplete(snapshot, month));
+  return monthStatus({ region, category, month, entries, incomplete, today });
+}
+
+export function useActiveCategories(): ShownCategory[] {
+  return useRoster().categories.filter(({ archived }) => !archived);
+}
+
+export function useAtRisk(): ShownCategory[] {
+  const categories = useActiveCategories();
+  const today = useToday();
+  const months = monthsAtStake(today);
+  useMonthsRead(months);
+  return useSnapshot(
+    useShallow((snapshot) =>
+      categories.filter(
+        (category) =>
+          holdsMonths(snapshot, months) &&
+          months.some((month) => figuresIn(snapshot, category, month, today).status === 'at_risk'),
+      ),
+    ),
+  );
+}
+
+export function useTetherDeadline(category: ShownCategory): CalendarDate | null {
+  const today = useToday();
+  const months = tetherMonths(today);
+  useMonthsRead(months);
+  return useSnapshot((snapshot) => {
+    if (!category.tethered || !holdsMonths(snapshot, months)) return null;
+    const lastEntry = lastEntryOf(usageOf(snapshot), category.id);
+    return tetherDeadline({ category, entries: liveEntries(snapshot, months), lastEntry, today });
+  });
+}
