@@ -7,17 +7,19 @@ export function LinkButton({
   label,
   onPress,
   tone,
+  small = false,
 }: {
   label: string;
   onPress: () => void;
   tone?: TextTone;
+  small?: boolean;
 }): ReactElement {
   return (
     <Tappable
       onPress={onPress}
-      className="min-h-target min-w-target max-w-full justify-center self-start active:opacity-60"
+      className="min-h-target min-w-target max-w-full justify-center py-2.5 active:opacity-60"
     >
-      <AppText face="title" tone={tone} className="underline">
+      <AppText size={small ? 'small' : 'caption'} face="title" tone={tone} className="underline">
         {label}
       </AppText>
     </Tappable>

@@ -3,7 +3,9 @@ import type { ReactElement } from 'react';
 
 import { LAYOUT } from '@/constants/theme';
 import { useAtRisk } from '@/src/hooks/useFigures';
+import { useToday } from '@/src/hooks/useToday';
 import { useTranslate } from '@/src/hooks/useTranslate';
+import { monthsAtStake } from '@/src/rules/monthStatus';
 
 import { Box } from './base/Box';
 import { Tappable } from './base/Tappable';
@@ -30,7 +32,7 @@ function RiskBadge({ count }: { count: number }): ReactElement {
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const t = useTranslate();
-  const atRisk = useAtRisk().length;
+  const atRisk = useAtRisk(monthsAtStake(useToday())).length;
   return (
     <Box role="navigation" className="border-t border-rule bg-page" style={{ paddingBottom: insets.bottom }}>
       <Box role="tablist" className="w-full max-w-[1000px] flex-row self-center" style={{ height: LAYOUT.tabBar }}>

@@ -9,7 +9,7 @@ test('1. Empty start', async ({ farmer }) => {
   await expect(farmer.page).toHaveURL(/\/onboarding$/);
   await farmer.onboard();
   await farmer.seesScreen('Sonnenhof');
-  await expect(farmer.text('Quick actions')).toHaveCount(0);
+  await expect(farmer.role('group', 'Quick actions')).toHaveCount(0);
 });
 
 test('2. Summer counting', async ({ farmer }) => {

@@ -45,6 +45,9 @@ async function tour(farmer, t, check) {
   await visit('paywall', tap(starting('report.title')), farmer.text('CHF'));
   await farmer.tap(t('paywall.purchase'));
   await visit('charts', tap(t('common.continue')), farmer.text(t('chart.about')));
+  await visit('day sheet', tap(t('day.title')), farmer.role('checkbox'));
+  await visitDialog('day sheet location', tap(/^Yard\s?: /));
+  await farmer.tap(t('common.back'));
   await visit('entry form', tab('tab.log'), farmer.field(t('form.note')));
   await farmer.choose('Yard');
   await farmer.role('switch', t('entry.severalDays')).click();
@@ -52,8 +55,11 @@ async function tour(farmer, t, check) {
   await farmer.field(t('entry.end')).fill('06:00');
   await visit('entry form with errors', tap(t('common.save')), farmer.role('alert'));
   await visit('categories', tab('tab.herd'), farmer.role('switch'));
+  await visitDialog('archive', () => farmer.role('switch').first().click());
   await farmer.tap(/^Dairy cows/);
   await visit('category form', tap(t('colour.wheel')), farmer.role('img', t('colour.wheel')));
+  await visit('exemption', tap(t('exemption.add')), farmer.field(t('entry.lastDay')));
+  await farmer.tap(t('common.back'));
   await visitDialog('delete category', tap(t('common.delete')));
   await farmer.tap(t('common.back'));
   await visit('locations', tab('location.list'), farmer.button(/^Yard/));

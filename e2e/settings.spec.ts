@@ -22,7 +22,7 @@ test.describe('on a French device', () => {
     await farmer.tap('Memorisar');
     await farmer.card('Vatgas').waitFor();
     await farmer.reload();
-    await farmer.sees('Fanadur 2027 · Stad');
+    await farmer.sees('Fanadur 2027 · mais da pastgira');
     await farmer.seesCard('Vatgas', '0 da 26 dis, Betg cuntanschì, anc 1 di$');
     await expect(farmer.page.locator('html')).toHaveAttribute('lang', 'rm');
   });

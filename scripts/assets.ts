@@ -11,8 +11,10 @@ import { launchOptions } from './chromium.mjs';
 const ICONS = `alert-outline bird calendar-blank-outline calendar-month calendar-month-outline
   chart-bar check chevron-down chevron-left chevron-right circle-outline clock-outline close cloud-off-outline cloud-sync-outline cog
   cog-outline cow fence file-document-outline grass home home-outline horse image-filter-hdr infinity information-outline
-  map-marker-outline palette-outline paw pig plus repeat sheep star-outline trash-can-outline tray-arrow-down tray-arrow-up
-  trending-up barn`.split(/\s+/);
+  map-marker-outline palette-outline paw pig plus sheep star-outline trash-can-outline tray-arrow-down tray-arrow-up
+  trending-up barn calendar-check-outline checkbox-marked checkbox-blank-outline minus weather-pouring call-merge`.split(
+  /\s+/,
+);
 
 const LATIN = [
   [0x20, 0x7e],

@@ -50,7 +50,7 @@ export class Farmer {
 
   /** The address follows a moment after a form has closed. */
   async reload() {
-    await expect(this.page).not.toHaveURL(/\/(log|new-category|catch-up)\b/);
+    await expect(this.page).not.toHaveURL(/\/(log|new-category|catch-up|day)\b/);
     await this.page.reload();
   }
 
@@ -110,6 +110,17 @@ export class Farmer {
     await this.role('switch', `Archived: ${name}`).click();
     if (lastDay) await this.field('Last day on the farm').fill(lastDay);
     await this.answer('Archive');
+  }
+
+  /** How many taps a task takes, as the page counts them. */
+  async taps(task) {
+    await this.page.evaluate(() => {
+      window.taps = 0;
+      window.countTap ??= () => (window.taps += 1);
+      document.addEventListener('pointerdown', window.countTap, true);
+    });
+    await task();
+    return this.page.evaluate(() => window.taps);
   }
 
   /** Two taps on one spot, as a thumb makes them. */

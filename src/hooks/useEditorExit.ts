@@ -15,7 +15,7 @@ export interface EditorExit {
 }
 
 /** Asks before a screen with unsaved input is closed. */
-export function useScreenExit(): Required<EditorExit> & { unsaved: boolean } {
+export function useScreenExit(): Required<EditorExit> & { unsaved: boolean; isUnsaved: () => boolean } {
   const navigation = useNavigation();
   // The browser's Back can come before React has drawn the last key, so the guard cannot wait for state.
   const atThisMoment = useRef(false);
@@ -38,6 +38,7 @@ export function useScreenExit(): Required<EditorExit> & { unsaved: boolean } {
 
   return {
     unsaved,
+    isUnsaved: () => atThisMoment.current,
     onUnsaved,
     onBack: goBack,
     onDone() {

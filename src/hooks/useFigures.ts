@@ -5,7 +5,7 @@ import type { ShownCategory } from '@/src/records/roster';
 import { holdsMonths, liveEntries } from '@/src/records/snapshot';
 import { lastEntryOf, usageOf } from '@/src/records/usage';
 import type { CalendarDate, Month } from '@/src/rules/calendar';
-import { monthsAtStake, monthStatus, type MonthStatus } from '@/src/rules/monthStatus';
+import { monthStatus, type MonthStatus } from '@/src/rules/monthStatus';
 import { tetherDeadline, tetherMonths } from '@/src/rules/tether';
 
 import { useFarm, useMonthsRead, useRoster, useSnapshot } from './useRecords';
@@ -24,10 +24,10 @@ export function useActiveCategories(): ShownCategory[] {
   return useRoster().categories.filter(({ archived }) => !archived);
 }
 
-export function useAtRisk(): ShownCategory[] {
+/** The categories that are at risk in one of these months. */
+export function useAtRisk(months: readonly Month[]): ShownCategory[] {
   const categories = useActiveCategories();
   const today = useToday();
-  const months = monthsAtStake(today);
   useMonthsRead(months);
   return useSnapshot(
     useShallow((snapshot) =>

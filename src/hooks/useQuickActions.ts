@@ -2,12 +2,11 @@ import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { change } from '@/src/actions/change';
-import { saveEntries } from '@/src/actions/entries';
-import { logOutings, logSpan } from '@/src/records/commands/entries';
+import { logOutings } from '@/src/records/commands/entries';
 import type { Roster, ShownCategory, ShownLocation } from '@/src/records/roster';
 import { monthOf, type CalendarDate } from '@/src/rules/calendar';
-import { countsOn, quickOuting, sameSlot } from '@/src/rules/outings';
-import { predict, recentMonths, sameAsYesterday, type Suggestion } from '@/src/rules/predictions';
+import { countsOn, quickOuting, tripKey } from '@/src/rules/outings';
+import { predict, recentMonths, type Suggestion } from '@/src/rules/predictions';
 import { readToday } from '@/src/shell/clock';
 
 import { useEntries, useFarm, useRoster, useUsage } from './useRecords';
@@ -18,25 +17,19 @@ type Trip = Suggestion<ShownCategory, ShownLocation>;
 
 export type Offer = Trip & { counts: boolean; loggedToday: boolean };
 
-interface QuickActions {
-  predicted: Offer[];
-  yesterday: Offer[];
-  log: (trip: Trip) => Promise<unknown>;
-  repeat: () => Promise<unknown>;
-}
-
 /** While the Dashboard shows, the row keeps its order: the next tap must find what the eye chose. */
 function useSteadyOrder(today: CalendarDate, roster: Roster, predictNow: () => Trip[]): Trip[] {
   const focused = useIsFocused();
-  const [held, hold] = useState<{ today: CalendarDate; roster: Roster; trips: Trip[] } | null>(null);
-  if (focused && held?.today === today && held.roster === roster) return held.trips;
+  const offered = [today, ...[...roster.categories, ...roster.locations].map((one) => one.id + one.updatedAt)].join();
+  const [held, hold] = useState<{ offered: string; trips: Trip[] } | null>(null);
+  if (focused && held?.offered === offered) return held.trips;
   const trips = predictNow();
-  const next = focused && trips.length > 0 ? { today, roster, trips } : null;
+  const next = focused && trips.length > 0 ? { offered, trips } : null;
   if (next !== held) hold(next);
   return trips;
 }
 
-export function useQuickActions(): QuickActions {
+export function useQuickActions(): { offers: Offer[]; log: (trip: Trip) => Promise<unknown> } {
   const t = useTranslate();
   const today = useToday();
   const { region } = useFarm();
@@ -44,30 +37,23 @@ export function useQuickActions(): QuickActions {
   const { byMonth } = useUsage();
   const entries = useEntries(recentMonths(today)) ?? [];
 
-  const habits = { ...roster, entries, today };
-  const thisMonth = monthOf(today);
-  const inEarlierMonths = [...byMonth].reduce((sum, [month, count]) => (month < thisMonth ? sum + count : sum), 0);
-  const pastEntries = inEarlierMonths + entries.filter(({ date }) => date >= thisMonth && date <= today).length;
-  const trips = useSteadyOrder(today, roster, () => predict(habits, pastEntries));
-
-  const todays = entries.filter(({ date }) => date === today);
-  const offer = (trip: Trip): Offer => ({
-    ...trip,
-    counts: !trip.category.countsTowardMinimum || countsOn(region, trip.category, trip.kind, today),
-    loggedToday: todays.some((entry) => sameSlot(entry, { ...trip, date: today })),
+  const trips = useSteadyOrder(today, roster, () => {
+    const thisMonth = monthOf(today);
+    const inEarlierMonths = [...byMonth].reduce((sum, [month, count]) => (month < thisMonth ? sum + count : sum), 0);
+    const pastEntries = inEarlierMonths + entries.filter(({ date }) => date >= thisMonth && date <= today).length;
+    return predict({ ...roster, entries, today }, pastEntries);
   });
+  const todays = entries.filter(({ date }) => date === today).map(tripKey);
 
   return {
-    predicted: trips.map(offer),
-    yesterday: sameAsYesterday(habits).map(offer),
-    log(trip) {
-      const outing = quickOuting(trip, readToday());
-      return change(logOutings([outing]), () =>
+    offers: trips.map((trip) => ({
+      ...trip,
+      counts: countsOn(region, trip.category, trip.kind, today),
+      loggedToday: todays.includes(tripKey(trip)),
+    })),
+    log: (trip) =>
+      change(logOutings([quickOuting(trip, readToday())]), () =>
         t('quick.logged', { category: trip.category.label, location: trip.location.label }),
-      );
-    },
-    repeat() {
-      return saveEntries(logSpan(sameAsYesterday(habits).map((trip) => quickOuting(trip, readToday()))));
-    },
+      ),
   };
 }

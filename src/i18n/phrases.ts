@@ -1,9 +1,17 @@
-import { shortDate, type CalendarDate } from '@/src/rules/calendar';
-import { owesEveryDay } from '@/src/rules/minimums';
+import { monthOf, shortDate, type CalendarDate, type Month } from '@/src/rules/calendar';
+import { owesEveryDay, seasonOf } from '@/src/rules/minimums';
 import { hasMinimum, type DayMark, type MonthStatus } from '@/src/rules/monthStatus';
 import type { SpanPlan } from '@/src/rules/outings';
 import { periodYears, type Period } from '@/src/rules/periods';
-import { REASONS, type Category, type Entry, type OpenSpan, type Scheme, type Species } from '@/src/rules/records';
+import {
+  REASONS,
+  type Category,
+  type Entry,
+  type OpenSpan,
+  type Region,
+  type Scheme,
+  type Species,
+} from '@/src/rules/records';
 import type { TrackedExemption } from '@/src/rules/tracking';
 
 import type { Translate } from './translate';
@@ -46,6 +54,16 @@ export function loweredText(t: Translate, figures: MonthStatus): string {
 /** For pigs or poultry that are held to less than the programme asks. */
 export const programmeText = (t: Translate, { species }: Category, { scheme }: MonthStatus): string =>
   scheme === 'standard' && owesEveryDay(species) ? t('card.owesEveryDay') : '';
+
+export const seasonText = (t: Translate, region: Region, month: Month): string =>
+  seasonOf(region, month) === 'summer' ? t('season.pastureMonth') : '';
+
+export const riskText = (
+  t: Translate,
+  categories: readonly { label: string }[],
+  month: Month,
+  today: CalendarDate,
+): string => t(month < monthOf(today) ? 'notice.lastMonthAtRisk' : 'notice.atRisk', { names: labelList(categories) });
 
 export const tetherText = (t: Translate, name: string, deadline: CalendarDate, today: CalendarDate): string =>
   t(deadline < today ? 'notice.tetheredLate' : 'notice.tethered', { name, date: shortDate(deadline) });

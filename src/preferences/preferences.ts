@@ -1,7 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
 import { device } from '@/src/records/device';
-import type { CalendarDate } from '@/src/rules/calendar';
 import type { Language } from '@/src/rules/records';
 import { inTurn } from '@/src/tasks/inTurn';
 
@@ -14,7 +13,8 @@ export interface Preferences {
   theme: (typeof THEMES)[number];
   notifyEnabled: boolean;
   notifyTime: string;
-  catchUpDismissedThrough: CalendarDate | null;
+  /** The days that the three-day notice no longer asks about, by `stayedInKey`. */
+  stayedIn: string[];
 }
 
 const KEY = 'preferences';
@@ -23,7 +23,7 @@ const DEFAULTS: Preferences = {
   theme: 'system',
   notifyEnabled: true,
   notifyTime: '07:00',
-  catchUpDismissedThrough: null,
+  stayedIn: [],
 };
 
 export const preferences = createStore<Preferences>(() => DEFAULTS);

@@ -56,3 +56,19 @@ export function monthsOfCategory({ tallies, head }: Snapshot, categoryId: string
     .filter(([, { categories }]) => categories.some(([id]) => survivorOf(aliases, id) === categoryId))
     .map(([month]) => month);
 }
+
+/** Each category's last month with pasture and with the yard up to a month, however long ago. */
+export function lastMonthsOut({ tallies, head }: Snapshot, categoryIds: readonly string[], until: Month): Month[] {
+  const aliases = mergesOf(head).category;
+  const last = new Map<string, Month>();
+  for (const month of [...tallies.keys()].filter((bucket) => bucket <= until).sort()) {
+    for (const [stored, , lastPasture, lastYard] of tallies.get(month)?.categories ?? []) {
+      const id = survivorOf(aliases, stored);
+      if (lastPasture > 0) last.set(`pasture ${id}`, month);
+      if (lastYard > 0) last.set(`yard ${id}`, month);
+    }
+  }
+  return [
+    ...new Set(categoryIds.flatMap((id) => [`pasture ${id}`, `yard ${id}`].flatMap((key) => last.get(key) ?? []))),
+  ].sort();
+}

@@ -1,4 +1,4 @@
-import { labelList, tetherText } from '@/src/i18n/phrases';
+import { labelList, riskText, tetherText } from '@/src/i18n/phrases';
 import type { Translate } from '@/src/i18n/translate';
 import type { Preferences } from '@/src/preferences/preferences';
 import { isIncomplete } from '@/src/records/figures';
@@ -22,7 +22,7 @@ interface Memory {
 
 const reminderText = (t: Translate, { date, atRisk, due, tethered }: Reminder<ShownCategory>): string =>
   [
-    atRisk.length > 0 && t('notice.atRisk', { names: labelList(atRisk) }),
+    ...atRisk.map(({ month, categories }) => riskText(t, categories, month, date)),
     due.length > 0 && t('notice.due', { names: labelList(due) }),
     ...tethered.map(({ category, deadline }) => tetherText(t, category.label, deadline, date)),
   ]

@@ -1,4 +1,4 @@
-import { addDays, monthOf, monthsFrom, type CalendarDate, type Month } from './calendar';
+import { addDays, monthsBack, type CalendarDate, type Month } from './calendar';
 import { compareNames, compareText } from './names';
 import { tripKey, type Trip } from './outings';
 import type { Category, Entry, Location } from './records';
@@ -17,8 +17,7 @@ const FEWEST_ENTRIES = 3;
 const MOST_OFFERED = 3;
 
 /** The months that the window touches. */
-export const recentMonths = (today: CalendarDate): Month[] =>
-  monthsFrom(monthOf(addDays(today, 1 - WINDOW_DAYS)), monthOf(today));
+export const recentMonths = (today: CalendarDate): Month[] => monthsBack(today, WINDOW_DAYS - 1);
 
 function activeById<R extends Category | Location>(records: readonly R[]): Map<string, R> {
   return new Map(records.filter(({ archived, deleted }) => !archived && !deleted).map((record) => [record.id, record]));
@@ -33,7 +32,7 @@ function repeatableTrips<C extends Category, L extends Location>(
   const locations = activeById(habits.locations);
   const trips = new Map<string, { trip: Suggestion<C, L>; entries: Entry[] }>();
   for (const entry of habits.entries) {
-    if (entry.deleted || !wanted(entry)) continue;
+    if (!wanted(entry)) continue;
     const { categoryId, locationId, kind } = entry;
     const category = categories.get(categoryId);
     const location = locations.get(locationId);
@@ -71,15 +70,4 @@ export function predict<C extends Category, L extends Location>(
     )
     .slice(0, MOST_OFFERED)
     .map(({ trip, score }) => ({ ...trip, score }));
-}
-
-/** Yesterday's trips, for each category that has no entry today. */
-export function sameAsYesterday<C extends Category, L extends Location>(habits: Habits<C, L>): Suggestion<C, L>[] {
-  const yesterday = addDays(habits.today, -1);
-  const outToday = new Set(
-    habits.entries.filter(({ date, deleted }) => date === habits.today && !deleted).map(({ categoryId }) => categoryId),
-  );
-  return repeatableTrips(habits, ({ date, categoryId }) => date === yesterday && !outToday.has(categoryId))
-    .map(({ trip }) => trip)
-    .sort(byNames);
 }

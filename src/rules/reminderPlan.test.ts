@@ -63,7 +63,7 @@ test('covers every at-risk day of the next 30 once, and none that has had its re
           }))
           .filter(({ atRisk }) => atRisk.length > 0);
         const planned = plan(now, entries, { categories, time, remindedOn: reminded ? today : null });
-        expect(planned.map(({ at, atRisk }) => ({ ...wallClock(at), atRisk }))).toEqual(expected);
+        expect(planned.map(({ at, atRisk }) => ({ ...wallClock(at), atRisk: atRisk[0].categories }))).toEqual(expected);
       },
     ),
   );
@@ -89,7 +89,7 @@ test('pigs are named each morning, and are at risk while a day can be written do
   const planned = plan('2027-07-31T03:00:00Z', everyDay('2027-07-01', '2027-07-30'), { categories: [pigs] });
   expect(planned.slice(0, 2).map(({ date, due, atRisk }) => [date, due.length, atRisk.length])).toEqual([
     ['2027-07-31', 1, 0],
-    ['2027-08-01', 0, 1],
+    ['2027-08-01', 1, 1],
   ]);
 });
 

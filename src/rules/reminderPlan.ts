@@ -17,7 +17,7 @@ const PLAN_DAYS = 30;
 export interface Reminder<C = TrackedCategory> {
   date: CalendarDate;
   at: number;
-  atRisk: C[];
+  atRisk: { month: Month; categories: C[] }[];
   /** Those that owe an outing every day, and have had none on this one. */
   due: C[];
   tethered: { category: C; deadline: CalendarDate }[];
@@ -59,17 +59,20 @@ export function planReminders<C extends TrackedCategory>({
     if (date === remindedOn) return [];
     const reminder: Omit<Reminder<C>, 'at'> = { date, atRisk: [], due: [], tethered: [] };
     const months = monthsAtStake(date);
+    const stakes = months.map((month) => ({ month, categories: [] as C[] }));
     for (const herd of herds) {
       const { category } = herd;
       const figures = months.map((month) =>
         monthStatus({ ...herd, region, month, incomplete: isIncomplete(month), today: date }),
       );
       const { everyDay, openToday, status } = figures[figures.length - 1];
-      if (figures.some((month) => month.status === 'at_risk')) reminder.atRisk.push(category);
-      else if (everyDay && openToday && isRated(status) && !stayOn(category, date)) reminder.due.push(category);
+      figures.forEach((month, at) => month.status === 'at_risk' && stakes[at].categories.push(category));
+      if (everyDay && openToday && isRated(status) && status !== 'at_risk' && !stayOn(category, date))
+        reminder.due.push(category);
       const deadline = tetherDeadline({ ...herd, lastEntry: lastEntryOf(category.id), today: date });
       if (deadline) reminder.tethered.push({ category, deadline });
     }
+    reminder.atRisk = stakes.filter((stake) => stake.categories.length > 0);
     if (reminder.atRisk.length + reminder.due.length + reminder.tethered.length === 0) return [];
     const at = dayjs.tz(`${date} ${time}`, FARM_ZONE).valueOf();
     return at > now ? [{ ...reminder, at }] : [];

@@ -1,4 +1,14 @@
-import { addDays, datesFrom, earlier, monthOf, monthsFrom, type CalendarDate, type Month } from './calendar';
+import {
+  addDays,
+  addYears,
+  datesFrom,
+  earlier,
+  later,
+  monthOf,
+  monthsFrom,
+  type CalendarDate,
+  type Month,
+} from './calendar';
 import { covers, exemptionOn } from './exemptions';
 import { LIMITS } from './limits';
 import type { Entry, Stay } from './records';
@@ -58,3 +68,18 @@ export function unconfirmedDays(
 /** The stay's own entries after a day. */
 export const confirmedAfter = (stay: Stay, entries: readonly Entry[], day: CalendarDate): Entry[] =>
   entries.filter((entry) => entry.date > day && belongsTo(stay, entry));
+
+/** The last day that the user knows to be logged for an ended stay. */
+const knownThrough = (stay: Stay): CalendarDate => later(stay.last ?? stay.confirmedThrough, stay.confirmedThrough);
+
+const endedWithinAYear = (stays: readonly Stay[], today: CalendarDate): Stay[] =>
+  stays.filter(({ last }) => last !== null && last >= addYears(today, -1));
+
+/** The months that `overshotStays` needs the entries of. */
+export const overshootMonths = (stays: readonly Stay[], today: CalendarDate): Month[] => [
+  ...new Set(endedWithinAYear(stays, today).map((stay) => monthOf(addDays(knownThrough(stay), 1)))),
+];
+
+/** Ended stays that another device went on confirming. */
+export const overshotStays = (stays: readonly Stay[], entries: readonly Entry[], today: CalendarDate): Stay[] =>
+  endedWithinAYear(stays, today).filter((stay) => confirmedAfter(stay, entries, knownThrough(stay)).length > 0);

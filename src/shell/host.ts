@@ -10,5 +10,6 @@ export const host: Host = {
   prepareOfflineStart: () => undefined,
   protectRecords: () => undefined,
   restart: (inPlace) => void inPlace(),
+  justWentBack: () => false,
   askBeforeClosing: () => () => undefined,
 };

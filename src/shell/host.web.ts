@@ -1,5 +1,9 @@
 import type { Host } from './hostApi';
 
+let wentBack = false;
+window.addEventListener('popstate', () => (wentBack = true));
+for (const input of ['pointerdown', 'click', 'keydown']) window.addEventListener(input, () => (wentBack = false), true);
+
 export const host: Host = {
   applyLook({ dark, language, title }) {
     document.documentElement.lang = language;
@@ -12,6 +16,7 @@ export const host: Host = {
     void (__DEV__ || navigator.serviceWorker?.register('/service-worker.js').catch(console.warn)),
   protectRecords: () => void navigator.storage?.persist().catch(console.warn),
   restart: () => window.location.reload(),
+  justWentBack: () => wentBack,
   askBeforeClosing() {
     const ask = (event: Event): void => event.preventDefault();
     window.addEventListener('beforeunload', ask);

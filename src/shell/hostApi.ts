@@ -11,6 +11,8 @@ export interface Host {
   protectRecords(): void;
   /** After an error. A browser reloads, which also brings a newer release. */
   restart(inPlace: () => Promise<void>): void;
+  /** The browser's Back or Forward is the last thing that the user pressed. */
+  justWentBack(): boolean;
   /** Until the returned function is called. */
   askBeforeClosing(): () => void;
 }

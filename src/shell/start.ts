@@ -5,7 +5,7 @@ import iconFont from '@/assets/fonts/icons.ttf';
 import { ICON_TYPEFACE, TYPEFACES } from '@/constants/theme';
 import { loadPreferences } from '@/src/preferences/preferences';
 import { journal } from '@/src/records/deviceJournal';
-import { recentMonths } from '@/src/rules/predictions';
+import { catchUpMonths } from '@/src/rules/catchUp';
 
 import { readToday } from './clock';
 import { fontFiles } from './fonts';
@@ -25,7 +25,7 @@ export async function start(): Promise<void> {
     [TYPEFACES.title]: fontFiles.title,
     [ICON_TYPEFACE]: iconFont,
   }).catch(console.warn);
-  const results = await Promise.allSettled([loadPreferences(), journal.load(recentMonths(readToday())), fonts]);
+  const results = await Promise.allSettled([loadPreferences(), journal.load(catchUpMonths(readToday())), fonts]);
   const failure = results.find((result) => result.status === 'rejected');
   if (failure) halt(failure.reason);
   else startup.setState({ phase: 'ready' }, true);

@@ -9,7 +9,10 @@ import { Icon } from '@/components/Icon';
 import { LinkButton } from '@/components/LinkButton';
 import { ProgressLine } from '@/components/ProgressLine';
 import { StatusTag } from '@/components/StatusTag';
+import { offerToEndStay } from '@/src/actions/stays';
+import { useAction } from '@/src/hooks/useAction';
 import { useFigures, useTetherDeadline } from '@/src/hooks/useFigures';
+import { useRoster } from '@/src/hooks/useRecords';
 import { useToday } from '@/src/hooks/useToday';
 import { useTranslate } from '@/src/hooks/useTranslate';
 import { countText, joinFacts, loweredText, programmeText, verdictText } from '@/src/i18n/phrases';
@@ -17,6 +20,7 @@ import type { ShownCategory } from '@/src/records/roster';
 import { monthOf, shortDate } from '@/src/rules/calendar';
 import { hasMinimum } from '@/src/rules/monthStatus';
 import { nextStep } from '@/src/rules/nextStep';
+import { openStayOf } from '@/src/rules/stays';
 
 import { stepText, todayState } from './cardTexts';
 
@@ -28,6 +32,9 @@ export function CategoryCard({ category }: { category: ShownCategory }): ReactEl
   const { achieved, required, remainingDays, status, month } = figures;
   const step = nextStep(category, figures, today);
   const gap = step?.gap;
+  const stay = openStayOf(category);
+  const place = useRoster().locations.find(({ id }) => id === stay?.locationId)?.label;
+  const end = useAction(offerToEndStay);
   const advice = step ? stepText(t, step, figures) : '';
   const state = todayState(t, figures, today);
   const daysLeft = t('card.daysLeft', { count: remainingDays });
@@ -40,7 +47,7 @@ export function CategoryCard({ category }: { category: ShownCategory }): ReactEl
         summary={`${category.label}: ${verdictText(t, figures)}, ${daysLeft}`}
         hint={joinFacts(state.text, advice, why, tether)}
         onPress={() => router.navigate({ pathname: '/timeline', params: { month, category: category.id } })}
-        className="py-2 active:opacity-60"
+        className="py-1.5 active:opacity-60"
       >
         <Box className="flex-row flex-wrap items-center gap-x-2">
           <Dot colour={category.colour} />
@@ -52,25 +59,22 @@ export function CategoryCard({ category }: { category: ShownCategory }): ReactEl
           </AppText>
           <StatusTag status={status} />
         </Box>
-        {hasMinimum(figures) && (
-          <Box className="py-1">
-            <ProgressLine share={required === 0 ? 1 : achieved / required} colour={category.colour} />
-          </Box>
-        )}
-        <Box className="flex-row flex-wrap items-center gap-x-1">
-          <Icon name={state.settled ? 'check' : 'circle-outline'} size={14} tone="secondary" />
-          <AppText size="small" tone="secondary" className="shrink grow basis-[8rem]">
-            {state.text}
-          </AppText>
+        <Box className="flex-row flex-wrap items-center justify-end gap-x-2">
+          {hasMinimum(figures) && (
+            <Box className="grow basis-[4rem]">
+              <ProgressLine share={required === 0 ? 1 : achieved / required} colour={category.colour} />
+            </Box>
+          )}
           <AppText size="small" tone="secondary">
             {daysLeft}
           </AppText>
         </Box>
-        {!!advice && (
-          <AppText size="small" face="label">
-            {advice}
+        <Box className="flex-row items-center gap-1">
+          <Icon name={state.settled ? 'check' : 'circle-outline'} size={14} />
+          <AppText size="small" face="label" className="shrink">
+            {joinFacts((state.notable || !advice) && state.text, advice)}
           </AppText>
-        )}
+        </Box>
         {!!why && (
           <AppText size="small" tone="secondary">
             {why}
@@ -82,17 +86,28 @@ export function CategoryCard({ category }: { category: ShownCategory }): ReactEl
           </AppText>
         )}
       </Tappable>
-      {gap && (
-        <Box className="-mb-1 -mt-3">
-          <LinkButton
-            label={t('card.addEarlier')}
-            onPress={() =>
-              router.push({
-                pathname: '/catch-up',
-                params: { category: category.id, date: gap.first, until: gap.last },
-              })
-            }
-          />
+      {(gap || stay) && (
+        <Box className="-mb-2.5 -mt-4 flex-row flex-wrap items-center gap-x-3">
+          {stay && (
+            <>
+              <AppText size="small" tone="secondary" className="shrink grow basis-[8rem] py-3">
+                {t('stay.since', { location: place ?? '', date: shortDate(stay.first) })}
+              </AppText>
+              <LinkButton small label={t('stay.end')} onPress={() => end(stay, category.label)} />
+            </>
+          )}
+          {gap && (
+            <LinkButton
+              small
+              label={t('card.addEarlier')}
+              onPress={() =>
+                router.push({
+                  pathname: '/catch-up',
+                  params: { category: category.id, date: gap.first, until: gap.last },
+                })
+              }
+            />
+          )}
         </Box>
       )}
     </Box>

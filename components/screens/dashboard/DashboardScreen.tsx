@@ -1,64 +1,68 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { Box } from '@/components/base/Box';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
+import { IconButton } from '@/components/IconButton';
 import { Screen } from '@/components/Screen';
-import { Section } from '@/components/Section';
 import { TileFlow } from '@/components/TileFlow';
+import { openReports } from '@/src/actions/reports';
 import { useActiveCategories } from '@/src/hooks/useFigures';
 import { useFarm, useMonthsRead, usePremium, useRoster } from '@/src/hooks/useRecords';
 import { useToday } from '@/src/hooks/useToday';
 import { useTranslate } from '@/src/hooks/useTranslate';
 import { monthTitle } from '@/src/i18n/dates';
-import { joinFacts } from '@/src/i18n/phrases';
+import { joinFacts, seasonText } from '@/src/i18n/phrases';
 import { monthOf } from '@/src/rules/calendar';
-import { seasonOf } from '@/src/rules/minimums';
 
 import { CategoryCard } from './CategoryCard';
-import { DashboardNotices } from './DashboardNotices';
-import { QuickActions } from './QuickActions';
+import { OutingNotices } from './OutingNotices';
+import { RecordNotices } from './RecordNotices';
+import { TodayPanel } from './TodayPanel';
 import { afterPaint } from '../frame/later';
-import { ReportsRow } from '../reports/ReportsRow';
 
 const SeasonCharts = afterPaint('SeasonCharts');
-
-function Cards(): ReactElement {
-  const categories = useActiveCategories();
-  const read = useMonthsRead([monthOf(useToday())]);
-  return (
-    <TileFlow>{read && categories.map((category) => <CategoryCard key={category.id} category={category} />)}</TileFlow>
-  );
-}
 
 export function DashboardScreen(): ReactElement {
   const t = useTranslate();
   const { name, region } = useFarm();
   const month = monthOf(useToday());
+  const read = useMonthsRead([month]);
   const premium = usePremium();
-  const { categories } = useRoster();
-  const anyActive = categories.some(({ archived }) => !archived);
+  const anyAtAll = useRoster().categories.length > 0;
+  const active = useActiveCategories();
   return (
     <Screen
       wide
       title={name}
-      context={joinFacts(monthTitle(t.language, month), t(`season.${seasonOf(region, month)}`))}
+      context={joinFacts(monthTitle(t.language, month), seasonText(t, region, month))}
+      aside={
+        anyAtAll && (
+          <IconButton
+            icon="file-document-outline"
+            size={26}
+            label={t('report.title')}
+            onPress={() => openReports('(home)')}
+          />
+        )
+      }
     >
-      <QuickActions />
-      <DashboardNotices />
-      {anyActive ? (
-        <Section label={t('dashboard.thisMonth')}>
-          <Cards />
-        </Section>
+      <Box className="-mb-1 -mt-1 gap-1.5">
+        <TodayPanel anyActive={active.length > 0} />
+        <RecordNotices />
+        <OutingNotices />
+      </Box>
+      {active.length > 0 ? (
+        <TileFlow>{read && active.map((category) => <CategoryCard key={category.id} category={category} />)}</TileFlow>
       ) : (
-        <EmptyState icon="cow" text={t(categories.length > 0 ? 'dashboard.allArchived' : 'dashboard.empty')}>
+        <EmptyState icon="cow" text={t(anyAtAll ? 'dashboard.allArchived' : 'dashboard.empty')}>
           <Button
-            label={t(categories.length > 0 ? 'category.add' : 'category.addFirst')}
+            label={t(anyAtAll ? 'category.add' : 'category.addFirst')}
             onPress={() => router.push('/new-category')}
           />
         </EmptyState>
       )}
-      {categories.length > 0 && <ReportsRow />}
       {premium && <SeasonCharts />}
     </Screen>
   );

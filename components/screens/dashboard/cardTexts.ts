@@ -10,15 +10,18 @@ export function stepText(t: Translate, step: NextStep, { openToday }: MonthStatu
   return step.spare === 0 ? t('card.noneToSpare', { needed }) : t('card.toSpare', { needed, count: step.spare });
 }
 
-/** What today has, and whether it needs nothing more. */
-export function todayState(
-  t: Translate,
-  figures: MonthStatus,
-  today: CalendarDate,
-): { text: string; settled: boolean } {
+interface TodayState {
+  text: string;
+  /** Today needs nothing more. */
+  settled: boolean;
+  /** The ring alone does not say it. */
+  notable: boolean;
+}
+
+export function todayState(t: Translate, figures: MonthStatus, today: CalendarDate): TodayState {
   const mark = figures.marks[dayNumber(today) - 1];
-  const open = (text: string): ReturnType<typeof todayState> => ({ text, settled: false });
-  const settled = (text: string): ReturnType<typeof todayState> => ({ text, settled: true });
+  const open = (text: string): TodayState => ({ text, settled: false, notable: mark !== 'none' });
+  const settled = (text: string): TodayState => ({ text, settled: true, notable: true });
   switch (mark) {
     case 'none':
       return figures.scheme === 'permanent_yard' ? settled(t('card.exemptToday')) : open(t('card.notOutToday'));

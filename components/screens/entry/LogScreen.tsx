@@ -1,14 +1,17 @@
 import { useIsFocused } from '@react-navigation/native';
+import { router, useNavigation } from 'expo-router';
 import { useEffect, useState, type ComponentProps, type ReactElement } from 'react';
 
 import { LinkButton } from '@/components/LinkButton';
 import { Notice } from '@/components/Notice';
+import { mayDiscard } from '@/src/actions/leave';
 import { useAfterPaint } from '@/src/hooks/useAfterPaint';
 import { useScreenExit } from '@/src/hooks/useEditorExit';
 import type { EntryFormState } from '@/src/hooks/useEntryForm';
 import { useEntryOpening } from '@/src/hooks/useEntryOpening';
 import { useToday } from '@/src/hooks/useToday';
 import { useTranslate } from '@/src/hooks/useTranslate';
+import { host } from '@/src/shell/host';
 
 import { EntryEditor } from './EntryEditor';
 
@@ -44,7 +47,7 @@ function DraftNotice({ form, stale, onDiscard }: DraftProps): ReactElement {
 export function LogScreen(): ReactElement | null {
   const focused = useIsFocused();
   const today = useToday();
-  const { unsaved, onUnsaved, onDone } = useScreenExit();
+  const { unsaved, isUnsaved, onUnsaved, onDone } = useScreenExit();
   const wasFocused = useAfterPaint(focused, false);
   const [visit, setVisit] = useState({ focused, serial: 0, visits: 0, leftOn: today, draft: false, stale: false });
   if (focused && !visit.focused) {
@@ -53,7 +56,15 @@ export function LogScreen(): ReactElement | null {
     setVisit({ ...visit, ...draft, focused, serial: visit.serial + Number(!unsaved), visits: visit.visits + 1 });
   } else if (!focused && visit.focused) setVisit({ ...visit, focused, leftOn: today });
 
-  const discard = (): void => setVisit({ ...visit, serial: visit.serial + 1, draft: false });
+  const discard = (): void => setVisit((last) => ({ ...last, serial: last.serial + 1, draft: false }));
+  // A tab is never removed, so the browser's Back is only seen once it has happened.
+  const navigation = useNavigation();
+  useEffect(() =>
+    navigation.addListener('blur', () => {
+      if (!isUnsaved() || !host.justWentBack()) return;
+      void mayDiscard().then((agreed) => (agreed ? discard() : router.navigate('/log')));
+    }),
+  );
   return focused || wasFocused || unsaved ? (
     <BlankEditor
       key={visit.serial}

@@ -6,6 +6,7 @@ import type { EntryFormState } from '@/src/hooks/useEntryForm';
 import { useFormField } from '@/src/hooks/useFormField';
 import { useRoster } from '@/src/hooks/useRecords';
 import { useTranslate } from '@/src/hooks/useTranslate';
+import { reasonOptions } from '@/src/i18n/trips';
 import type { EntryInput } from '@/src/rules/entryForm';
 import { reasonsOffered } from '@/src/rules/outings';
 import { KINDS } from '@/src/rules/records';
@@ -78,10 +79,7 @@ export function TripFields({ state, opened, single, onAdd }: Props): ReactElemen
         <OneChoice
           label={t('entry.reason')}
           hint={t('entry.reasonHint')}
-          options={[
-            { value: null, label: t('reason.none') },
-            ...reasons.map((value) => ({ value, label: t(`reason.${value}`) })),
-          ]}
+          options={reasonOptions(t, reasons)}
           {...reason}
         />
       )}

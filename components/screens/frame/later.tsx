@@ -21,7 +21,9 @@ function lazily(name: keyof Parts, delay: number, onFailure: (error: unknown) =>
   return function Later(): ReactElement | null {
     const [parts, setParts] = useState(loaded);
     useEffect(() => {
-      const timer = parts ? undefined : setTimeout(() => void loadParts().then(setParts, onFailure), delay);
+      const load = (): void => void loadParts().then(setParts, onFailure);
+      if (!parts && delay === 0) load();
+      const timer = parts || delay === 0 ? undefined : setTimeout(load, delay);
       return () => clearTimeout(timer);
     }, [parts]);
     const Part = parts?.[name];

@@ -13,3 +13,4 @@ export { Chores } from './Chores';
 export { NotFoundScreen } from './NotFoundScreen';
 export { OnboardingScreen } from './OnboardingScreen';
 export { ExemptionScreen } from '../exemption/ExemptionScreen';
+export { DayScreen } from '../day/DayScreen';

@@ -6,6 +6,7 @@ import { Group } from '@/components/Group';
 import { ListRow } from '@/components/ListRow';
 import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
+import { openReports } from '@/src/actions/reports';
 import { usePreference } from '@/src/hooks/usePreference';
 import { useFarm, usePremium } from '@/src/hooks/useRecords';
 import { useTranslate } from '@/src/hooks/useTranslate';
@@ -19,7 +20,6 @@ import { ImportRow } from './ImportRow';
 import { LanguageField } from './LanguageField';
 import { ReminderGroup } from './ReminderGroup';
 import { SyncGroup } from './SyncGroup';
-import { ReportsRow } from '../reports/ReportsRow';
 
 export function SettingsScreen(): ReactElement {
   const t = useTranslate();
@@ -29,7 +29,13 @@ export function SettingsScreen(): ReactElement {
   return (
     <Screen title={t('tab.settings')} context={name}>
       <Group>
-        <ReportsRow ruled={false} />
+        <ListRow
+          ruled={false}
+          icon="file-document-outline"
+          title={t('report.title')}
+          detail={t('report.about')}
+          onPress={() => openReports('(settings)')}
+        />
         <ListRow
           ruled={false}
           icon="star-outline"

@@ -3,6 +3,7 @@ import { setStringAsync } from 'expo-clipboard';
 import type { ReactElement } from 'react';
 
 import { AppText } from '@/components/AppText';
+import { Box } from '@/components/base/Box';
 import { Field } from '@/components/Field';
 import { LinkButton } from '@/components/LinkButton';
 import { showToast } from '@/src/feedback/toasts';
@@ -23,7 +24,11 @@ export function SyncCode({ linkId }: { linkId: string }): ReactElement {
       <AppText selectable size="body" face="title">
         {code ?? '–'}
       </AppText>
-      {!!code && <LinkButton label={t('sync.copy')} onPress={() => void copy(code)} />}
+      {!!code && (
+        <Box className="flex-row">
+          <LinkButton label={t('sync.copy')} onPress={() => void copy(code)} />
+        </Box>
+      )}
     </Field>
   );
 }

@@ -1,0 +1,42 @@
+import { saveEntries } from '@/src/actions/entries';
+import { logDay } from '@/src/records/commands/day';
+import type { ShownCategory } from '@/src/records/roster';
+import { dayRows, outingsOf, repeatOf, type Repeat } from '@/src/rules/dayPlan';
+import { reasonOn } from '@/src/rules/outings';
+import { recentMonths } from '@/src/rules/predictions';
+import { readToday } from '@/src/shell/clock';
+
+import { useEntries, useFarm, useRoster } from './useRecords';
+import { useWaitingStays, type WaitingStay } from './useStays';
+import { useToday } from './useToday';
+
+export interface UsualDay {
+  repeat: Repeat<ShownCategory> | null;
+  stays: WaitingStay[];
+  /** Something is logged today, and the main button has nothing left to offer. */
+  done: boolean;
+  /** Logs what `repeat` and `stays` name, for the day of the tap. */
+  log: () => Promise<unknown>;
+}
+
+export function useUsualDay(): UsualDay {
+  const today = useToday();
+  const { region } = useFarm();
+  const roster = useRoster();
+  const entries = useEntries(recentMonths(today)) ?? [];
+  const stays = useWaitingStays(today) ?? [];
+  const rows = dayRows({ region, ...roster, entries, date: today });
+  const repeat = repeatOf(rows, today);
+  return {
+    repeat,
+    stays,
+    done: !repeat && stays.length === 0 && rows.some(({ state }) => state === 'logged'),
+    log() {
+      const date = readToday();
+      const outings = (repeat?.rows ?? []).flatMap(({ category, legs }) =>
+        outingsOf(category.id, legs, date).map((outing) => ({ ...outing, reason: reasonOn(region, category, outing) })),
+      );
+      return saveEntries(logDay({ date, outings, stays: stays.map(({ stay }) => stay), left: [] }));
+    },
+  };
+}

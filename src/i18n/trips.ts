@@ -1,0 +1,27 @@
+import type { Leg } from '@/src/rules/dayPlan';
+import { contradicts } from '@/src/rules/outings';
+import type { Location, Reason } from '@/src/rules/records';
+
+import { joinFacts } from './phrases';
+import type { Translate } from './translate';
+
+type Place = Location & { label: string };
+
+/** Names the kind only where the place does not give it away. */
+export function placeText(t: Translate, location: Place | undefined, { kind }: Pick<Leg, 'kind'>): string {
+  if (!location) return t(`kind.${kind}`);
+  const obvious = location.type !== 'other' && !contradicts(location.type, kind);
+  return obvious ? location.label : `${location.label} (${t(`kind.${kind}`)})`;
+}
+
+/** What a yard day does to the month, if it is not simply counted. */
+export const effectText = (t: Translate, { reason }: Leg, counts: boolean): string =>
+  reason ? t(`reason.${reason}`) : counts ? '' : t('quick.doesNotCount');
+
+export const legText = (t: Translate, location: Place | undefined, leg: Leg, counts = true): string =>
+  joinFacts(placeText(t, location, leg), effectText(t, leg, counts));
+
+export const reasonOptions = (t: Translate, reasons: readonly Reason[]): { value: Reason | null; label: string }[] => [
+  { value: null, label: t('reason.none') },
+  ...reasons.map((value) => ({ value, label: t(`reason.${value}`) })),
+];
