@@ -12,7 +12,7 @@ module.exports = {
   darkMode: 'class',
   theme: {
     colors: { transparent: 'transparent', ...mapValues(COLOURS.light, (_value, name) => `var(--${name})`) },
-    fontFamily: mapValues(TYPEFACES, (face) => [face, 'sans-serif']),
+    fontFamily: { ...mapValues(TYPEFACES, (face) => [face, 'sans-serif']), mono: ['monospace'] },
     fontSize: mapValues(TEXT_SIZES, ([size, line]) => [rem(size), rem(line)]),
     // In px, so that larger text does not lose its room to larger gaps.
     spacing: Object.fromEntries([0, 0.5, 1, 1.5, 2, 2.5, 3, 4, 5, 6, 8, 10].map((step) => [step, px(step * 4)])),

@@ -13,6 +13,7 @@ interface Props {
   selected?: boolean;
   colour?: string;
   icon?: IconName;
+  disabled?: boolean;
   /** For a row of short labels: the chosen ones are filled, and have no tick. */
   compact?: boolean;
 }
@@ -25,6 +26,7 @@ export function Chip({
   colour,
   icon,
   compact,
+  disabled,
 }: Props): ReactElement {
   const glyph = selected && !compact ? 'check' : icon;
   const filled = compact && selected;
@@ -32,6 +34,7 @@ export function Chip({
     <Tappable
       role={role}
       on={role === 'button' ? undefined : selected}
+      disabled={disabled}
       onPress={onPress}
       className={`min-h-target min-w-target max-w-full flex-row items-center justify-center gap-1.5 rounded-dialog border py-1 active:opacity-60 ${compact ? 'px-1' : 'px-3'} ${filled ? 'bg-ink' : 'bg-fill'} ${selected ? 'border-ink' : 'border-rule'}`}
     >

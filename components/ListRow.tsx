@@ -3,13 +3,14 @@ import type { ReactElement, ReactNode } from 'react';
 import { AppText } from './AppText';
 import { Box } from './base/Box';
 import { Tappable } from './base/Tappable';
+import { GoatIcon } from './GoatIcon';
 import { Icon } from './Icon';
 import type { IconName } from './iconSet';
 
 interface Props {
   title: string;
   detail?: string;
-  icon?: IconName;
+  icon?: IconName | 'goat';
   /** Rings the disc. */
   colour?: string;
   danger?: boolean;
@@ -39,7 +40,7 @@ export function ListRow({
           className="h-[34px] w-[34px] items-center justify-center rounded-full border-2 border-fill bg-fill"
           style={colour ? { borderColor: colour } : undefined}
         >
-          <Icon name={icon} size={18} tone={tone} />
+          {icon === 'goat' ? <GoatIcon size={20} /> : <Icon name={icon} size={18} tone={tone} />}
         </Box>
       )}
       <Box className="flex-1">

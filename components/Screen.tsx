@@ -17,7 +17,11 @@ interface Props {
   onBack?: () => void;
   /** Controls beside the title. */
   aside?: ReactNode;
+  /** Stays in view below the title while the rest scrolls. */
+  pinned?: ReactNode;
   wide?: boolean;
+  /** The content joins what is pinned, as rows do their headings. */
+  flush?: boolean;
   /** For a screen without the tab bar, which otherwise keeps clear of the home bar. */
   standalone?: boolean;
   /** Stays in view above the keyboard. */
@@ -30,7 +34,9 @@ export function Screen({
   context,
   onBack,
   aside,
+  pinned,
   wide = false,
+  flush = false,
   standalone = false,
   footer,
   children,
@@ -48,13 +54,13 @@ export function Screen({
         style={{ paddingTop: top, paddingLeft: left, paddingRight: right, paddingBottom: standalone ? bottom : 0 }}
       >
         <Box className="border-b border-rule">
-          <Box className={`min-h-[64px] flex-row items-center py-2 ${column}`}>
+          <Box className={`min-h-[64px] flex-row flex-wrap items-center py-2 ${column}`}>
             {onBack && (
               <Box className="-ml-2.5">
                 <IconButton icon="chevron-left" label={t('common.back')} onPress={onBack} />
               </Box>
             )}
-            <Box className="flex-1">
+            <Box className="shrink grow basis-[7.5rem]">
               <AppText heading={1} size="title" face="title">
                 {title}
               </AppText>
@@ -63,7 +69,11 @@ export function Screen({
             {aside}
           </Box>
         </Box>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName={`gap-3 pb-8 pt-page ${column}`}>
+        {!!pinned && <Box className={`gap-1.5 pt-1.5 ${column}`}>{pinned}</Box>}
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerClassName={`gap-3 pb-8 ${flush ? '' : 'pt-page'} ${column}`}
+        >
           {children}
         </ScrollView>
         {focused && <ToastBar />}

@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { useToday } from '@/src/hooks/useToday';
 import { useTranslate } from '@/src/hooks/useTranslate';
-import { yearOf } from '@/src/rules/calendar';
 
 import { AppText } from './AppText';
 import { Box } from './base/Box';
@@ -11,15 +9,15 @@ import { IconButton } from './IconButton';
 
 interface Props {
   value: number;
+  latest: number;
   onChange: (year: number) => void;
   /** In place of the bare year, such as "2026/27". */
   text?: string;
 }
 
-/** Steps through this year and all before it. */
-export function YearField({ value, onChange, text = String(value) }: Props): ReactElement {
+/** Steps through the latest year and all before it. */
+export function YearField({ value, latest, onChange, text = String(value) }: Props): ReactElement {
   const t = useTranslate();
-  const thisYear = yearOf(useToday());
   return (
     <Field label={t('common.year')}>
       <Box className="flex-row items-center justify-between rounded-tile border border-outline">
@@ -31,7 +29,7 @@ export function YearField({ value, onChange, text = String(value) }: Props): Rea
           repeats
           icon="chevron-right"
           label={t('common.nextYear')}
-          disabled={value >= thisYear}
+          disabled={value >= latest}
           onPress={() => onChange(value + 1)}
         />
       </Box>

@@ -11,6 +11,7 @@ const paper = {
   alarm: '#FBF0F0',
   pasture: '#2F6F4F',
   yard: '#8A5A00',
+  picked: '#0A0A0A29',
 };
 
 export type Colours = Record<keyof typeof paper, string>;
@@ -27,6 +28,7 @@ const night: Colours = {
   alarm: '#1C0D0E',
   pasture: '#5FB88A',
   yard: '#FFD8A8',
+  picked: '#FFFFFF38',
 };
 
 export const COLOURS = { light: paper, dark: night };

@@ -1,7 +1,7 @@
 import { datesFrom } from '@/src/rules/calendar';
 import { COWS, entry, everyDay, HEIFERS, IN_YARD } from '@/src/testing/fixtures';
 
-import { printReport } from './support/printing';
+import { gridRows, printReport } from './support/printing';
 import { expect, test } from './support/test';
 
 test('1. Empty start', async ({ farmer }) => {
@@ -82,25 +82,18 @@ test('8. PDF export', async ({ farmer }) => {
   await farmer.sees('24/19');
   const { name, pages } = await printReport(farmer);
   const text = pages.join('\n').replace(/\s+/g, ' ');
-  const months = (...results) =>
-    ['May', 'June', 'July', 'August', 'September', 'October']
-      .map((month, index) => `${month} 2026 ${results[index].replace(' ', ' ')}`)
-      .join(' ');
   expect(name).toBe('Outing-journal-Sonnenhof-Summer-2026');
   expect(text).toContain('Summer 2026 · Valley area · Printed on 06.01.2027');
-  expect(text).toContain(
-    months(
-      '31 26 Met',
-      '30 26 Met',
-      '24 19 Met 26 less 7 yard days for heavy rain',
-      '31 26 Met',
-      '30 26 Met',
-      '31 26 Met',
-    ),
+  const months = ['May', 'June', 'July', 'August', 'September', 'October'];
+  expect(gridRows(pages).map(({ month, result }) => `${month} ${result}`)).toEqual(
+    [
+      ...['31 26 Met', '30 26 Met', '24 19 Met', '31 26 Met', '30 26 Met', '31 26 Met'],
+      ...['26 26 Met', '30 26 Met', '31 26 Met', '31 26 Met', '30 26 Met', '10 26 Missed'],
+    ].map((result, index) => `${months[index % 6]} 2026 ${result}`),
   );
-  expect(text).toContain(months('26 26 Met', '30 26 Met', '31 26 Met', '31 26 Met', '30 26 Met', '10 26 Missed'));
-  expect(text).toContain('25.07.2026 Yard 620 m Exercise yard Heavy rain');
-  expect(text).not.toMatch(/30\.04\.2026|01\.11\.2026/);
+  expect(text).toContain('July 2026: 26 less 7 yard days for heavy rain');
+  expect(text).toContain('25–31 July · Yard · Heavy rain');
+  expect(text).not.toMatch(/April|November/);
 });
 
 test('9. Offline logging', async ({ farmer, tablet }) => {

@@ -66,6 +66,15 @@ async function tour(farmer, t, check) {
   await visit('location form', tap(/^Yard/), farmer.field(t('location.area')));
   await visit('timeline', tab('tab.timeline'), farmer.button(/^Heifers, /));
   await visitDialog('month picker', tap(new RegExp(`${t('timeline.choose')}$`)));
+  await farmer.tap(t('select.start'));
+  await farmer.tap(/^Heifers, 05/);
+  await visit('selected days', tap(/^Heifers, 09/));
+  for (const step of ['more', 'log', 'change', 'exempt'])
+    await visitDialog(`selection: ${step}`, tap(t(`select.${step}`)));
+  await farmer.tap(t('common.done'));
+  await visit('entry', tap(/^Heifers, 05/), farmer.button(t('timeline.addEntry')));
+  await farmer.tap(t('common.back'));
+  await visit('calendar', () => farmer.choose('Dairy cows'));
   await visit('settings', tab('tab.settings'), farmer.text(t('sync.off')));
   await visitDialog('join', tap(t('sync.enter')));
   await farmer.tap(t('sync.create'));
@@ -83,6 +92,7 @@ async function tour(farmer, t, check) {
   await visit('delete all', tap(t('erase.title')), farmer.dialog());
   await farmer.field(t('farm.name')).fill('Sonnenhof');
   await visit('onboarding', () => farmer.answer(t('erase.title')), farmer.button(t('common.continue')));
+  await visit('first visit', () => farmer.page.goto(farmer.url), farmer.button(t('common.continue')));
 }
 
 /** Words that stick out of the screen or of a box around them, unless that box scrolls. */

@@ -1,6 +1,6 @@
 import { datesFrom } from '@/src/rules/calendar';
 
-import { printReport } from './support/printing';
+import { gridRows, printReport } from './support/printing';
 import { expect, test } from './support/test';
 
 test('a farm year, from a start in mid-July to the next June', async ({ farmer }) => {
@@ -105,12 +105,10 @@ test('a farm year, from a start in mid-July to the next June', async ({ farmer }
 
   await test.step('the inspector gets last summer, sheep included', async () => {
     await farmer.tap(/^Reports/);
+    await farmer.choose('Summer');
     await farmer.tap('Previous year');
     await farmer.sees('24/19');
-    const text = (await printReport(farmer)).pages.join(' ').replace(/\s+/g, ' ');
-    const months = [...text.matchAll(/[A-Z]\w+ 2027 (\d+) \S+ (Met|Missed|Not recorded)/g)].map(
-      ([, days, status]) => `${days} ${status}`,
-    );
+    const months = gridRows((await printReport(farmer)).pages).map(({ result }) => result.replace(/ \S+/, ''));
     expect(months).toEqual([
       ...['0 Not recorded', '0 Not recorded', '31 Met', '24 Met', '30 Met', '31 Met'],
       ...['0 Not recorded', '30 Met', '31 Met', '31 Met', '30 Met', '0 Missed'],

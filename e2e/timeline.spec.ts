@@ -1,4 +1,4 @@
-import { COWS, entry, everyDay, HEIFERS, IN_YARD } from '@/src/testing/fixtures';
+import { category, COWS, entry, everyDay, HEIFERS, IN_YARD } from '@/src/testing/fixtures';
 
 import { expect, test } from './support/test';
 
@@ -68,21 +68,85 @@ test('the picker reaches a past year, where an archived category shows in the mo
   await expect(farmer.button('Heifers, 03.09.2025: Pasture')).toBeVisible();
 });
 
-test('on a phone today is in view, and on a wide screen the whole month', async ({ farmer }) => {
-  await farmer.open('2027-07-20', {}, { path: '/timeline' });
-  await expect(cell(farmer, '20.07')).toBeInViewport({ ratio: 1 });
-  await expect(cell(farmer, '01.07')).not.toBeInViewport();
-  await expect(farmer.text(/^Dairy cows$/)).toBeInViewport();
-  await farmer.page.setViewportSize({ width: 1024, height: 768 });
-  for (const day of ['01.07', '31.07']) await expect(cell(farmer, day)).toBeInViewport({ ratio: 0.95 });
+const TWELVE = {
+  categories: Array.from({ length: 12 }, (_, index) => category(`c${index}`, `Herd ${index + 10}`)),
+  entries: everyDay('2027-05-01', '2027-05-31', { categoryId: 'c11' }),
+};
+
+for (const width of [320, 360, 768, 1024, 1920]) {
+  test(`the whole month is in view at ${width} px`, async ({ farmer }) => {
+    await farmer.page.setViewportSize({ width, height: 640 });
+    await farmer.open('2027-07-20', {}, { path: '/timeline' });
+    for (const day of ['01.07', '31.07']) await expect(cell(farmer, day)).toBeInViewport({ ratio: 0.99 });
+  });
+}
+
+test('month and dates stay in view over twelve categories, and coming back finds all as it was', async ({ farmer }) => {
+  await farmer.page.setViewportSize({ width: 360, height: 640 });
+  await farmer.open('2027-07-20', TWELVE, { premium: true, path: '/timeline?month=2027-05' });
+  const day = farmer.button(/^Herd 21, 21.05.2027/);
+  await day.scrollIntoViewIfNeeded();
+  await expect(farmer.button(/^Herd 10, 21.05.2027/)).not.toBeInViewport();
+  for (const name of [/^Fr 21.05.2027/, /^May 2027/]) await expect(farmer.button(name)).toBeInViewport();
+  const before = await day.boundingBox();
+
+  await day.click();
+  await farmer.seesScreen('Edit entry');
+  for (const control of [farmer.text('Fr 21.05.2027').first(), farmer.field('Date'), farmer.button('Delete entry')])
+    await expect(control).toBeInViewport();
+  await farmer.tap('Back');
+  await expect.poll(() => day.boundingBox()).toEqual(before);
+
+  await day.click();
+  await expect(farmer.page).toHaveURL(/entry/);
+  await farmer.reload();
+  await farmer.field('Note').fill('Late');
+  await farmer.tap('Save');
+  await seesMonth(farmer, 'May 2027');
+});
+
+test('a card shows its chip, a mouse reaches all twelve, and one category is a calendar of thumb-sized days', async ({
+  farmer,
+}) => {
+  await farmer.page.setViewportSize({ width: 360, height: 640 });
+  await farmer.open('2027-07-20', TWELVE, { premium: true });
+  await farmer.card('Herd 21').click();
+  await expect(farmer.role('radio', 'Herd 21')).toBeInViewport({ ratio: 0.9 });
+  const [first, eighth] = await Promise.all(
+    ['01', '08'].map((day) => farmer.button(new RegExp(`^Herd 21, ${day}.07`)).boundingBox()),
+  );
+  expect(Math.min(first.width, first.height)).toBeGreaterThanOrEqual(44);
+  expect(eighth.x).toBe(first.x);
+  await expect(async () => {
+    await farmer.tap('Earlier categories');
+    await expect(farmer.role('radio', 'All')).toBeInViewport({ ratio: 0.9, timeout: 300 });
+  }).toPass({ intervals: [0] });
+});
+
+test('a form steps to the next day, and a day takes a second entry', async ({ farmer }) => {
+  await farmer.open('2027-07-20', { entries: everyDay('2027-07-10', '2027-07-11') }, { path: '/timeline' });
+  await cell(farmer, '10.07').click();
+  await farmer.tap('Next day');
+  await expect(farmer.field('Date')).toHaveValue('2027-07-11');
+  await farmer.tap('Add entry');
+  await farmer.choose('Yard');
+  await farmer.tap('Save');
+  await expect(cell(farmer, '11.07')).toHaveAccessibleName(/Pasture and exercise yard$/);
+});
+
+test('the arrow keys reach every day', async ({ farmer }) => {
+  await farmer.open('2027-07-31', { categories: [COWS, HEIFERS] }, { path: '/timeline' });
+  await cell(farmer, '01.07').focus();
+  for (const key of [...Array(30).fill('ArrowRight'), 'ArrowDown']) await farmer.page.keyboard.press(key);
+  await expect(farmer.button(/^Heifers, 31.07/)).toBeFocused();
+  await farmer.page.keyboard.press('Enter');
+  await expect(farmer.field('Date')).toHaveValue('2027-07-31');
 });
 
 test.describe('by touch', () => {
   test.use({ hasTouch: true, isMobile: true });
 
-  test("a swipe on the header or past the grid's edge turns the month, and one inside it scrolls", async ({
-    farmer,
-  }) => {
+  test('a swipe on the header or the grid turns the month', async ({ farmer }) => {
     await farmer.open('2027-07-20', {}, { path: '/timeline' });
     const session = await farmer.page.context().newCDPSession(farmer.page);
     async function swipe(over, from, to) {
@@ -95,18 +159,11 @@ test.describe('by touch', () => {
       await touch('touchEnd');
       await farmer.page.waitForTimeout(300);
     }
-    await swipe(cell(farmer, '20.07'), 220, 340);
-    await seesMonth(farmer, 'July 2027');
-    await expect(cell(farmer, '20.07')).not.toBeInViewport();
-
     await swipe(farmer.button(/Choose month$/), 150, 300);
     await seesMonth(farmer, 'June 2027');
-    await expect(cell(farmer, '01.06')).toBeInViewport();
-    await swipe(cell(farmer, '01.06'), 220, 340);
+    await swipe(cell(farmer, '01.06'), 120, 340);
     await seesMonth(farmer, 'May 2027');
-    await cell(farmer, '31.05').scrollIntoViewIfNeeded();
-    await farmer.page.waitForTimeout(300);
-    await swipe(cell(farmer, '31.05'), 340, 220);
+    await swipe(cell(farmer, '31.05'), 340, 120);
     await seesMonth(farmer, 'June 2027');
     await expect(farmer.dialog()).toHaveCount(0);
   });

@@ -147,7 +147,7 @@ test('the report is printed on A4 and handed to the share sheet, and a failure i
   expect(printToFileAsync).toHaveBeenCalledWith(expect.objectContaining({ width: 595, height: 842 }));
   const [uri, options] = shareAsync.mock.calls[1];
   expect([uri.split('/').pop(), options.mimeType]).toEqual([
-    'Outing-journal-Sonnenhof-Summer-2027.pdf',
+    'Outing-journal-Sonnenhof-July-2026-July-2027.pdf',
     'application/pdf',
   ]);
   expect(Buffer.from(await new File(uri).bytes()).toString()).toContain('July 2027');

@@ -24,3 +24,9 @@ export async function printReport(farmer, label = 'Generate PDF') {
   const { text: pages } = await extractText(document);
   return { name, pdf, pages, size: (await document.getPage(1)).view.slice(2).map(Math.round) };
 }
+
+/** The rows of the English grids: "July 2026", the days' letters, and "24 19 Met". */
+export const gridRows = (pages) =>
+  [...pages.join('\n').matchAll(/^([A-Z]\w+ \d{4}) ((?:[A-Z?·–] )*)(\d+ (?:\d+|–) [A-Z][a-z ]+)$/gm)].map(
+    ([, month, letters, result]) => ({ month, letters: letters.replaceAll(' ', ''), result }),
+  );

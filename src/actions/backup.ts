@@ -1,12 +1,11 @@
 import { backupOf, type FarmRecords } from '@/src/backup/backupFormat';
 import { checkBackup } from '@/src/backup/checkBackup';
 import { packBackup } from '@/src/backup/packBackup';
-import { BackupRefused, refuse, type RefusalCause } from '@/src/backup/refusal';
+import { BackupRefused, refuse } from '@/src/backup/refusal';
+import { refusalText } from '@/src/backup/refusalText';
 import { unpackBackup } from '@/src/backup/unpackBackup';
 import { ask } from '@/src/feedback/questions';
 import { currentTranslator } from '@/src/i18n/language';
-import { groupedNumber, joinPhrases } from '@/src/i18n/phrases';
-import type { Translate } from '@/src/i18n/translate';
 import { preferences } from '@/src/preferences/preferences';
 import { journal } from '@/src/records/deviceJournal';
 import { LIMITS } from '@/src/rules/limits';
@@ -26,21 +25,6 @@ export async function exportAllData(onProgress: OnProgress): Promise<void> {
     journal.platform.now(),
   );
   await files.shareZip(`pasture-backup-${readToday()}`, await packBackup(t, backup, onProgress));
-}
-
-function refusalText(t: Translate, why: RefusalCause): string {
-  if (why.cause === 'version') return t('refusal.version', { version: why.version });
-  if ('list' in why) {
-    const record = joinPhrases(
-      t(`refusal.record.${why.list}`, { position: why.position }),
-      why.name && `(${why.name})`,
-    );
-    return t(`refusal.${why.cause}`, { record, field: why.field });
-  }
-  return t(`refusal.${why.cause}`, {
-    megabytes: LIMITS.backupBytes / 1e6,
-    records: groupedNumber(LIMITS.backupRecords),
-  });
 }
 
 /** Null if the user cancels, or has been told why the file is refused. */

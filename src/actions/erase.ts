@@ -7,8 +7,11 @@ import { reminders } from '@/src/reminders/deviceReminders';
 import { files } from '@/src/shell/files';
 import { syncClient } from '@/src/sync/deviceSync';
 
+import { resetTimeline } from './timeline';
+
 export async function eraseThisDevice(): Promise<void> {
   hideToast();
+  resetTimeline();
   await journal.erase();
   await Promise.all([syncClient.vault.clear(), reminders?.clear(), resetPreferences()]);
   files.forgetCopies();

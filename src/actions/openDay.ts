@@ -13,6 +13,7 @@ import type { Entry } from '@/src/rules/records';
 import { readToday } from '@/src/shell/clock';
 
 import { currentRoster } from './change';
+import { timelineView } from './timeline';
 
 export const entriesOn = (categoryId: string, date: CalendarDate): Entry[] =>
   entriesOfCategory(journal.snapshot, categoryId, monthOf(date))
@@ -21,8 +22,14 @@ export const entriesOn = (categoryId: string, date: CalendarDate): Entry[] =>
 
 export const openExemption = (id: string): void => router.push({ pathname: '/timeline/exemption', params: { id } });
 
-export const openEntry = (category: string, date: CalendarDate, id?: string): void =>
-  router.push({ pathname: '/timeline/entry', params: { category, date, ...(id && { id }) } });
+/** The filter goes along, so that a reload on the entry finds the way back. */
+export function openEntry(category: string, date: CalendarDate, id?: string): void {
+  const { categoryId: filter } = timelineView.getState();
+  router.push({
+    pathname: '/timeline/entry',
+    params: { category, date, ...(id && { id }), ...(filter && { filter }) },
+  });
+}
 
 /** A Timeline cell leads to its entry or a prefilled form, or to a list if the day has several records. */
 export async function openDay(category: ShownCategory, date: CalendarDate): Promise<void> {

@@ -8,6 +8,8 @@ import { queries } from '@/src/shell/queries';
 
 import { useSnapshot } from './useRecords';
 
+const PRICE_RETRY_MS = 2000;
+
 const billing = createLocalBilling(journal.platform.storage);
 
 /** Asks the store on start and foreground. While it cannot be reached, nothing changes. */
@@ -32,10 +34,22 @@ interface Shop {
 }
 
 export function useShop(): Shop {
-  const price = useQuery({ queryKey: ['price'], queryFn: () => billing.getPrice(), retry: false }, queries);
+  const price = useQuery(
+    {
+      queryKey: ['price'],
+      queryFn: () => billing.getPrice(),
+      retry: false,
+      refetchInterval: ({ state }) => state.data === undefined && PRICE_RETRY_MS,
+    },
+    queries,
+  );
   const order = useMutation(
     {
-      mutationFn: (what: 'purchase' | 'restore') => billing[what](),
+      async mutationFn(what: 'purchase' | 'restore') {
+        // Nothing is bought while its price cannot be shown.
+        if (price.data === undefined) await price.refetch({ throwOnError: true });
+        return billing[what]();
+      },
       onSuccess: (active) => journal.run(noteStoreAnswer(active, true)).catch(reportFailedWrite),
     },
     queries,

@@ -1,17 +1,14 @@
 import { useState } from 'react';
 
-import { reportFailedFile } from '@/src/feedback/failures';
-import { periodTitle } from '@/src/i18n/phrases';
-import { reportOn, type CategoryReport } from '@/src/reports/report';
-import { reportHtml } from '@/src/reports/reportHtml';
+import { printReport } from '@/src/actions/print';
+import { entriesOfCategory } from '@/src/records/figures';
+import { reportOn, type Report } from '@/src/reports/report';
 import { monthOf } from '@/src/rules/calendar';
-import { halfYearOf, monthsOfPeriod, type Period } from '@/src/rules/periods';
-import { readToday } from '@/src/shell/clock';
-import { files } from '@/src/shell/files';
-import { safeFileName } from '@/src/shell/filesApi';
+import { latestPeriod, monthsOfPeriod, type Period } from '@/src/rules/periods';
 
 import { useAction } from './useAction';
-import { useFarm, useRoster, useSnapshotWith } from './useRecords';
+import { useRoster, useSnapshotWith } from './useRecords';
+import { useWaitingStays, type WaitingStay } from './useStays';
 import { useToday } from './useToday';
 import { useTranslate } from './useTranslate';
 
@@ -21,33 +18,38 @@ interface ReportState {
   categoryIds: string[];
   setCategoryIds: (ids: string[]) => void;
   /** Null while the period is being read. */
-  reports: CategoryReport[] | null;
+  report: Report | null;
+  /** The stays that have unconfirmed days in the report. */
+  waiting: WaitingStay[];
   print: () => void;
 }
 
 export function useReport(): ReportState {
   const t = useTranslate();
   const today = useToday();
-  const farm = useFarm();
-  const { categories, locations } = useRoster();
-  const [period, setPeriod] = useState(() => halfYearOf(monthOf(today)));
+  const { categories } = useRoster();
+  const [period, setPeriod] = useState(() => latestPeriod('recent', today));
   const [chosen, setCategoryIds] = useState<string[] | null>(null);
-  const months = monthsOfPeriod(period);
+  const months = monthsOfPeriod(period, today);
   const snapshot = useSnapshotWith(months);
 
-  const all = snapshot && categories.map((category) => reportOn(snapshot, category, months, today));
   // The sheep sold in October are still inspected in February.
-  const hadOutings = new Set(all?.filter((report) => report.entries.length > 0).map(({ category }) => category.id));
+  const hadOutings = (id: string): boolean =>
+    !!snapshot && months.some((month) => entriesOfCategory(snapshot, id, month).length > 0);
   const categoryIds =
-    chosen ?? categories.filter(({ id, archived }) => !archived || hadOutings.has(id)).map(({ id }) => id);
-  const reports = all && all.filter(({ category }) => categoryIds.includes(category.id));
+    chosen ?? categories.filter(({ id, archived }) => !archived || hadOutings(id)).map(({ id }) => id);
+  const reported = categories.filter(({ id }) => categoryIds.includes(id));
+  const waiting = (useWaitingStays(today) ?? []).filter(
+    ({ category, days }) => categoryIds.includes(category.id) && days.some((day) => months.includes(monthOf(day))),
+  );
 
-  const print = useAction(async () => {
-    if (!reports) return;
-    const name = safeFileName(`${t('report.heading')} ${farm.name} ${periodTitle(t, period)}`);
-    await files
-      .sharePdf(name, reportHtml(t, { farm, period, today: readToday(), reports, locations }))
-      .catch(reportFailedFile);
-  });
-  return { period, setPeriod, categoryIds, setCategoryIds, reports, print };
+  return {
+    period,
+    setPeriod,
+    categoryIds,
+    setCategoryIds,
+    report: snapshot && reportOn(t, snapshot, reported, period, today),
+    waiting,
+    print: useAction(() => printReport(period, categoryIds, waiting)),
+  };
 }

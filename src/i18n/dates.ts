@@ -34,9 +34,13 @@ const FULL_WEEKDAYS: Record<Language, string> = {
   rm: 'glindesdi mardi mesemna gievgia venderdi sonda dumengia',
 };
 
+/** As it stands after a day's number. */
+export const plainMonthName = (language: Language, month: Month): string =>
+  MONTHS[language].split(' ')[monthNumber(month) - 1];
+
 /** With a capital, for a title or the start of a line. */
 export function monthName(language: Language, month: Month): string {
-  const name = MONTHS[language].split(' ')[monthNumber(month) - 1];
+  const name = plainMonthName(language, month);
   return name[0].toUpperCase() + name.slice(1);
 }
 

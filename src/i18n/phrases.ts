@@ -2,7 +2,7 @@ import { monthOf, shortDate, type CalendarDate, type Month } from '@/src/rules/c
 import { owesEveryDay, seasonOf } from '@/src/rules/minimums';
 import { hasMinimum, type DayMark, type MonthStatus } from '@/src/rules/monthStatus';
 import type { SpanPlan } from '@/src/rules/outings';
-import { periodYears, type Period } from '@/src/rules/periods';
+import { monthsOfPeriod, periodYears, type Period } from '@/src/rules/periods';
 import {
   REASONS,
   type Category,
@@ -14,6 +14,7 @@ import {
 } from '@/src/rules/records';
 import type { TrackedExemption } from '@/src/rules/tracking';
 
+import { monthsTitle } from './dates';
 import type { Translate } from './translate';
 
 // Wording that the Dashboard, the Timeline and the report share.
@@ -108,5 +109,7 @@ export const labelList = (records: readonly { label: string }[]): string =>
 export const categoryFacts = (t: Translate, { species, headCount }: Category): string =>
   joinFacts(t(`species.${species}`), headCount !== null && t('category.animals', { count: headCount }));
 
-export const periodTitle = (t: Translate, period: Period): string =>
-  `${t(`season.${period.span}`)} ${periodYears(period)}`;
+export const periodTitle = (t: Translate, period: Period, today: CalendarDate): string =>
+  period.span === 'recent'
+    ? monthsTitle(t.language, monthsOfPeriod(period, today))
+    : `${t(`season.${period.span}`)} ${periodYears(period)}`;

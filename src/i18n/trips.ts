@@ -1,6 +1,6 @@
 import type { Leg } from '@/src/rules/dayPlan';
 import { contradicts } from '@/src/rules/outings';
-import type { Location, Reason } from '@/src/rules/records';
+import { KINDS, type Kind, type Location, type Reason } from '@/src/rules/records';
 
 import { joinFacts } from './phrases';
 import type { Translate } from './translate';
@@ -25,3 +25,6 @@ export const reasonOptions = (t: Translate, reasons: readonly Reason[]): { value
   { value: null, label: t('reason.none') },
   ...reasons.map((value) => ({ value, label: t(`reason.${value}`) })),
 ];
+
+export const kindOptions = (t: Translate): { value: Kind; label: string }[] =>
+  KINDS.map((value) => ({ value, label: t(`kind.${value}`) }));

@@ -1,32 +1,185 @@
+import { monthTitle, plainMonthName } from '@/src/i18n/dates';
+import {
+  exemptionDays,
+  groupedNumber,
+  joinFacts,
+  loweredText,
+  markText,
+  periodTitle,
+  programmeText,
+  schemeText,
+  timesText,
+} from '@/src/i18n/phrases';
+import type { Translate } from '@/src/i18n/translate';
+import { placeText } from '@/src/i18n/trips';
 import { entriesOfCategory, figuresIn } from '@/src/records/figures';
-import type { ShownCategory } from '@/src/records/roster';
+import { byId, rosterOf, type ShownCategory, type ShownLocation } from '@/src/records/roster';
 import type { Snapshot } from '@/src/records/snapshot';
-import { dateIn, lastDayOf, type CalendarDate, type Month } from '@/src/rules/calendar';
+import {
+  dateIn,
+  dayNumber,
+  lastDayOf,
+  runsOf,
+  shortDate,
+  yearOf,
+  type CalendarDate,
+  type Month,
+} from '@/src/rules/calendar';
 import { overlaps } from '@/src/rules/exemptions';
-import type { MonthStatus } from '@/src/rules/monthStatus';
+import type { DayMark, MonthStatus } from '@/src/rules/monthStatus';
+import { byDateAndTime } from '@/src/rules/outings';
+import { monthsOfPeriod, type Period } from '@/src/rules/periods';
 import type { Entry } from '@/src/rules/records';
-import type { TrackedExemption } from '@/src/rules/tracking';
+
+// The journal in words. The preview and the PDF both draw this, so they cannot differ.
 
 export interface CategoryReport {
-  category: ShownCategory;
-  months: MonthStatus[];
-  exemptions: TrackedExemption[];
-  /** In no particular order. */
-  entries: Entry[];
+  id: string;
+  name: string;
+  facts: string;
+  /** One letter for each day. */
+  months: { title: string; letters: string[]; figures: MonthStatus }[];
+  /** The exemptions, and what lowered a minimum. */
+  remarks: string[];
+  log: { year: number; text: string }[];
 }
 
-/** A category's months, which must have been read. */
+export interface Report {
+  farm: string;
+  period: string;
+  facts: string;
+  legend: string;
+  locations: string;
+  categories: CategoryReport[];
+}
+
+/** In the order of the catalogue's `report.letters`. */
+const LETTERED: DayMark[] = [
+  'pasture',
+  'exercise_yard',
+  'both',
+  'heavy_rain',
+  'dry_period',
+  'exempt',
+  'not_on_farm',
+  'unconfirmed',
+  'none',
+];
+
+/** "1, 3, 5–9" */
+const daysText = (dates: CalendarDate[]): string =>
+  runsOf(dates)
+    .map(({ first, last }) => (first === last ? dayNumber(first) : `${dayNumber(first)}–${dayNumber(last)}`))
+    .join(', ');
+
+/** A month's equal entries are one line. */
+function logOf(
+  t: Translate,
+  month: Month,
+  entries: readonly Entry[],
+  locations: ReadonlyMap<string, ShownLocation>,
+): CategoryReport['log'] {
+  const groups = new Map<string, Entry[]>();
+  for (const entry of [...entries].sort(byDateAndTime)) {
+    const key = [
+      entry.kind,
+      entry.reason,
+      entry.start,
+      entry.end,
+      entry.locationId.length,
+      entry.locationId,
+      entry.note,
+    ].join();
+    const group = groups.get(key);
+    if (group) group.push(entry);
+    else groups.set(key, [entry]);
+  }
+  return [...groups.values()].map((equal) => ({
+    year: yearOf(month),
+    text: joinFacts(
+      `${daysText(equal.map(({ date }) => date))} ${plainMonthName(t.language, month)}`,
+      placeText(t, locations.get(equal[0].locationId), equal[0]),
+      timesText(equal[0]),
+      equal[0].reason && t(`reason.${equal[0].reason}`),
+      equal[0].note,
+    ),
+  }));
+}
+
+function remarksOf(t: Translate, category: ShownCategory, months: readonly MonthStatus[]): string[] {
+  const span = { first: dateIn(months[0].month, 1), last: lastDayOf(months[months.length - 1].month) };
+  return [
+    ...new Set(months.map((figures) => programmeText(t, category, figures))),
+    ...category.exemptions
+      .filter((exemption) => overlaps(exemption, span))
+      .map((exemption) =>
+        joinFacts(`${t(`ground.${exemption.reason}`)}: ${exemptionDays(t, exemption)}`, exemption.note),
+      ),
+    ...months.map(
+      (figures) => loweredText(t, figures) && `${monthTitle(t.language, figures.month)}: ${loweredText(t, figures)}`,
+    ),
+  ].filter(Boolean);
+}
+
+/** The species, and the minimum of each year if they differ. */
+function factsOf(t: Translate, { species }: ShownCategory, months: readonly MonthStatus[]): string {
+  const schemes = [...new Map(months.map(({ month, scheme }) => [yearOf(month), schemeText(t, scheme, species)]))];
+  const alike = schemes.every(([, text]) => text === schemes[0][1]);
+  return joinFacts(
+    t(`species.${species}`),
+    ...(alike ? [schemes[0][1]] : schemes.map(([year, text]) => `${year}: ${text}`)),
+  );
+}
+
+/** The period's months must have been read. */
 export function reportOn(
+  t: Translate,
   snapshot: Snapshot,
-  category: ShownCategory,
-  months: readonly Month[],
+  categories: readonly ShownCategory[],
+  period: Period,
   today: CalendarDate,
-): CategoryReport {
-  const span = { first: dateIn(months[0], 1), last: lastDayOf(months[months.length - 1]) };
+): Report {
+  const months = monthsOfPeriod(period, today);
+  const { name = '', region = 'valley', number } = snapshot.head.farm ?? {};
+  const places = rosterOf(snapshot, t('herd.recoveredName')).locations;
+  const locations = byId(places);
+  const letters = [...t('report.letters')];
+  const letterOf = (mark: DayMark, date: CalendarDate): string =>
+    mark === 'none' && date > today ? ' ' : letters[LETTERED.indexOf(mark)];
+  const used = new Set(
+    categories.flatMap(({ id }) =>
+      months.flatMap((month) => entriesOfCategory(snapshot, id, month).map(({ locationId }) => locationId)),
+    ),
+  );
+
   return {
-    category,
-    months: months.map((month) => figuresIn(snapshot, category, month, today)),
-    exemptions: category.exemptions.filter((exemption) => overlaps(exemption, span)),
-    entries: months.flatMap((month) => entriesOfCategory(snapshot, category.id, month)),
+    farm: name,
+    period: periodTitle(t, period, today),
+    facts: joinFacts(
+      number && `${t('farm.number')} ${number}`,
+      periodTitle(t, period, today),
+      t(`region.${region}`),
+      t('report.printed', { date: shortDate(today) }),
+    ),
+    legend: LETTERED.map((mark, index) => `${letters[index]}\u00a0=\u00a0${markText(t, mark)}`).join('; '),
+    locations: places
+      .filter(({ id }) => used.has(id))
+      .map(({ label, type, altitudeM }) => `${label} (${t(`locationType.${type}`)}, ${groupedNumber(altitudeM)} m)`)
+      .join('; '),
+    categories: categories.map((category) => {
+      const all = months.map((month) => figuresIn(snapshot, category, month, today));
+      return {
+        id: category.id,
+        name: category.label,
+        facts: factsOf(t, category, all),
+        months: all.map((figures) => ({
+          title: monthTitle(t.language, figures.month),
+          letters: figures.marks.map((mark, index) => letterOf(mark, dateIn(figures.month, index + 1))),
+          figures,
+        })),
+        remarks: remarksOf(t, category, all),
+        log: months.flatMap((month) => logOf(t, month, entriesOfCategory(snapshot, category.id, month), locations)),
+      };
+    }),
   };
 }

@@ -1,115 +1,113 @@
 import escapeHtml from 'escape-html';
 
-import { monthTitle } from '@/src/i18n/dates';
-import { categoryFacts, groupedNumber, joinFacts, loweredText, periodTitle, timesText } from '@/src/i18n/phrases';
+import { joinFacts } from '@/src/i18n/phrases';
 import type { Translate } from '@/src/i18n/translate';
-import { byId, type ShownLocation } from '@/src/records/roster';
-import { shortDate, type CalendarDate } from '@/src/rules/calendar';
 import { hasMinimum } from '@/src/rules/monthStatus';
-import { byDateAndTime } from '@/src/rules/outings';
-import type { Period } from '@/src/rules/periods';
-import type { Farm } from '@/src/rules/records';
 
-import type { CategoryReport } from './report';
+import type { CategoryReport, Report } from './report';
 
-export interface Printout {
-  farm: Pick<Farm, 'name' | 'region'>;
-  period: Period;
-  today: CalendarDate;
-  reports: CategoryReport[];
-  locations: readonly ShownLocation[];
-}
+// WebKit repeats no table head and counts no pages. So the journal is made of blocks that are lower than a page,
+// never break, and each name farm and category.
 
 const STYLE = `
 @page { size: A4; margin: 15mm; @bottom-right { content: counter(page) " / " counter(pages); font: 8pt sans-serif } }
-body { margin: 0; font: 9pt/1.35 Helvetica, Arial, sans-serif; color: #000; background: #fff; overflow-wrap: anywhere }
-h1 { margin: 0 0 2mm; font-size: 17pt }
-h2 { margin: 7mm 0 0; font-size: 13pt; break-after: avoid }
-p { margin: 1mm 0 }
-table { width: 100%; margin-top: 4mm; border-collapse: collapse; table-layout: fixed }
-tr, .months { break-inside: avoid; page-break-inside: avoid }
-th, td { padding: 0.9mm 2mm 0.9mm 0; border-bottom: 0.2mm solid #999; text-align: left; vertical-align: top }
-th { border-bottom-color: #000; font-size: 8pt }
-th[colspan] { border: 0; font-size: 10.5pt }`;
+body { margin: 0; font: 8pt/1.3 Helvetica, Arial, sans-serif; color: #000; background: #fff; overflow-wrap: anywhere }
+h1 { margin: 0 0 1mm; font-size: 15pt }
+h2 { margin: 0; padding: 4mm 0 1mm; font-size: 10pt }
+h2 span { font-size: 8pt; font-weight: normal }
+p { margin: 0; padding: 0.2mm 0; white-space: pre-wrap }
+header p { padding: 0.5mm 0 }
+section { display: inline-block; width: 100%; vertical-align: top; break-inside: avoid; page-break-inside: avoid }
+table { width: 100%; margin-bottom: 1mm; border-collapse: collapse; table-layout: fixed }
+.grid th, .grid td { padding: 0.3mm 0; border: 0.15mm solid #777; font-size: 7pt; text-align: center }
+.grid th { font-size: 6pt }
+.grid .words { padding: 0.3mm 0.7mm; text-align: left }
+.grid .warning { font-weight: bold }
+.lines td { padding: 0.5mm 3mm 0 0; border-top: 0.15mm solid #777; vertical-align: top }
+.lines p { padding-left: 3mm; text-indent: -3mm }`;
+
+const DAYS = Array.from({ length: 31 }, (_, index) => index + 1);
+const LETTERS_PER_LINE = 56;
+const LINES_PER_COLUMN = 20;
 
 /** All text passes through here, so a name or note can never become markup. */
-const tag = (name: string, text: string | number): string => `<${name}>${escapeHtml(String(text))}</${name}>`;
+const tag = (name: string, text: string | number, kind = ''): string =>
+  `<${name}${kind && ` class="${kind}"`}>${escapeHtml(String(text))}</${name}>`;
 
-/** The title is part of the head, so that it stands on every page that the table reaches. */
-function table(
-  kind: string,
-  title: string,
-  columns: [heading: string, percent: number][],
-  rows: (string | number)[][],
-): string {
-  return `<table class="${kind}"><colgroup>${columns.map(([, percent]) => `<col style="width:${percent}%">`).join('')}</colgroup>
-<thead><tr><th colspan="${columns.length}">${escapeHtml(title)}</th></tr><tr>${columns.map(([heading]) => tag('th', heading)).join('')}</tr></thead>
-<tbody>${rows.map((cells) => `<tr>${cells.map((cell) => tag('td', cell)).join('')}</tr>`).join('\n')}</tbody></table>`;
+const block = (title: string, about: string, body: string): string =>
+  `<section><h2>${escapeHtml(title)} ${tag('span', about)}</h2>${body}</section>`;
+
+const heightOf = (text: string): number =>
+  text.split('\n').reduce((sum, line) => sum + Math.max(1, Math.ceil(line.length / LETTERS_PER_LINE)), 0);
+
+/** Cuts a list into runs that are each at most so many lines high. */
+function stacked(items: readonly string[], most: number): string[][] {
+  const stacks: string[][] = [];
+  let height = Infinity;
+  for (const item of items) {
+    const own = heightOf(item);
+    if (height + own > most) {
+      stacks.push([]);
+      height = 0;
+    }
+    stacks[stacks.length - 1].push(item);
+    height += own;
+  }
+  return stacks;
 }
 
-function monthTable(t: Translate, { category, months }: CategoryReport): string {
-  return table(
-    'months',
-    joinFacts(category.label, categoryFacts(t, category)),
-    [
-      [t('common.month'), 17],
-      [t('report.days'), 8],
-      [t('report.required'), 10],
-      [t('report.status'), 17],
-      [t('report.reason'), 48],
-    ],
-    months.map((figures) => [
-      monthTitle(t.language, figures.month),
-      figures.achieved,
-      hasMinimum(figures) ? figures.required : '–',
-      t(`status.${figures.status}`),
-      loweredText(t, figures),
-    ]),
-  );
+function twoColumns(lines: readonly string[]): string {
+  const half = Math.ceil(lines.reduce((sum, line) => sum + heightOf(line), 0) / 2);
+  const [left = []] = stacked(lines, half);
+  const column = (some: readonly string[]): string => `<td>${some.map((line) => tag('p', line)).join('')}</td>`;
+  return `<table class="lines"><tr>${column(left)}${column(lines.slice(left.length))}</tr></table>`;
 }
 
-function logTable(t: Translate, { category, entries }: CategoryReport, { farm, locations }: Printout): string {
-  if (entries.length === 0) return tag('p', `${category.label}: ${t('timeline.empty')}`);
-  const locationOf = byId(locations);
-  return table(
-    'log',
-    joinFacts(category.label, farm.name),
-    [
-      [t('entry.date'), 11],
-      [t('entry.location'), 18],
-      [t('report.altitude'), 9],
-      [t('entry.kind'), 14],
-      [t('report.times'), 12],
-      [t('report.reason'), 13],
-      [t('form.note'), 23],
-    ],
-    [...entries].sort(byDateAndTime).map((entry) => {
-      const location = locationOf.get(entry.locationId);
-      const altitude = location ? `${groupedNumber(location.altitudeM)} m` : '';
-      return [
-        shortDate(entry.date),
-        location?.label ?? '',
-        altitude,
-        t(`kind.${entry.kind}`),
-        timesText(entry),
-        entry.reason ? t(`reason.${entry.reason}`) : '',
-        entry.note ?? '',
-      ];
-    }),
+function grid(t: Translate, { months }: CategoryReport): string {
+  const widths = [13.5, ...DAYS.map(() => 1.9), 5.6, 7.5, 14.5];
+  const head = [
+    tag('th', t('common.month'), 'words'),
+    ...[...DAYS, t('report.days'), t('report.required')].map((text) => tag('th', text)),
+    tag('th', t('report.status'), 'words'),
+  ];
+  const rows = months.map(({ title, letters, figures }) => [
+    tag('td', title, 'words'),
+    ...DAYS.map((day) => tag('td', letters[day - 1] ?? '')),
+    tag('td', figures.achieved),
+    tag('td', hasMinimum(figures) ? figures.required : '–'),
+    tag('td', t(`status.${figures.status}`), figures.status === 'missed' ? 'words warning' : 'words'),
+  ]);
+  return `<table class="grid"><colgroup>${widths.map((percent) => `<col style="width:${percent}%">`).join('')}</colgroup>
+${[head, ...rows].map((cells) => `<tr>${cells.join('')}</tr>`).join('\n')}</table>`;
+}
+
+function gridBlocks(t: Translate, title: string, category: CategoryReport): string[] {
+  const [first, ...more] = stacked(category.remarks, 2 * LINES_PER_COLUMN).map(twoColumns);
+  return [
+    block(title, category.facts, grid(t, category) + (first ?? '')),
+    ...more.map((lines) => block(title, t('exemption.list'), lines)),
+  ];
+}
+
+function logBlocks(t: Translate, title: string, { log }: CategoryReport): string[] {
+  if (log.length === 0) return [block(title, t('report.log'), tag('p', t('timeline.empty')))];
+  return [...new Set(log.map(({ year }) => year))].flatMap((year) =>
+    stacked(
+      log.filter((line) => line.year === year).map(({ text }) => text),
+      2 * LINES_PER_COLUMN,
+    ).map((lines) => block(title, `${t('report.log')} ${year}`, twoColumns(lines))),
   );
 }
 
 /** The same page for expo-print and for a browser's print dialog. It loads nothing. */
-export function reportHtml(t: Translate, printout: Printout): string {
-  const { farm, period, today, reports } = printout;
-  const title = `${t('report.heading')}: ${farm.name}`;
+export function reportHtml(t: Translate, { farm, facts, legend, locations, categories }: Report): string {
+  const title = `${t('report.heading')}: ${farm}`;
+  const head = [facts, t('report.basis'), legend, locations && `${t('location.list')}: ${locations}`].filter(Boolean);
+  const blocks = [gridBlocks, logBlocks].flatMap((draw) =>
+    categories.flatMap((category) => draw(t, joinFacts(farm, category.name), category)),
+  );
   return `<!doctype html><html lang="${t.language}"><head><meta charset="utf-8">${tag('title', title)}<style>${STYLE}</style></head><body>
-${tag('h1', title)}
-${tag('p', joinFacts(periodTitle(t, period), t(`region.${farm.region}`), t('report.printed', { date: shortDate(today) })))}
-${tag('p', t('report.basis'))}
-${tag('h2', t('report.months'))}
-${reports.map((report) => monthTable(t, report)).join('\n')}
-${tag('h2', t('report.log'))}
-${reports.map((report) => logTable(t, report, printout)).join('\n')}
+<header>${tag('h1', title)}${head.map((line) => tag('p', line)).join('')}</header>
+${blocks.join('\n')}
 </body></html>`;
 }

@@ -108,3 +108,19 @@ export const isTime = (text: string): boolean => /^([01]\d|2[0-3]):[0-5]\d$/.tes
 
 /** 17.07.2027, in every language. */
 export const shortDate = (date: CalendarDate): string => `${date.slice(8)}.${date.slice(5, 7)}.${date.slice(0, 4)}`;
+
+/** Sorted dates, as spans of days that follow each other. */
+export function runsOf(dates: readonly CalendarDate[]): DateSpan[] {
+  const runs: DateSpan[] = [];
+  for (const date of dates) {
+    const run = runs.at(-1);
+    const follows =
+      run &&
+      (monthOf(run.last) === monthOf(date)
+        ? dayNumber(date) - dayNumber(run.last) <= 1
+        : addDays(run.last, 1) === date);
+    if (follows) run.last = date;
+    else runs.push({ first: date, last: date });
+  }
+  return runs;
+}

@@ -76,7 +76,7 @@ function spanProblems(
 }
 
 /** The kind follows the location until the user picks one. At a place of type "other" it follows the season, if there is just one. */
-function kindFor(location: Location | undefined, region: Region, { first, last }: DateSpan): Kind | null {
+export function kindFor(location: Location | undefined, region: Region, { first, last }: DateSpan): Kind | null {
   const kinds = monthsFrom(monthOf(first), monthOf(last)).map((month) =>
     kindAt(location?.type ?? 'other', seasonOf(region, month) === 'summer'),
   );

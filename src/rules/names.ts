@@ -1,5 +1,14 @@
-/** Upper then lower case folds ß with ss, and both Greek sigmas. */
-export const nameKey = (name: string): string => name.trim().normalize('NFKC').toUpperCase().toLowerCase();
+/** Upper then lower case folds ß with ss, and both Greek sigmas. Keyboards differ in their apostrophes, quotes and dashes. */
+export const nameKey = (name: string): string =>
+  name
+    .replace(/[’‘ʼ`´]/g, "'")
+    .replace(/[“”„«»]/g, '"')
+    .replace(/[\u2010-\u2015]/g, '-')
+    .normalize('NFKC')
+    .replace(/\s+/g, ' ')
+    .trim()
+    .toUpperCase()
+    .toLowerCase();
 
 export const sameName = (one: string, other: string): boolean => nameKey(one) === nameKey(other);
 

@@ -9,7 +9,7 @@ export interface SeasonChart {
   comparison: { now: number; before: number } | null;
 }
 
-const seasonAround = (today: CalendarDate): Month[] => monthsOfPeriod(halfYearOf(monthOf(today)));
+const seasonAround = (today: CalendarDate): Month[] => monthsOfPeriod(halfYearOf(today), today);
 
 export const chartMonths = (today: CalendarDate): Month[] => [
   ...seasonAround(today).map((month) => addMonths(month, -12)),

@@ -10,6 +10,7 @@ import { LinkButton } from '@/components/LinkButton';
 import { ProgressLine } from '@/components/ProgressLine';
 import { StatusTag } from '@/components/StatusTag';
 import { offerToEndStay } from '@/src/actions/stays';
+import { openTimeline } from '@/src/actions/timeline';
 import { useAction } from '@/src/hooks/useAction';
 import { useFigures, useTetherDeadline } from '@/src/hooks/useFigures';
 import { useRoster } from '@/src/hooks/useRecords';
@@ -46,7 +47,7 @@ export function CategoryCard({ category }: { category: ShownCategory }): ReactEl
       <Tappable
         summary={`${category.label}: ${verdictText(t, figures)}, ${daysLeft}`}
         hint={joinFacts(state.text, advice, why, tether)}
-        onPress={() => router.navigate({ pathname: '/timeline', params: { month, category: category.id } })}
+        onPress={() => openTimeline(month, category.id)}
         className="py-1.5 active:opacity-60"
       >
         <Box className="flex-row flex-wrap items-center gap-x-2">

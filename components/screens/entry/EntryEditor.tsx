@@ -27,8 +27,8 @@ interface Props {
   onDone: () => void;
   onBack?: () => void;
   /** What the screen puts above the fields, and beside the title. */
-  lead?: (state: EntryFormState) => ReactNode;
-  aside?: (state: EntryFormState) => ReactNode;
+  lead?: (state: EntryFormState, entry?: Entry) => ReactNode;
+  aside?: (state: EntryFormState, entry?: Entry) => ReactNode;
 }
 
 export function EntryEditor({ values, entry, onUnsaved, onDone, onBack, lead, aside }: Props): ReactElement {
@@ -64,14 +64,14 @@ export function EntryEditor({ values, entry, onUnsaved, onDone, onBack, lead, as
       title={t(entry ? 'entry.edit' : 'entry.new')}
       context={plan.dates.length === 0 ? ' ' : first === last ? day() : spanText(t, plan.span)}
       onBack={onBack}
-      aside={aside?.(state)}
+      aside={aside?.(state, entry)}
       footer={
         <SaveFooter invalid={Object.keys(errors).length > 0} onSave={state.save}>
           {entry && <Button look="caution" label={t('entry.delete')} onPress={state.remove} />}
         </SaveFooter>
       }
     >
-      {lead?.(state)}
+      {lead?.(state, entry)}
       {entry && days}
       {trip}
       {!entry && days}

@@ -6,10 +6,9 @@ import type { EntryFormState } from '@/src/hooks/useEntryForm';
 import { useFormField } from '@/src/hooks/useFormField';
 import { useRoster } from '@/src/hooks/useRecords';
 import { useTranslate } from '@/src/hooks/useTranslate';
-import { reasonOptions } from '@/src/i18n/trips';
+import { kindOptions, reasonOptions } from '@/src/i18n/trips';
 import type { EntryInput } from '@/src/rules/entryForm';
 import { reasonsOffered } from '@/src/rules/outings';
-import { KINDS } from '@/src/rules/records';
 
 interface Props {
   state: EntryFormState;
@@ -69,12 +68,7 @@ export function TripFields({ state, opened, single, onAdd }: Props): ReactElemen
         {...locationId}
         onChange={chooseLocation}
       />
-      <OneChoice
-        label={t('entry.kind')}
-        options={KINDS.map((value) => ({ value, label: t(`kind.${value}`) }))}
-        {...kind}
-        value={state.plan.kind}
-      />
+      <OneChoice label={t('entry.kind')} options={kindOptions(t)} {...kind} value={state.plan.kind} />
       {needingReason.length > 0 && (
         <OneChoice
           label={t('entry.reason')}

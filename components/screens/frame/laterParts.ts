@@ -1,5 +1,5 @@
 export { SeasonCharts } from '../dashboard/SeasonCharts';
-export { EntryScreen } from '../entry/EntryScreen';
+export { CatchUpScreen, EntryScreen } from '../entry/EntryScreen';
 export { LogScreen } from '../entry/LogScreen';
 export { CategoryScreen, LocationScreen } from '../herd/EditorScreens';
 export { CategoriesScreen } from '../herd/CategoriesScreen';

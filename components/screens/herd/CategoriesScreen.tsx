@@ -16,10 +16,10 @@ import type { Species } from '@/src/rules/records';
 
 import { HerdList } from './HerdList';
 
-const SPECIES_ICONS: Record<Species, IconName> = {
+const SPECIES_ICONS: Record<Species, IconName | 'goat'> = {
   cattle: 'cow',
   sheep: 'sheep',
-  goats: 'paw',
+  goats: 'goat',
   horses: 'horse',
   pigs: 'pig',
   poultry: 'bird',

@@ -1,77 +1,76 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { AppText } from '@/components/AppText';
-import { Button } from '@/components/Button';
-import { Group } from '@/components/Group';
-import { ListRow } from '@/components/ListRow';
+import { Box } from '@/components/base/Box';
+import { Words } from '@/components/base/Words';
 import { Section } from '@/components/Section';
 import { StatusTag } from '@/components/StatusTag';
-import { ValueRow } from '@/components/ValueRow';
-import { useRoster } from '@/src/hooks/useRecords';
+import { useAfterPaint } from '@/src/hooks/useAfterPaint';
 import { useTranslate } from '@/src/hooks/useTranslate';
-import { monthTitle } from '@/src/i18n/dates';
-import { countText, joinFacts, loweredText, timesText } from '@/src/i18n/phrases';
-import { byId } from '@/src/records/roster';
-import type { CategoryReport } from '@/src/reports/report';
-import { shortDate } from '@/src/rules/calendar';
-import { byDateAndTime } from '@/src/rules/outings';
+import { countText } from '@/src/i18n/phrases';
+import type { CategoryReport, Report } from '@/src/reports/report';
 
-const LOG_PAGE = 25;
+const LETTERS = 'font-mono text-[13px] leading-[18px] tracking-[1px] ios:font-[Menlo]';
+const RULER = '1   5    10   15   20   25   30';
 
-function DayLog({ reports }: { reports: CategoryReport[] }): ReactElement {
-  const t = useTranslate();
-  const roster = useRoster();
-  const [shown, setShown] = useState(LOG_PAGE);
-  const categories = byId(roster.categories);
-  const locations = byId(roster.locations);
-  const entries = reports.flatMap((report) => report.entries).sort(byDateAndTime);
+function Months({ months, name, facts, remarks }: CategoryReport): ReactElement {
   return (
-    <Section label={t('report.log')}>
-      {entries.length === 0 && <AppText tone="secondary">{t('timeline.empty')}</AppText>}
-      {entries.slice(0, shown).map((entry) => (
-        <ListRow
-          key={entry.id}
-          title={joinFacts(shortDate(entry.date), categories.get(entry.categoryId)?.label)}
-          detail={joinFacts(
-            locations.get(entry.locationId)?.label,
-            t(`kind.${entry.kind}`),
-            timesText(entry),
-            entry.reason && t(`reason.${entry.reason}`),
-            entry.note,
-          )}
-        />
-      ))}
-      {entries.length > shown && (
-        <Button
-          look="outline"
-          label={t('report.more', { left: entries.length - shown })}
-          onPress={() => setShown(2 * shown)}
-        />
-      )}
+    <Section label={name}>
+      <AppText tone="secondary">{facts}</AppText>
+      <Box aria-hidden>
+        <Words fixed className={`${LETTERS} text-secondary`}>
+          {RULER}
+        </Words>
+      </Box>
+      <Box>
+        {months.map(({ title, letters, figures }) => (
+          <Box key={title} className="border-t border-rule py-1">
+            <Box className="flex-row flex-wrap items-center gap-x-2">
+              <AppText className="grow">{title}</AppText>
+              <AppText face="title">{countText(figures)}</AppText>
+              <StatusTag status={figures.status} />
+            </Box>
+            <Words fixed className={`${LETTERS} text-ink`}>
+              {letters.join('')}
+            </Words>
+          </Box>
+        ))}
+      </Box>
+      {remarks.length > 0 && <AppText size="small">{remarks.join('\n')}</AppText>}
     </Section>
   );
 }
 
-export function ReportPreview({ reports }: { reports: CategoryReport[] }): ReactElement {
+function DayLog({ name, log }: CategoryReport): ReactElement {
   const t = useTranslate();
   return (
     <>
-      {reports.map(({ category, months }) => (
-        <Section key={category.id} label={category.label}>
-          <Group>
-            {months.map((figures) => (
-              <ValueRow
-                key={figures.month}
-                label={joinFacts(monthTitle(t.language, figures.month), loweredText(t, figures))}
-                value={countText(figures)}
-              >
-                <StatusTag status={figures.status} />
-              </ValueRow>
-            ))}
-          </Group>
-        </Section>
+      {log.length === 0 && <AppText tone="secondary">{`${name}: ${t('timeline.empty')}`}</AppText>}
+      {[...new Set(log.map(({ year }) => year))].map((year) => (
+        <Box key={year}>
+          <AppText face="title">{`${name} · ${year}`}</AppText>
+          <AppText size="small">{log.flatMap((line) => (line.year === year ? line.text : [])).join('\n')}</AppText>
+        </Box>
       ))}
-      <DayLog reports={reports} />
+    </>
+  );
+}
+
+/** What the PDF will say. All but the first category come a frame later. */
+export function ReportPreview({ report: { facts, legend, locations, categories } }: { report: Report }): ReactElement {
+  const t = useTranslate();
+  const whole = useAfterPaint(true, false);
+  return (
+    <>
+      <AppText size="small" tone="secondary">
+        {[facts, legend, locations].filter(Boolean).join('\n')}
+      </AppText>
+      {categories.slice(0, whole ? undefined : 1).map((category) => (
+        <Months key={category.id} {...category} />
+      ))}
+      <Section label={t('report.log')}>
+        {whole && categories.map((category) => <DayLog key={category.id} {...category} />)}
+      </Section>
     </>
   );
 }

@@ -2,14 +2,20 @@ import type { ReactElement } from 'react';
 
 import { Button } from '@/components/Button';
 import { ManyChoices, OneChoice } from '@/components/Choices';
+import { LinkButton } from '@/components/LinkButton';
+import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import { YearField } from '@/components/YearField';
 import { goBack } from '@/src/actions/leave';
+import { waitingText } from '@/src/actions/print';
+import { confirmThroughToday } from '@/src/actions/stays';
+import { useAction } from '@/src/hooks/useAction';
 import { usePremium, useRoster } from '@/src/hooks/useRecords';
 import { useReport } from '@/src/hooks/useReport';
+import { useToday } from '@/src/hooks/useToday';
 import { useTranslate } from '@/src/hooks/useTranslate';
 import { periodTitle } from '@/src/i18n/phrases';
-import { PERIODS, periodYears } from '@/src/rules/periods';
+import { latestPeriod, PERIODS, periodYears } from '@/src/rules/periods';
 
 import { Paywall } from './PaywallScreen';
 import { ReportPreview } from './ReportPreview';
@@ -17,23 +23,37 @@ import { ReportPreview } from './ReportPreview';
 function Reports(): ReactElement {
   const t = useTranslate();
   const { categories } = useRoster();
-  const { period, setPeriod, categoryIds, setCategoryIds, reports, print } = useReport();
+  const { period, setPeriod, categoryIds, setCategoryIds, report, waiting, print } = useReport();
+  const today = useToday();
+  const confirm = useAction(() => confirmThroughToday(waiting.map(({ stay }) => stay)));
   return (
     <Screen
       title={t('report.title')}
-      context={periodTitle(t, period)}
+      context={periodTitle(t, period, today)}
       onBack={goBack}
       footer={
-        <Button icon="file-document-outline" label={t('report.generate')} disabled={!reports?.length} onPress={print} />
+        <Button
+          icon="file-document-outline"
+          label={t('report.generate')}
+          disabled={!report?.categories.length}
+          onPress={print}
+        />
       }
     >
       <OneChoice
         label={t('report.period')}
         options={PERIODS.map((value) => ({ value, label: t(`season.${value}`) }))}
         value={period.span}
-        onChange={(span) => setPeriod({ ...period, span })}
+        onChange={(span) => setPeriod(latestPeriod(span, today))}
       />
-      <YearField value={period.year} text={periodYears(period)} onChange={(year) => setPeriod({ ...period, year })} />
+      {period.span !== 'recent' && (
+        <YearField
+          latest={latestPeriod(period.span, today).year}
+          value={period.year}
+          text={periodYears(period)}
+          onChange={(year) => setPeriod({ ...period, year })}
+        />
+      )}
       <ManyChoices
         label={t('category.list')}
         error={categoryIds.length === 0 ? t('problem.categoryMissing') : undefined}
@@ -41,7 +61,12 @@ function Reports(): ReactElement {
         value={categoryIds}
         onChange={setCategoryIds}
       />
-      {reports && reports.length > 0 && <ReportPreview reports={reports} />}
+      {waiting.length > 0 && (
+        <Notice problem text={waitingText(waiting)}>
+          <LinkButton label={t('stay.confirm')} onPress={confirm} />
+        </Notice>
+      )}
+      {report && report.categories.length > 0 && <ReportPreview report={report} />}
     </Screen>
   );
 }

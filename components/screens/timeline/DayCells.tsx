@@ -1,22 +1,28 @@
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+
+import { Box } from '@/components/base/Box';
+import { Tappable } from '@/components/base/Tappable';
 
 import type { DayCellsProps } from './dayCellsProps';
 
 /** The targets that lie over a row's marks. */
-export function DayCells({ cells }: DayCellsProps): ReactElement {
+export function DayCells({ cells, onPress }: DayCellsProps): ReactElement {
   return (
-    <View className="absolute inset-0 flex-row">
-      {cells.map(({ name, disabled, onPress }, index) => (
-        <Pressable
-          key={index}
-          role="button"
-          aria-label={name}
-          disabled={disabled}
-          onPress={onPress}
-          className="flex-1 rounded-tile border-ink active:border"
-        />
-      ))}
-    </View>
+    <Box className="absolute inset-0 flex-row">
+      {cells.map(({ name, disabled, selected }, index) =>
+        name ? (
+          <Tappable
+            key={index}
+            label={name}
+            on={selected}
+            disabled={disabled}
+            onPress={() => onPress(index)}
+            className={`flex-1 border-ink active:border ${selected ? 'border-b-2 bg-picked' : ''}`}
+          />
+        ) : (
+          <Box key={index} className="flex-1" />
+        ),
+      )}
+    </Box>
   );
 }

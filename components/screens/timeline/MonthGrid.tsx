@@ -1,115 +1,132 @@
-import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { ScrollView, useWindowDimensions, View, type NativeScrollEvent } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { ReactElement } from 'react';
 
-import { LAYOUT } from '@/constants/theme';
-import { dayNumber, daysInMonth, monthOf, type CalendarDate, type Month } from '@/src/rules/calendar';
+import { AppText } from '@/components/AppText';
+import { Box } from '@/components/base/Box';
+import { Words } from '@/components/base/Words';
+import { DayMarks } from '@/components/DayMarks';
+import { Dot } from '@/components/Dot';
+import { StatusTag } from '@/components/StatusTag';
+import { useToday } from '@/src/hooks/useToday';
+import { useTranslate } from '@/src/hooks/useTranslate';
+import { weekdayNames } from '@/src/i18n/dates';
+import { countText, joinFacts, loweredText, programmeText } from '@/src/i18n/phrases';
+import { dateIn, datesOfMonth, daysInMonth, shortDate, weekdayOf, type Month } from '@/src/rules/calendar';
+import { hasMinimum } from '@/src/rules/monthStatus';
 
-import type { CategoryMonth } from './categoryMonth';
-import { DayHeadings, HEADINGS_HEIGHT } from './DayHeadings';
-import { DayRow } from './DayRow';
-import { RowTitle } from './RowTitle';
-import { monthSwipe } from './swipe';
+import { cellsOfRow, pressCell, pressHeading, type MonthRow } from './cells';
+import { DayCells } from './DayCells';
 
-const CELL = { scrolling: 32, narrowest: 24 };
-const USUAL_ROW_HEIGHT = 57;
-// A browser keeps the directions in which the days can still scroll, and hands the others to the swipe.
-const BROWSER_SCROLLS = { start: 'web:touch-pan-right', between: 'web:touch-pan-x', end: 'web:touch-pan-left' };
+const SATURDAY = 5;
+/** Below this width of a day, two digits do not fit, and the numbers take turns on two lines. */
+const ROOMY = 22;
 
 interface Props {
   month: Month;
-  rows: CategoryMonth[];
-  today: CalendarDate;
-  onTurn: (by: number) => void;
+  rows: MonthRow[];
+  width: number;
 }
 
-function useColumns(days: number): { names: number; visible: number; cell: number; overflow: number } {
-  const { left, right } = useSafeAreaInsets();
-  const width = Math.min(useWindowDimensions().width - left - right, LAYOUT.wideWidth) - 2 * LAYOUT.pagePadding;
-  const names = Math.round(Math.min(200, width * 0.44));
-  const visible = width - names;
-  const fits = visible / 31 >= CELL.narrowest;
-  return {
-    names,
-    visible,
-    cell: fits ? visible / days : CELL.scrolling,
-    overflow: fits ? 0 : CELL.scrolling * days - visible,
-  };
+/** Pale columns for the weekends, by which the eye finds a day. */
+function Weekends({ month, width }: Omit<Props, 'rows'>): ReactElement[] {
+  const days = daysInMonth(month);
+  const first = weekdayOf(dateIn(month, 1));
+  return [0, 1, 2, 3, 4, 5].map((week) => {
+    const saturday = SATURDAY - first + 7 * week;
+    const [from, to] = [saturday, saturday + 2].map((index) => (Math.max(0, Math.min(days, index)) * width) / days);
+    return <Box key={week} className="absolute bottom-0 top-0 bg-fill" style={{ left: from, width: to - from }} />;
+  });
 }
 
-/** Names stay on the left while the days scroll. Each row of days takes its name's height, which wraps. */
-export function MonthGrid({ month, rows, today, onTurn }: Props): ReactElement {
-  const { names, visible, cell, overflow } = useColumns(daysInMonth(month));
-  const [heights, setHeights] = useState<ReadonlyMap<string, number>>(new Map());
-  const [edge, setEdge] = useState<'start' | 'end' | null>('start');
-  const scroller = useRef<ScrollView>(null);
-  const todayIndex = monthOf(today) === month ? dayNumber(today) - 1 : null;
-
-  // Today stands near the right edge, because the days to check lie before it.
-  const opensAt = Math.max(0, Math.min(overflow, ((todayIndex ?? 0) + 2) * cell - visible));
-  const showOpening = (): void => scroller.current?.scrollTo({ x: opensAt, animated: false });
-  useEffect(showOpening, [month, opensAt]);
-
-  const follow = ({ contentOffset: { x } }: NativeScrollEvent): void =>
-    setEdge(x <= 1 ? 'start' : x >= overflow - 1 ? 'end' : null);
-  const back = overflow === 0 || edge === 'start';
-  const forward = overflow === 0 || edge === 'end';
-  const scrolling = Gesture.Native();
-  const browserPans = `web:touch-pan-y ${overflow === 0 ? '' : BROWSER_SCROLLS[edge ?? 'between']}`;
-
+/** Of a fixed size, like the cells. Each opens the day sheet. */
+export function DayHeadings({ month, rows, width }: Props): ReactElement {
+  const t = useTranslate();
+  const today = useToday();
+  const dates = datesOfMonth(month);
+  const pitch = width / dates.length;
+  const weekdays = weekdayNames(t.language);
+  const first = weekdayOf(dates[0]);
+  const selecting = rows.some(({ selected }) => selected);
+  const cells = dates.map((date, index) => ({
+    name: `${weekdays[(first + index) % 7]} ${shortDate(date)}${selecting ? '' : `: ${t('day.title')}`}`,
+    disabled: !selecting && date > today,
+  }));
+  const categories = rows.map(({ category }) => category);
   return (
-    <View className="flex-row">
-      <View className="border-r border-rule" style={{ width: names, paddingTop: HEADINGS_HEIGHT }}>
-        {rows.map(({ category, figures }) => (
-          <View
-            key={category.id}
-            onLayout={({ nativeEvent: { layout } }) =>
-              layout.height > 0 && setHeights((known) => new Map(known).set(category.id, layout.height))
-            }
-          >
-            <RowTitle category={category} figures={figures} />
-          </View>
-        ))}
-      </View>
-      <GestureDetector gesture={scrolling} touchAction="auto">
-        <ScrollView
-          ref={scroller}
-          horizontal
-          bounces={false}
-          scrollEventThrottle={32}
-          onContentSizeChange={showOpening}
-          onScroll={({ nativeEvent }) => follow(nativeEvent)}
-        >
-          <GestureDetector
-            gesture={monthSwipe(onTurn, { back, forward }).simultaneousWithExternalGesture(scrolling)}
-            touchAction="auto"
-          >
-            <View collapsable={false}>
-              <View className={browserPans}>
-                {todayIndex !== null && (
-                  <View
-                    className="absolute bottom-0 top-0 rounded-tile bg-fill"
-                    style={{ left: todayIndex * cell, width: cell }}
-                  />
-                )}
-                <DayHeadings month={month} todayIndex={todayIndex} cell={cell} />
-                {rows.map(({ category, figures: { marks } }) => (
-                  <DayRow
-                    key={category.id}
-                    category={category}
-                    month={month}
-                    marks={marks}
-                    today={today}
-                    cell={cell}
-                    height={heights.get(category.id) ?? USUAL_ROW_HEIGHT}
-                  />
-                ))}
-              </View>
-            </View>
-          </GestureDetector>
-        </ScrollView>
-      </GestureDetector>
-    </View>
+    <Box className="h-[36px]">
+      <Weekends month={month} width={width} />
+      <Box aria-hidden className="absolute inset-0">
+        {dates.map((date, index) => {
+          const roomy = pitch >= ROOMY;
+          const room = roomy ? pitch : 18;
+          const look =
+            date === today ? 'overflow-hidden rounded-tile bg-ink font-title text-page' : 'font-book text-secondary';
+          return (
+            <Words
+              key={index}
+              fixed
+              className={`absolute text-center leading-[18px] ${roomy ? 'text-[12px]' : 'text-[11px]'} ${roomy || index % 2 === 0 ? 'top-0' : 'bottom-0'} ${look}`}
+              style={{ left: (index + 0.5) * pitch - room / 2, width: room }}
+            >
+              {roomy ? `${weekdays[(first + index) % 7]}\n${index + 1}` : index + 1}
+            </Words>
+          );
+        })}
+      </Box>
+      <DayCells cells={cells} onPress={(index) => pressHeading(categories, dates[index])} />
+    </Box>
+  );
+}
+
+export function RowTitle({ category, figures }: MonthRow): ReactElement {
+  const t = useTranslate();
+  const why = joinFacts(loweredText(t, figures), programmeText(t, category, figures));
+  return (
+    <>
+      <Box className="flex-row flex-wrap items-center gap-x-2">
+        <Dot colour={category.colour} />
+        <AppText face="title" className="shrink grow basis-[5rem]">
+          {category.label}
+        </AppText>
+        {(hasMinimum(figures) || figures.achieved > 0) && <AppText face="title">{countText(figures)}</AppText>}
+        <StatusTag status={figures.status} />
+      </Box>
+      {!!why && (
+        <AppText size="small" tone="secondary">
+          {why}
+        </AppText>
+      )}
+    </>
+  );
+}
+
+function GridRow({ width, ...row }: MonthRow & { width: number }): ReactElement {
+  const t = useTranslate();
+  const today = useToday();
+  const { marks, month } = row.figures;
+  const pitch = width / marks.length;
+  const elapsed = datesOfMonth(month).filter((date) => date <= today).length;
+  return (
+    <Box className="border-t border-rule pt-1.5">
+      <RowTitle {...row} />
+      <Box className="h-[36px] justify-center">
+        <DayMarks marks={marks} elapsed={elapsed} pitch={pitch} size={Math.min(18, pitch - 1.75)} />
+        <DayCells
+          cells={cellsOfRow(t, row, today)}
+          onPress={(index) => pressCell(row.category, dateIn(month, index + 1))}
+        />
+      </Box>
+    </Box>
+  );
+}
+
+/** The whole month at any width, with each name above its row. */
+export function MonthGrid({ month, rows, width }: Props): ReactElement {
+  return (
+    <Box>
+      <Weekends month={month} width={width} />
+      {rows.map((row) => (
+        <GridRow key={row.category.id} {...row} width={width} />
+      ))}
+    </Box>
   );
 }

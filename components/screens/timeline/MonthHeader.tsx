@@ -1,8 +1,9 @@
 import { useState, type ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
 import { AppText } from '@/components/AppText';
+import { Tappable } from '@/components/base/Tappable';
 import { Button } from '@/components/Button';
 import { OneChoice } from '@/components/Choices';
 import { DialogFrame } from '@/components/DialogFrame';
@@ -21,13 +22,13 @@ function MonthPicker({ month, onClose }: { month: Month; onClose: (picked: Month
   const t = useTranslate();
   const today = useToday();
   const [year, setYear] = useState(yearOf(month));
-  const months = monthsOfPeriod({ year, span: 'year' }).map((value) => ({
+  const months = monthsOfPeriod({ year, span: 'year' }, today).map((value) => ({
     value,
     label: monthName(t.language, value),
   }));
   return (
     <DialogFrame title={t('timeline.choose')} onClose={() => onClose(null)}>
-      <YearField value={year} onChange={setYear} />
+      <YearField latest={yearOf(today)} value={year} onChange={setYear} />
       <OneChoice label={t('common.month')} options={months} value={month} onChange={onClose} />
       <Button label={t('dashboard.thisMonth')} onPress={() => onClose(monthOf(today))} />
       <Button look="outline" label={t('common.cancel')} onPress={() => onClose(null)} />
@@ -59,9 +60,8 @@ export function MonthHeader({ month, onTurn, onPick }: Props): ReactElement {
             label={t('timeline.previous')}
             onPress={unlessSwiping(() => onTurn(-1))}
           />
-          <Pressable
-            role="button"
-            aria-label={`${title}, ${t('timeline.choose')}`}
+          <Tappable
+            label={`${title}, ${t('timeline.choose')}`}
             onPress={unlessSwiping(() => setPicking(true))}
             className="min-h-target shrink flex-row items-center gap-1 px-1 active:opacity-60"
           >
@@ -69,7 +69,7 @@ export function MonthHeader({ month, onTurn, onPick }: Props): ReactElement {
               {title}
             </AppText>
             <Icon name="chevron-down" />
-          </Pressable>
+          </Tappable>
           <IconButton
             repeats
             icon="chevron-right"

@@ -1,7 +1,9 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { ScrollView } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useWindowDimensions, View } from 'react-native';
+import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
 
 import { AppText } from '@/components/AppText';
 import { Box } from '@/components/base/Box';
@@ -9,56 +11,48 @@ import { Button } from '@/components/Button';
 import { Chip } from '@/components/Chip';
 import { DayMarks } from '@/components/DayMarks';
 import { Screen } from '@/components/Screen';
-import { useFarm, useRoster, useSnapshotWith } from '@/src/hooks/useRecords';
+import { LAYOUT } from '@/constants/theme';
+import { select, stopSelecting, timelineView } from '@/src/actions/timeline';
+import { useFarm, useRoster } from '@/src/hooks/useRecords';
+import { useTimeline } from '@/src/hooks/useTimeline';
 import { useToday } from '@/src/hooks/useToday';
 import { useTranslate } from '@/src/hooks/useTranslate';
-import { figuresIn } from '@/src/records/figures';
-import { addMonths, isMonth, monthOf, type Month } from '@/src/rules/calendar';
-import { seasonOf } from '@/src/rules/minimums';
+import { markText, seasonText } from '@/src/i18n/phrases';
+import { entriesOfCategory, figuresIn } from '@/src/records/figures';
+import type { Snapshot } from '@/src/records/snapshot';
+import { addMonths, type CalendarDate, type Month } from '@/src/rules/calendar';
+import { hasMinimum, type DayMark } from '@/src/rules/monthStatus';
+import { NOTHING_SELECTED, selectedDays } from '@/src/rules/selection';
 
-import type { CategoryMonth } from './categoryMonth';
-import { MonthGrid } from './MonthGrid';
+import { CategoryFilter } from './CategoryFilter';
+import type { MonthRow } from './cells';
+import { MonthCalendar, MonthRemarks } from './MonthCalendar';
+import { DayHeadings, MonthGrid } from './MonthGrid';
 import { MonthHeader } from './MonthHeader';
+import { monthSwipe } from './swipe';
+import { SelectionBar } from '../selection/SelectionBar';
 
-const hasEntries = ({ figures }: CategoryMonth): boolean =>
-  figures.marks.some((mark) => mark !== 'none' && mark !== 'not_on_farm');
-
-function CategoryFilter({ rows, chosen }: { rows: CategoryMonth[]; chosen: string | undefined }): ReactElement {
-  const t = useTranslate();
-  const choose = (category: string | undefined): void => router.setParams({ category });
-  return (
-    <ScrollView horizontal className="grow-0">
-      <Box role="radiogroup" aria-label={t('timeline.filter')} className="flex-row gap-1.5">
-        <Chip
-          role="radio"
-          label={t('timeline.all')}
-          selected={chosen === undefined}
-          onPress={() => choose(undefined)}
-        />
-        {rows.map(({ category: { id, label, colour } }) => (
-          <Chip
-            key={id}
-            role="radio"
-            label={label}
-            colour={colour}
-            selected={id === chosen}
-            onPress={() => choose(id)}
-          />
-        ))}
-      </Box>
-    </ScrollView>
-  );
-}
+const LEGEND: DayMark[] = [
+  'pasture',
+  'exercise_yard',
+  'both',
+  'heavy_rain',
+  'exempt',
+  'not_on_farm',
+  'unconfirmed',
+  'none',
+];
+const NO_DAYS: ReadonlySet<CalendarDate> = new Set();
 
 function Legend(): ReactElement {
   const t = useTranslate();
   return (
     <Box className="flex-row flex-wrap gap-x-4 gap-y-1">
-      {(['pasture', 'exercise_yard', 'both', 'none'] as const).map((mark) => (
+      {LEGEND.map((mark) => (
         <Box key={mark} className="max-w-full flex-row items-center gap-1.5">
-          <DayMarks marks={[mark]} elapsed={1} pitch={16} size={16} />
-          <AppText tone="secondary" className="shrink">
-            {t(`kind.${mark}`)}
+          <DayMarks marks={[mark]} elapsed={1} pitch={14} size={14} />
+          <AppText size="small" tone="secondary" className="shrink">
+            {mark === 'heavy_rain' ? t('timeline.substitute') : markText(t, mark)}
           </AppText>
         </Box>
       ))}
@@ -66,43 +60,90 @@ function Legend(): ReactElement {
   );
 }
 
+const goTo = (month: Month): void => timelineView.setState({ month });
+
+function useGridWidth(): number {
+  const { left, right } = useSafeAreaInsets();
+  return Math.min(useWindowDimensions().width - left - right, LAYOUT.wideWidth) - 2 * LAYOUT.pagePadding;
+}
+
 export function TimelineScreen(): ReactElement {
   const t = useTranslate();
   const today = useToday();
   const { region } = useFarm();
-  const params = useLocalSearchParams<{ month?: string; category?: string }>();
-  const month = typeof params.month === 'string' && isMonth(params.month) ? params.month : monthOf(today);
   const { categories } = useRoster();
-  const snapshot = useSnapshotWith([month]);
-  const shownMonth = snapshot && month;
-  const all = snapshot
-    ? categories.map((category) => ({ category, figures: figuresIn(snapshot, category, month, today) }))
-    : [];
+  const width = useGridWidth();
+  const { wanted, shown, categoryId } = useTimeline();
+  const selection = useStore(timelineView, (view) => view.selection);
+  const days = selection && selectedDays(selection);
+  const month = shown?.month ?? wanted;
 
-  const rows = all.filter((row) => !row.category.archived || hasEntries(row) || row.category.id === params.category);
-  const chosen = rows.find(({ category }) => category.id === params.category);
-  const shown = chosen ? [chosen] : rows;
-  const goTo = (target: Month): void => router.setParams({ month: target });
-  const turn = (by: number): void => goTo(addMonths(month, by));
+  const entriesOf = ({ category }: MonthRow): ReturnType<typeof entriesOfCategory> =>
+    shown ? entriesOfCategory(shown.snapshot, category.id, month) : [];
+  const rowsIn = (snapshot: Snapshot): MonthRow[] =>
+    categories.map((category) => ({
+      category,
+      figures: figuresIn(snapshot, category, month, today),
+      selected: days && (days.get(category.id) ?? NO_DAYS),
+    }));
+  const rows = (shown ? rowsIn(shown.snapshot) : []).filter(
+    (row) =>
+      !row.category.archived || row.category.id === categoryId || hasMinimum(row.figures) || entriesOf(row).length > 0,
+  );
+  const chosen = rows.find(({ category }) => category.id === categoryId);
+  const turn = (by: number): void => goTo(addMonths(timelineView.getState().month ?? wanted, by));
 
   return (
     <GestureHandlerRootView>
-      <Screen wide title={t('tab.timeline')} context={t(`season.${seasonOf(region, month)}`)}>
-        <MonthHeader month={shownMonth ?? month} onTurn={turn} onPick={goTo} />
-        {rows.length > 1 && <CategoryFilter rows={rows} chosen={chosen?.category.id} />}
-        {shownMonth && shown.length > 0 && <MonthGrid month={shownMonth} rows={shown} today={today} onTurn={turn} />}
-        {shownMonth && !shown.some(hasEntries) && (
-          <AppText size="body" tone="secondary" className="text-center">
-            {t('timeline.empty')}
-          </AppText>
-        )}
-        {shownMonth && all.length === 0 && (
+      <Screen
+        wide
+        flush={!chosen && rows.length > 0}
+        title={t('tab.timeline')}
+        context={seasonText(t, region, month) || ' '}
+        aside={
+          rows.length > 0 && (
+            <Chip
+              label={t(selection ? 'common.done' : 'select.start')}
+              onPress={() => (selection ? stopSelecting() : select(NOTHING_SELECTED))}
+            />
+          )
+        }
+        pinned={
+          <>
+            <MonthHeader month={month} onTurn={turn} onPick={goTo} />
+            {rows.length > 0 && (
+              <CategoryFilter categories={rows.map(({ category }) => category)} chosen={chosen?.category.id ?? null} />
+            )}
+            {!chosen && rows.length > 0 && <DayHeadings month={month} rows={rows} width={width} />}
+          </>
+        }
+        footer={selection && days && <SelectionBar selection={selection} days={days} />}
+      >
+        <GestureDetector gesture={monthSwipe(turn)} touchAction="pan-y">
+          <View collapsable={false}>
+            {chosen ? (
+              <MonthCalendar row={chosen} width={width} />
+            ) : (
+              <MonthGrid month={month} rows={rows} width={width} />
+            )}
+          </View>
+        </GestureDetector>
+        {shown &&
+          (chosen ? [chosen] : rows).every(
+            (row) => entriesOf(row).length === 0 && row.figures.status !== 'unreadable',
+          ) && (
+            <AppText size="body" tone="secondary" className="text-center">
+              {t('timeline.empty')}
+            </AppText>
+          )}
+        {categories.length === 0 && (
           <Button
             label={t('category.addFirst')}
             onPress={() => router.navigate('/categories/edit', { withAnchor: true })}
           />
         )}
-        {shown.length > 0 && <Legend />}
+        {chosen && <MonthRemarks row={chosen} entries={entriesOf(chosen)} />}
+        {rows.length > 0 && <Legend />}
       </Screen>
     </GestureHandlerRootView>
   );

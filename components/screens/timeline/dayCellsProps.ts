@@ -1,3 +1,12 @@
+export interface DayCell {
+  /** An empty one is a gap. */
+  name: string;
+  disabled?: boolean;
+  /** Left out unless days are being selected. */
+  selected?: boolean;
+}
+
 export interface DayCellsProps {
-  cells: { name: string; disabled: boolean; onPress: () => void }[];
+  cells: DayCell[];
+  onPress: (index: number) => void;
 }
