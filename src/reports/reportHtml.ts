@@ -28,7 +28,8 @@ table { width: 100%; margin-bottom: 1mm; border-collapse: collapse; table-layout
 
 const DAYS = Array.from({ length: 31 }, (_, index) => index + 1);
 const LETTERS_PER_LINE = 56;
-const LINES_PER_COLUMN = 20;
+const LINES_PER_BLOCK = 44;
+const SPARE_LINES = 8;
 
 /** All text passes through here, so a name or note can never become markup. */
 const tag = (name: string, text: string | number, kind = ''): string =>
@@ -39,6 +40,8 @@ const block = (title: string, about: string, body: string): string =>
 
 const heightOf = (text: string): number =>
   text.split('\n').reduce((sum, line) => sum + Math.max(1, Math.ceil(line.length / LETTERS_PER_LINE)), 0);
+
+const totalHeight = (lines: readonly string[]): number => lines.reduce((sum, line) => sum + heightOf(line), 0);
 
 /** Cuts a list into runs that are each at most so many lines high. */
 function stacked(items: readonly string[], most: number): string[][] {
@@ -56,9 +59,14 @@ function stacked(items: readonly string[], most: number): string[][] {
   return stacks;
 }
 
+/** Blocks of about one size, so that no line is left over for a block of its own. */
+function blocksOf(lines: readonly string[]): string[][] {
+  const height = totalHeight(lines);
+  return stacked(lines, height / Math.ceil(height / LINES_PER_BLOCK) + SPARE_LINES);
+}
+
 function twoColumns(lines: readonly string[]): string {
-  const half = Math.ceil(lines.reduce((sum, line) => sum + heightOf(line), 0) / 2);
-  const [left = []] = stacked(lines, half);
+  const [left = []] = stacked(lines, Math.ceil(totalHeight(lines) / 2));
   const column = (some: readonly string[]): string => `<td>${some.map((line) => tag('p', line)).join('')}</td>`;
   return `<table class="lines"><tr>${column(left)}${column(lines.slice(left.length))}</tr></table>`;
 }
@@ -82,7 +90,7 @@ ${[head, ...rows].map((cells) => `<tr>${cells.join('')}</tr>`).join('\n')}</tabl
 }
 
 function gridBlocks(t: Translate, title: string, category: CategoryReport): string[] {
-  const [first, ...more] = stacked(category.remarks, 2 * LINES_PER_COLUMN).map(twoColumns);
+  const [first, ...more] = blocksOf(category.remarks).map(twoColumns);
   return [
     block(title, category.facts, grid(t, category) + (first ?? '')),
     ...more.map((lines) => block(title, t('exemption.list'), lines)),
@@ -92,10 +100,9 @@ function gridBlocks(t: Translate, title: string, category: CategoryReport): stri
 function logBlocks(t: Translate, title: string, { log }: CategoryReport): string[] {
   if (log.length === 0) return [block(title, t('report.log'), tag('p', t('timeline.empty')))];
   return [...new Set(log.map(({ year }) => year))].flatMap((year) =>
-    stacked(
-      log.filter((line) => line.year === year).map(({ text }) => text),
-      2 * LINES_PER_COLUMN,
-    ).map((lines) => block(title, `${t('report.log')} ${year}`, twoColumns(lines))),
+    blocksOf(log.filter((line) => line.year === year).map(({ text }) => text)).map((lines) =>
+      block(title, `${t('report.log')} ${year}`, twoColumns(lines)),
+    ),
   );
 }
 
