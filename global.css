@@ -2,10 +2,10 @@
 @tailwind components;
 @tailwind utilities;
 
-/* What React Native gives a View and a Text, for the plain elements in components/base. */
+/* What React Native gives a View and a Text, for the plain elements in components/base.
+   Neither is positioned: a browser gives each positioned element a layer, and paints hundreds of those slowly. */
 @layer components {
   .box {
-    position: relative;
     display: flex;
     flex-direction: column;
     flex-shrink: 0;
@@ -16,10 +16,15 @@
     text-align: left;
   }
   .words {
-    position: relative;
     min-width: 0;
     max-width: 100%;
     white-space: pre-wrap;
     overflow-wrap: break-word;
+  }
+  /* Laid out and painted only near the screen. */
+  .on-demand {
+    content-visibility: auto;
+    contain-intrinsic-block-size: auto 90px;
+    overflow-clip-margin: 12px;
   }
 }

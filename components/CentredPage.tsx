@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from './AppText';
 import { Box } from './base/Box';
 import { KeyboardRoom } from './base/KeyboardRoom';
+import { Scroller } from './base/Scroller';
 import { Icon } from './Icon';
 import type { IconName } from './iconSet';
 
@@ -21,10 +21,7 @@ export function CentredPage({ icon, title, text, children }: Props): ReactElemen
   return (
     <KeyboardRoom>
       <Box role="main" className="flex-1 bg-page" style={{ paddingTop: top, paddingBottom: bottom }}>
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerClassName="w-full max-w-[28rem] grow justify-center gap-4 self-center p-5"
-        >
+        <Scroller className="w-full max-w-[28rem] grow justify-center gap-4 self-center p-5">
           <Box className="items-center gap-2">
             <Box className="h-[72px] w-[72px] items-center justify-center rounded-full bg-ink">
               <Icon name={icon} size={40} tone="page" />
@@ -37,7 +34,7 @@ export function CentredPage({ icon, title, text, children }: Props): ReactElemen
             </AppText>
           </Box>
           {children}
-        </ScrollView>
+        </Scroller>
       </Box>
     </KeyboardRoom>
   );

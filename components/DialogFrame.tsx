@@ -1,5 +1,5 @@
 import { useId, useLayoutEffect, type ReactElement, type ReactNode } from 'react';
-import { Modal, ScrollView } from 'react-native';
+import { Modal } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { createStore } from 'zustand/vanilla';
@@ -9,6 +9,7 @@ import { SCRIM } from '@/constants/theme';
 import { AppText } from './AppText';
 import { Box } from './base/Box';
 import { KeyboardRoom } from './base/KeyboardRoom';
+import { Scroller } from './base/Scroller';
 import { TokenScope } from './TokenScope';
 
 interface Props {
@@ -60,12 +61,12 @@ export function DialogHost(): ReactElement | null {
                 key={id}
                 className={`w-full max-w-[420px] shrink overflow-hidden rounded-dialog border border-outline bg-page ${dialog === front ? '' : 'hidden'}`}
               >
-                <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-3 p-5">
+                <Scroller className="gap-3 p-5">
                   <AppText heading={2} size="title" face="title">
                     {dialog.title}
                   </AppText>
                   {dialog.children}
-                </ScrollView>
+                </Scroller>
               </Box>
             ))}
           </Box>

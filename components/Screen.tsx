@@ -1,6 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTranslate } from '@/src/hooks/useTranslate';
@@ -8,6 +7,7 @@ import { useTranslate } from '@/src/hooks/useTranslate';
 import { AppText } from './AppText';
 import { Box } from './base/Box';
 import { KeyboardRoom } from './base/KeyboardRoom';
+import { Scroller } from './base/Scroller';
 import { IconButton } from './IconButton';
 import { ToastBar } from './ToastBar';
 
@@ -47,10 +47,9 @@ export function Screen({
   const column = `w-full self-center px-page ${wide ? 'max-w-wide' : 'max-w-form'}`;
   return (
     <KeyboardRoom>
-      {/* A browser keeps other tabs' screens in the page, where the keyboard would reach them. */}
       <Box
         role="main"
-        className={`flex-1 bg-page ${focused ? '' : 'web:[content-visibility:hidden]'}`}
+        className="flex-1 bg-page"
         style={{ paddingTop: top, paddingLeft: left, paddingRight: right, paddingBottom: standalone ? bottom : 0 }}
       >
         <Box className="border-b border-rule">
@@ -70,12 +69,7 @@ export function Screen({
           </Box>
         </Box>
         {!!pinned && <Box className={`gap-1.5 pt-1.5 ${column}`}>{pinned}</Box>}
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerClassName={`gap-3 pb-8 ${flush ? '' : 'pt-page'} ${column}`}
-        >
-          {children}
-        </ScrollView>
+        <Scroller className={`gap-3 pb-8 ${flush ? '' : 'pt-page'} ${column}`}>{children}</Scroller>
         {focused && <ToastBar />}
         {!!footer && (
           <Box className="border-t border-rule">

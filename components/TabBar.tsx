@@ -1,5 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { LAYOUT } from '@/constants/theme';
 import { useAtRisk } from '@/src/hooks/useFigures';
@@ -30,11 +31,12 @@ function RiskBadge({ count }: { count: number }): ReactElement {
   );
 }
 
-export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+export function TabBar({ state, navigation }: Pick<BottomTabBarProps, 'state' | 'navigation'>): ReactElement {
+  const insets = useSafeAreaInsets();
   const t = useTranslate();
   const atRisk = useAtRisk(monthsAtStake(useToday())).length;
   return (
-    <Box role="navigation" className="border-t border-rule bg-page" style={{ paddingBottom: insets.bottom }}>
+    <Box role="navigation" className="relative border-t border-rule bg-page" style={{ paddingBottom: insets.bottom }}>
       <Box role="tablist" className="w-full max-w-[1000px] flex-row self-center" style={{ height: LAYOUT.tabBar }}>
         {state.routes.map((route, index) => {
           const { label, icon, active } = TABS[index];
@@ -60,7 +62,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
                   <Icon name="plus" size={28} tone="page" />
                 </Box>
               ) : (
-                <Box className="px-2">
+                <Box className="relative px-2">
                   <Icon name={selected ? active : icon} size={30} tone={selected ? 'ink' : 'hint'} />
                   {warns && <RiskBadge count={atRisk} />}
                 </Box>

@@ -20,7 +20,7 @@ export function TileFlow({ children }: { children: ReactNode }): ReactElement {
         children,
         (tile, index) =>
           index < inFirstFrame && (
-            <Box className="px-page" style={{ width: `${100 / columns}%` }}>
+            <Box className="on-demand px-page" style={{ width: `${100 / columns}%` }}>
               {tile}
             </Box>
           ),

@@ -16,7 +16,7 @@ interface Props {
 export function Toggle({ name, value, onChange }: Props): ReactElement {
   const { ink, outline, rule } = usePalette();
   return (
-    <Box className="min-h-target min-w-target items-center justify-center web:z-0">
+    <Box className="relative min-h-target min-w-target items-center justify-center web:z-0">
       <Switch
         aria-label={name}
         value={value}

@@ -148,6 +148,7 @@ for (const language of LANGUAGES) {
     test.use({ locale: `${language}-CH`, viewport: { width: 320, height: 640 } });
     test('no text is cut off at 320 px, nor at 200 % text size', async ({ farmer }) => {
       await tour(farmer, translator(language), async (name) => {
+        await farmer.page.addStyleTag({ content: '.on-demand { content-visibility: visible }' });
         for (const size of ['200%', '100%']) {
           await farmer.page.evaluate((fontSize) => (document.documentElement.style.fontSize = fontSize), size);
           await expect

@@ -29,6 +29,12 @@ export interface BoxProps extends Shared {
   'aria-valuenow'?: number;
 }
 
+export interface ScrollerProps {
+  /** Of what scrolls. */
+  className: string;
+  children: ReactNode;
+}
+
 export interface WordsProps extends Shared {
   /** An alert is spoken when it appears or changes. */
   role?: 'alert' | 'status';

@@ -58,7 +58,7 @@ export function useDaySheet(date: CalendarDate, only: readonly string[] | null):
       return { ...row, legs, ticked: choice?.ticked ?? true, earlierDays: days.filter((day) => day < date).length };
     }
     if (row.state !== 'open') return { ...row, legs: [], ticked: false, earlierDays: 0 };
-    const legs = choice?.legs ?? row.fills[fill];
+    const legs = choice?.legs ?? row.legsFor(fill);
     const ticked = choice?.ticked ?? (row.expected && (!only || only.includes(row.category.id)));
     return { ...row, legs, ticked: ticked && legs.length > 0, earlierDays: 0 };
   };

@@ -1,23 +1,20 @@
 import { useShallow } from 'zustand/react/shallow';
 
-import { entriesOfCategory, figuresIn, isIncomplete } from '@/src/records/figures';
+import { figuresIn } from '@/src/records/figures';
 import type { ShownCategory } from '@/src/records/roster';
 import { holdsMonths, liveEntries } from '@/src/records/snapshot';
 import { lastEntryOf, usageOf } from '@/src/records/usage';
 import type { CalendarDate, Month } from '@/src/rules/calendar';
-import { monthStatus, type MonthStatus } from '@/src/rules/monthStatus';
+import type { MonthStatus } from '@/src/rules/monthStatus';
 import { tetherDeadline, tetherMonths } from '@/src/rules/tether';
 
-import { useFarm, useMonthsRead, useRoster, useSnapshot } from './useRecords';
+import { useMonthsRead, useRoster, useSnapshot } from './useRecords';
 import { useToday } from './useToday';
 
 /** A category's figures for a month that has been read. They keep their identity while other categories are logged. */
 export function useFigures(category: ShownCategory, month: Month): MonthStatus {
-  const { region } = useFarm();
   const today = useToday();
-  const entries = useSnapshot(useShallow((snapshot) => entriesOfCategory(snapshot, category.id, month)));
-  const incomplete = useSnapshot((snapshot) => isIncomplete(snapshot, month));
-  return monthStatus({ region, category, month, entries, incomplete, today });
+  return useSnapshot((snapshot) => figuresIn(snapshot, category, month, today));
 }
 
 export function useActiveCategories(): ShownCategory[] {

@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
+import { weakMapMemoize } from 'reselect';
 
 import { change } from '@/src/actions/change';
 import { logOutings } from '@/src/records/commands/entries';
@@ -7,8 +8,10 @@ import type { Roster, ShownCategory, ShownLocation } from '@/src/records/roster'
 import { monthOf, type CalendarDate } from '@/src/rules/calendar';
 import { countsOn, quickOuting, tripKey } from '@/src/rules/outings';
 import { predict, recentMonths, type Suggestion } from '@/src/rules/predictions';
+import type { Entry } from '@/src/rules/records';
 import { readToday } from '@/src/shell/clock';
 
+import { useAfterPaint } from './useAfterPaint';
 import { useEntries, useFarm, useRoster, useUsage } from './useRecords';
 import { useToday } from './useToday';
 import { useTranslate } from './useTranslate';
@@ -17,9 +20,15 @@ type Trip = Suggestion<ShownCategory, ShownLocation>;
 
 export type Offer = Trip & { counts: boolean; loggedToday: boolean };
 
+const predicted = weakMapMemoize(
+  (roster: Roster, entries: readonly Entry[], today: CalendarDate, pastEntries: number) =>
+    predict({ ...roster, entries, today }, pastEntries),
+);
+
 /** While the Dashboard shows, the row keeps its order: the next tap must find what the eye chose. */
 function useSteadyOrder(today: CalendarDate, roster: Roster, predictNow: () => Trip[]): Trip[] {
-  const focused = useIsFocused();
+  const inFront = useIsFocused();
+  const focused = useAfterPaint(inFront, true) || inFront;
   const offered = [today, ...[...roster.categories, ...roster.locations].map((one) => one.id + one.updatedAt)].join();
   const [held, hold] = useState<{ offered: string; trips: Trip[] } | null>(null);
   if (focused && held?.offered === offered) return held.trips;
@@ -41,7 +50,7 @@ export function useQuickActions(): { offers: Offer[]; log: (trip: Trip) => Promi
     const thisMonth = monthOf(today);
     const inEarlierMonths = [...byMonth].reduce((sum, [month, count]) => (month < thisMonth ? sum + count : sum), 0);
     const pastEntries = inEarlierMonths + entries.filter(({ date }) => date >= thisMonth && date <= today).length;
-    return predict({ ...roster, entries, today }, pastEntries);
+    return predicted(roster, entries, today, pastEntries);
   });
   const todays = entries.filter(({ date }) => date === today).map(tripKey);
 

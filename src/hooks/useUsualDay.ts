@@ -1,9 +1,13 @@
+import { weakMapMemoize } from 'reselect';
+
 import { saveEntries } from '@/src/actions/entries';
 import { logDay } from '@/src/records/commands/day';
-import type { ShownCategory } from '@/src/records/roster';
+import type { Roster, ShownCategory } from '@/src/records/roster';
+import type { CalendarDate } from '@/src/rules/calendar';
 import { dayRows, outingsOf, repeatOf, type Repeat } from '@/src/rules/dayPlan';
 import { reasonOn } from '@/src/rules/outings';
 import { recentMonths } from '@/src/rules/predictions';
+import type { Entry, Region } from '@/src/rules/records';
 import { readToday } from '@/src/shell/clock';
 
 import { useEntries, useFarm, useRoster } from './useRecords';
@@ -19,13 +23,17 @@ export interface UsualDay {
   log: () => Promise<unknown>;
 }
 
+const rowsOn = weakMapMemoize((region: Region, roster: Roster, entries: readonly Entry[], date: CalendarDate) =>
+  dayRows({ region, ...roster, entries, date }),
+);
+
 export function useUsualDay(): UsualDay {
   const today = useToday();
   const { region } = useFarm();
   const roster = useRoster();
   const entries = useEntries(recentMonths(today)) ?? [];
   const stays = useWaitingStays(today) ?? [];
-  const rows = dayRows({ region, ...roster, entries, date: today });
+  const rows = rowsOn(region, roster, entries, today);
   const repeat = repeatOf(rows, today);
   return {
     repeat,

@@ -1,4 +1,4 @@
-import { monthOf, wallClock, type CalendarDate, type Month } from '@/src/rules/calendar';
+import { monthOf, zurichDate, type CalendarDate, type Month } from '@/src/rules/calendar';
 import { isDeleted, isLive, isTombstone } from '@/src/rules/records';
 import type { Entry, Instant, Records, Row, Table, Tables } from '@/src/rules/records';
 import { editStamp, followUpStamp } from '@/src/rules/stamps';
@@ -63,7 +63,7 @@ export class Draft {
   }
 
   get today(): CalendarDate {
-    return wallClock(Date.parse(this.now)).date;
+    return zurichDate(Date.parse(this.now));
   }
 
   get undo(): Undo {

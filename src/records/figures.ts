@@ -2,6 +2,7 @@ import { weakMapMemoize } from 'reselect';
 
 import type { CalendarDate, Month } from '@/src/rules/calendar';
 import { monthStatus, type MonthStatus } from '@/src/rules/monthStatus';
+import { groupedByCategory } from '@/src/rules/outings';
 import type { Entry, Region } from '@/src/rules/records';
 import type { TrackedCategory } from '@/src/rules/tracking';
 
@@ -9,18 +10,17 @@ import { liveEntriesOf, type Snapshot } from './snapshot';
 
 const NONE: readonly Entry[] = [];
 
-const byCategory = weakMapMemoize((entries: readonly Entry[]): ReadonlyMap<string, Entry[]> => {
-  const groups = new Map<string, Entry[]>();
-  for (const entry of entries) {
-    const group = groups.get(entry.categoryId);
-    if (group) group.push(entry);
-    else groups.set(entry.categoryId, [entry]);
-  }
-  return groups;
-});
+const byCategory = weakMapMemoize(groupedByCategory<Entry>);
+
+/** The same entries give the same list, so a save for one category leaves the others' figures as they are. */
+const listOf = weakMapMemoize((...entries: Entry[]): readonly Entry[] => entries);
+const MOST_ARGUMENTS = 1000;
+const steady = weakMapMemoize((entries: readonly Entry[]) =>
+  entries.length > MOST_ARGUMENTS ? entries : listOf(...entries),
+);
 
 export const entriesOfCategory = (snapshot: Snapshot, categoryId: string, month: Month): readonly Entry[] =>
-  byCategory(liveEntriesOf(snapshot, month)).get(categoryId) ?? NONE;
+  steady(byCategory(liveEntriesOf(snapshot, month)).get(categoryId) ?? NONE);
 
 export const isIncomplete = ({ tallies }: Snapshot, month: Month): boolean => !!tallies.get(month)?.lost;
 

@@ -60,15 +60,16 @@ export function monthsOfCategory({ tallies, head }: Snapshot, categoryId: string
 /** Each category's last month with pasture and with the yard up to a month, however long ago. */
 export function lastMonthsOut({ tallies, head }: Snapshot, categoryIds: readonly string[], until: Month): Month[] {
   const aliases = mergesOf(head).category;
-  const last = new Map<string, Month>();
-  for (const month of [...tallies.keys()].filter((bucket) => bucket <= until).sort()) {
-    for (const [stored, , lastPasture, lastYard] of tallies.get(month)?.categories ?? []) {
-      const id = survivorOf(aliases, stored);
-      if (lastPasture > 0) last.set(`pasture ${id}`, month);
-      if (lastYard > 0) last.set(`yard ${id}`, month);
+  const months = [...tallies.keys()].filter((bucket) => bucket <= until).sort();
+  const [noPasture, noYard] = [new Set(categoryIds), new Set(categoryIds)];
+  const found = new Set<Month>();
+  for (const month of months.reverse()) {
+    if (noPasture.size + noYard.size === 0) break;
+    for (const line of tallies.get(month)?.categories ?? []) {
+      const id = survivorOf(aliases, line[0]);
+      if (line[2] > 0 && noPasture.delete(id)) found.add(month);
+      if (line[3] > 0 && noYard.delete(id)) found.add(month);
     }
   }
-  return [
-    ...new Set(categoryIds.flatMap((id) => [`pasture ${id}`, `yard ${id}`].flatMap((key) => last.get(key) ?? []))),
-  ].sort();
+  return [...found].sort();
 }

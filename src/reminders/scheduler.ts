@@ -6,7 +6,7 @@ import type { Journal } from '@/src/records/journal';
 import { rosterOf, type ShownCategory } from '@/src/records/roster';
 import { liveEntries } from '@/src/records/snapshot';
 import { lastEntryOf, usageOf } from '@/src/records/usage';
-import { wallClock, type CalendarDate, type Month } from '@/src/rules/calendar';
+import { zurichDate, type CalendarDate, type Month } from '@/src/rules/calendar';
 import { monthsPlanned, planReminders, type Reminder } from '@/src/rules/reminderPlan';
 import { inTurn } from '@/src/tasks/inTurn';
 
@@ -44,7 +44,7 @@ export class ReminderScheduler {
     return this.queued(async () => {
       const { storage } = this.journal.platform;
       const now = this.journal.platform.now();
-      const months = monthsPlanned(wallClock(now).date);
+      const months = monthsPlanned(zurichDate(now));
       await this.journal.load(months);
       const { snapshot } = this.journal;
       if (!snapshot.head.farm) return;

@@ -12,6 +12,7 @@ import {
   isCalendarDate,
   shortDate,
   wallClock,
+  zurichDate,
   weekdayOf,
 } from './calendar';
 
@@ -65,5 +66,13 @@ test('adding days can be measured and taken back', () => {
       const moved = addDays(day, days);
       expect([isCalendarDate(moved), daysBetween(day, moved), addDays(moved, -days)]).toEqual([true, days, day]);
     }),
+  );
+});
+
+test('the date in Zurich is the one on its clocks', () => {
+  const instants = fc.integer({ min: Date.UTC(2010, 0), max: Date.UTC(2050, 0) });
+  fc.assert(
+    fc.property(instants, (instant) => zurichDate(instant) === wallClock(instant).date),
+    { numRuns: 2000, seed: 7 },
   );
 });

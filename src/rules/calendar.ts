@@ -16,7 +16,7 @@ export interface DateSpan {
 export const FARM_ZONE = 'Europe/Zurich';
 
 // Not dayjs().tz(): it re-parses a locale string, which fails on Hermes and in a foreign device's DST gap.
-const zurichClock = new Intl.DateTimeFormat('en-GB', {
+const ZURICH_CLOCK: Intl.DateTimeFormatOptions = {
   timeZone: FARM_ZONE,
   year: 'numeric',
   month: '2-digit',
@@ -24,12 +24,25 @@ const zurichClock = new Intl.DateTimeFormat('en-GB', {
   hour: '2-digit',
   minute: '2-digit',
   hourCycle: 'h23',
-});
+};
+let zurichClock: Intl.DateTimeFormat | undefined;
 
 /** The date and time that a clock in Switzerland shows at an instant. */
 export function wallClock(epochMs: number): { date: CalendarDate; time: string } {
+  zurichClock ??= new Intl.DateTimeFormat('en-GB', ZURICH_CLOCK);
   const [day, month, year, hour, minute] = zurichClock.format(epochMs).match(/\d+/g) ?? [];
   return { date: `${year}-${month}-${day}`, time: `${hour}:${minute}` };
+}
+
+const HOUR = 3_600_000;
+const DAY = 24 * HOUR;
+
+const asDate = (instant: Date | dayjs.Dayjs): CalendarDate => instant.toISOString().slice(0, 10);
+
+/** Zurich is one or two hours ahead of UTC. Its rules are slow to load, and only one hour a day needs them. */
+export function zurichDate(epochMs: number): CalendarDate {
+  const [winter, summer] = [1, 2].map((hours) => asDate(new Date(epochMs + hours * HOUR)));
+  return winter === summer ? winter : wallClock(epochMs).date;
 }
 
 const twoDigits = (value: number): string => String(value).padStart(2, '0');
@@ -46,9 +59,8 @@ export const lastDayOf = (month: Month): CalendarDate => dateIn(month, daysInMon
 export const earlier = (one: CalendarDate, other: CalendarDate): CalendarDate => (one < other ? one : other);
 export const later = (one: CalendarDate, other: CalendarDate): CalendarDate => (one > other ? one : other);
 
-const asDate = (day: dayjs.Dayjs): CalendarDate => day.toISOString().slice(0, 10);
-
-export const addDays = (date: CalendarDate, days: number): CalendarDate => asDate(dayjs.utc(date).add(days, 'day'));
+export const addDays = (date: CalendarDate, days: number): CalendarDate =>
+  asDate(new Date(Date.parse(date) + days * DAY));
 
 export const addYears = (date: CalendarDate, years: number): CalendarDate => asDate(dayjs.utc(date).add(years, 'year'));
 
@@ -66,10 +78,10 @@ export function daysInMonth(month: Month): number {
 }
 
 export const daysBetween = (first: CalendarDate, last: CalendarDate): number =>
-  dayjs.utc(last).diff(dayjs.utc(first), 'day');
+  (Date.parse(last) - Date.parse(first)) / DAY;
 
 /** 0 is Monday. */
-export const weekdayOf = (date: CalendarDate): number => (dayjs.utc(date).day() + 6) % 7;
+export const weekdayOf = (date: CalendarDate): number => (new Date(date).getUTCDay() + 6) % 7;
 
 export const datesOfMonth = (month: Month): CalendarDate[] =>
   Array.from({ length: daysInMonth(month) }, (_, index) => dateIn(month, index + 1));

@@ -37,13 +37,13 @@ test('a row has the day and night pasture of its last day out, and its last past
     entry('2027-07-19', RAIN),
   ];
   const [cows, heifers] = rowsOf(entries);
-  expect(Object.values(cows.fills).map(words)).toEqual([
+  expect(['usual', 'pasture', 'yard', 'rain'].map(cows.legsFor).map(words)).toEqual([
     'yard heavy_rain',
     'meadow + night',
     'yard',
     'yard heavy_rain',
   ]);
-  expect([heifers.fills.usual, words(heifers.fills.rain)]).toEqual([[], 'yard heavy_rain']);
+  expect([heifers.legsFor('usual'), words(heifers.legsFor('rain'))]).toEqual([[], 'yard heavy_rain']);
 });
 
 test('a row that is logged, exempt or on a stay says so', () => {

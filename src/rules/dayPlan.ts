@@ -1,7 +1,7 @@
 import { addDays, daysBetween, monthOf, monthsBack, type CalendarDate, type Month } from './calendar';
 import { exemptionOn } from './exemptions';
 import { minimumFor } from './minimums';
-import { byDateAndTime, contradicts, quickOuting, reasonOn } from './outings';
+import { byDateAndTime, contradicts, groupedByCategory, quickOuting, reasonOn } from './outings';
 import type { Entry, Kind, Location, Outing, Region, Stay } from './records';
 import { awaitingStay, stayOn } from './stays';
 import type { TrackedCategory, TrackedExemption } from './tracking';
@@ -23,7 +23,7 @@ interface OpenRow {
   state: 'open';
   /** Its last day out, which `usual` repeats. */
   lastOut: CalendarDate | null;
-  fills: Record<Fill, Leg[]>;
+  legsFor: (fill: Fill) => Leg[];
   /** False where an outing is unlikely: a day taken out of a stay, or a permanent yard that is never logged. */
   expected: boolean;
 }
@@ -81,28 +81,24 @@ export function dayRows<C extends TrackedCategory>({
 }: FarmDay<C>): DayRow<C>[] {
   const places = locations.filter(({ archived }) => !archived);
   const usable = new Set(places.map(({ id }) => id));
-  const repeatable = entries.filter(({ locationId }) => usable.has(locationId));
 
   const ofFarm = (kind: Kind): Leg[] => {
-    const last = nearestDay(
-      repeatable.filter((entry) => entry.kind === kind),
-      date,
-    ).at(-1);
-    const locationId = last?.locationId ?? places.find(({ type }) => type !== 'other' && !contradicts(type, kind))?.id;
+    const alike = entries.filter((entry) => entry.kind === kind && usable.has(entry.locationId));
+    const locationId =
+      nearestDay(alike, date).at(-1)?.locationId ??
+      places.find(({ type }) => type !== 'other' && !contradicts(type, kind))?.id;
     return locationId ? [{ locationId, kind, reason: null }] : [];
   };
-  const farms = { pasture: ofFarm('pasture'), exercise_yard: ofFarm('exercise_yard') };
 
   const openRow = (category: C, all: readonly Entry[]): OpenRow => {
-    const own = all.filter(({ locationId }) => usable.has(locationId));
     const lastOf = (kind: Kind, reason: Leg['reason']): Leg[] => {
       const legs = legsOf(
         nearestDay(
-          own.filter((entry) => entry.kind === kind),
+          all.filter((entry) => entry.kind === kind && usable.has(entry.locationId)),
           date,
         ),
       );
-      return (legs.length > 0 ? legs : farms[kind]).map((leg) => ({
+      return (legs.length > 0 ? legs : ofFarm(kind)).map((leg) => ({
         ...leg,
         reason: reasonOn(region, category, { kind, reason, date }),
       }));
@@ -118,18 +114,17 @@ export function dayRows<C extends TrackedCategory>({
     return {
       state: 'open',
       lastOut,
-      fills: {
-        usual,
-        pasture: lastOf('pasture', null),
-        yard: lastOf('exercise_yard', null),
-        rain: lastOf('exercise_yard', 'heavy_rain'),
-      },
+      legsFor: (fill) =>
+        fill === 'usual'
+          ? usual
+          : lastOf(fill === 'pasture' ? 'pasture' : 'exercise_yard', fill === 'rain' ? 'heavy_rain' : null),
       expected: !stayOn(category, date) && (!needsNoJournal || loggedLately),
     };
   };
 
+  const byCategory = groupedByCategory(entries);
   return categories.flatMap((category): DayRow<C>[] => {
-    const own = entries.filter(({ categoryId }) => categoryId === category.id);
+    const own = byCategory.get(category.id) ?? [];
     const logged = own.filter((entry) => entry.date === date);
     const exemption = exemptionOn(category, date);
     const stay = awaitingStay(category, date);
@@ -156,8 +151,8 @@ export function repeatOf<C extends TrackedCategory>(rows: readonly DayRow<C>[], 
   // Once others are logged, a category that has long been in is not offered again and again.
   const since = rows.some(({ state }) => state === 'logged') ? addDays(today, -LEFT_OUT_FOR_DAYS) : '';
   const open = rows.flatMap((row) =>
-    row.state === 'open' && row.expected && !row.category.archived && row.lastOut && row.fills.usual.length > 0
-      ? [{ category: row.category, legs: row.fills.usual, lastOut: row.lastOut }]
+    row.state === 'open' && row.expected && !row.category.archived && row.lastOut && row.legsFor('usual').length > 0
+      ? [{ category: row.category, legs: row.legsFor('usual'), lastOut: row.lastOut }]
       : [],
   );
   const from = open

@@ -33,7 +33,8 @@ export function planMend(
   });
   const moving = mended.filter(({ entry, outing }) => tripKey(entry) !== tripKey(outing));
   const movingIds = new Set(moving.map(({ entry }) => entry.id));
-  const staying = entries.filter(({ id }) => !movingIds.has(id));
+  const targets = new Set(moving.map(({ outing }) => outing.categoryId));
+  const staying = entries.filter(({ id, categoryId }) => targets.has(categoryId) && !movingIds.has(id));
   const trips = new Set(staying.map(tripKey));
   // Whose entries hold each day and kind: those that are there, or the first to come. So a day and a night pasture move together.
   const holders = new Map(

@@ -137,3 +137,13 @@ export function lastSaved(entries: readonly Entry[]): Entry[] {
   const latest = entries.reduce((best, entry) => (order(entry) > best ? order(entry) : best), '');
   return entries.filter((entry) => order(entry) === latest);
 }
+
+export function groupedByCategory<T extends { categoryId: string }>(records: readonly T[]): Map<string, T[]> {
+  const groups = new Map<string, T[]>();
+  for (const record of records) {
+    const group = groups.get(record.categoryId);
+    if (group) group.push(record);
+    else groups.set(record.categoryId, [record]);
+  }
+  return groups;
+}

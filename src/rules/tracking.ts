@@ -1,4 +1,4 @@
-import { monthOf, wallClock, yearOf, type CalendarDate, type Month } from './calendar';
+import { monthOf, zurichDate, yearOf, type CalendarDate, type Month } from './calendar';
 import type { Category, Exemption, Stay } from './records';
 
 export interface TrackedExemption extends Exemption {
@@ -14,7 +14,7 @@ export interface TrackedCategory extends Category {
   stays: readonly Stay[];
 }
 
-export const createdOn = (category: Category): CalendarDate => wallClock(Date.parse(category.createdAt)).date;
+export const createdOn = (category: Category): CalendarDate => zurichDate(Date.parse(category.createdAt));
 
 /** The month of the category's creation, or of its first entry if a paper journal was copied in. */
 export function recordedSince(category: TrackedCategory): Month {

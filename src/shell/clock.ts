@@ -2,15 +2,15 @@ import { AppState } from 'react-native';
 import { createStore } from 'zustand/vanilla';
 
 import { device } from '@/src/records/device';
-import { wallClock, type CalendarDate } from '@/src/rules/calendar';
+import { zurichDate, type CalendarDate } from '@/src/rules/calendar';
 
 const MINUTE = 60_000;
 
-export const shownDay = createStore<CalendarDate>(() => wallClock(device.now()).date);
+export const shownDay = createStore<CalendarDate>(() => zurichDate(device.now()));
 
 /** Today in Zurich at this moment. The screens follow. */
 export function readToday(): CalendarDate {
-  shownDay.setState(wallClock(device.now()).date, true);
+  shownDay.setState(zurichDate(device.now()), true);
   return shownDay.getState();
 }
 

@@ -1,14 +1,11 @@
-import { loadAsync } from 'expo-font';
 import { createStore } from 'zustand/vanilla';
 
-import iconFont from '@/assets/fonts/icons.ttf';
-import { ICON_TYPEFACE, TYPEFACES } from '@/constants/theme';
 import { loadPreferences } from '@/src/preferences/preferences';
 import { journal } from '@/src/records/deviceJournal';
 import { catchUpMonths } from '@/src/rules/catchUp';
 
 import { readToday } from './clock';
-import { fontFiles } from './fonts';
+import { loadFonts } from './fonts';
 
 type Phase = { phase: 'starting' | 'ready' } | { phase: 'failed'; error: unknown };
 
@@ -19,12 +16,7 @@ export const halt = (error: unknown): void => startup.setState({ phase: 'failed'
 
 export async function start(): Promise<void> {
   // A missing font must not keep a farmer from the records.
-  const fonts = loadAsync({
-    [TYPEFACES.book]: fontFiles.book,
-    [TYPEFACES.label]: fontFiles.label,
-    [TYPEFACES.title]: fontFiles.title,
-    [ICON_TYPEFACE]: iconFont,
-  }).catch(console.warn);
+  const fonts = loadFonts().catch(console.warn);
   const results = await Promise.allSettled([loadPreferences(), journal.load(catchUpMonths(readToday())), fonts]);
   const failure = results.find((result) => result.status === 'rejected');
   if (failure) halt(failure.reason);

@@ -1,3 +1,3 @@
-export { PageStack as default } from '@/components/PageStack';
+export { PageStack as default } from '@/components/navigators/PageStack';
 
 export const unstable_settings = { anchor: 'index' };

@@ -20,9 +20,9 @@ import { CategoryCard } from './CategoryCard';
 import { OutingNotices } from './OutingNotices';
 import { RecordNotices } from './RecordNotices';
 import { TodayPanel } from './TodayPanel';
-import { afterPaint } from '../frame/later';
+import { afterPaint, whileInView } from '../frame/later';
 
-const SeasonCharts = afterPaint('SeasonCharts');
+const SeasonCharts = whileInView(afterPaint('SeasonCharts'));
 
 export function DashboardScreen(): ReactElement {
   const t = useTranslate();

@@ -48,7 +48,7 @@ export function LogScreen(): ReactElement | null {
   const focused = useIsFocused();
   const today = useToday();
   const { unsaved, isUnsaved, onUnsaved, onDone } = useScreenExit();
-  const wasFocused = useAfterPaint(focused, false);
+  const wasFocused = useAfterPaint(focused, true);
   const [visit, setVisit] = useState({ focused, serial: 0, visits: 0, leftOn: today, draft: false, stale: false });
   if (focused && !visit.focused) {
     const draft = { draft: unsaved, stale: unsaved && visit.leftOn !== today };

@@ -3,7 +3,7 @@ import { useEffect, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import { DialogHost } from '@/components/DialogFrame';
-import { PageStack } from '@/components/PageStack';
+import { Page, PageStack } from '@/components/navigators/PageStack';
 import { QuestionDialog } from '@/components/QuestionDialog';
 import { ThemeFrame } from '@/components/ThemeFrame';
 import { useSnapshot } from '@/src/hooks/useRecords';
@@ -27,11 +27,11 @@ function Routes(): ReactElement {
     <>
       <PageStack>
         <Stack.Protected guard={hasFarm}>
-          <Stack.Screen name="(tabs)" />
-          <Stack.Screen name="paywall" />
+          <Page name="(tabs)" />
+          <Page name="paywall" />
         </Stack.Protected>
         <Stack.Protected guard={!hasFarm}>
-          <Stack.Screen name="onboarding" />
+          <Page name="onboarding" />
         </Stack.Protected>
       </PageStack>
       <QuestionDialog />

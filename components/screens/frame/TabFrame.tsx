@@ -1,7 +1,7 @@
-import { router, Tabs } from 'expo-router';
+import { router } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 
-import { TabBar, TABS } from '@/components/TabBar';
+import { TabPages } from '@/components/navigators/TabPages';
 import { useAfterPaint } from '@/src/hooks/useAfterPaint';
 
 export function TabFrame(): ReactElement {
@@ -9,11 +9,5 @@ export function TabFrame(): ReactElement {
   // them anew and lose a form. Any change of state has it noted again.
   const drawn = useAfterPaint(true, false);
   useEffect(() => (drawn ? router.setParams({}) : undefined), [drawn]);
-  return (
-    <Tabs backBehavior="history" screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
-      {TABS.map(({ route }) => (
-        <Tabs.Screen key={route} name={route} />
-      ))}
-    </Tabs>
-  );
+  return <TabPages />;
 }

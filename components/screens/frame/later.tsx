@@ -31,16 +31,17 @@ function lazily(name: keyof Parts, delay: number, onFailure: (error: unknown) =>
   };
 }
 
-export function later(screen: keyof Parts): ComponentType {
-  const Screen = lazily(screen, 0, halt);
-  return function LaterScreen(): ReactElement {
+export function whileInView(Part: ComponentType): ComponentType {
+  return function PartInView(): ReactElement {
     return (
       <InView value={useIsFocused()}>
-        <Screen />
+        <Part />
       </InView>
     );
   };
 }
+
+export const later = (screen: keyof Parts): ComponentType => whileInView(lazily(screen, 0, halt));
 
 /** For what the Dashboard can do without: should the piece not arrive, outings can still be logged. */
 export const afterPaint = (part: keyof Parts): ComponentType => lazily(part, AFTER_FIRST_PAINT_MS, console.warn);

@@ -1,3 +1,6 @@
+// Run now, so that the first Undo does not wait for it.
+import '@/components/ToastView';
+
 export { SeasonCharts } from '../dashboard/SeasonCharts';
 export { CatchUpScreen, EntryScreen } from '../entry/EntryScreen';
 export { LogScreen } from '../entry/LogScreen';

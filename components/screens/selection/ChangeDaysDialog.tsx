@@ -3,23 +3,27 @@ import { useState, type ReactElement } from 'react';
 import { OneChoice, type Option } from '@/components/Choices';
 import { agreesToKind } from '@/src/actions/entries';
 import { saveMend } from '@/src/actions/manyDays';
-import { useEntries, useFarm, useRoster } from '@/src/hooks/useRecords';
+import { useFarm, useRoster } from '@/src/hooks/useRecords';
 import { useTranslate } from '@/src/hooks/useTranslate';
 import { joinPhrases } from '@/src/i18n/phrases';
 import { kindOptions, reasonOptions } from '@/src/i18n/trips';
 import { byId } from '@/src/records/roster';
-import { monthsOf } from '@/src/rules/calendar';
 import { planMend, type Mend } from '@/src/rules/mending';
 import { contradicts, reasonFits } from '@/src/rules/outings';
 import { REASONS, type Entry } from '@/src/rules/records';
 
 import { DaysDialog, type DaysDialogProps } from './DaysDialog';
 
-export function ChangeDaysDialog({ seen, onClose }: DaysDialogProps & { seen: Entry[] }): ReactElement {
+interface Props extends DaysDialogProps {
+  seen: Entry[];
+  /** All of their months. */
+  entries: readonly Entry[];
+}
+
+export function ChangeDaysDialog({ seen, entries, onClose }: Props): ReactElement {
   const t = useTranslate();
   const { region } = useFarm();
   const roster = useRoster();
-  const entries = useEntries(monthsOf(seen)) ?? [];
   const [mend, setMend] = useState<Mend>({});
   const { changed, doubles } = planMend(seen, mend, { region, ...roster, entries });
   const [categories, locations] = [byId(roster.categories), byId(roster.locations)];

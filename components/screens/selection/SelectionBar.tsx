@@ -23,7 +23,10 @@ import { LogDaysDialog } from './LogDaysDialog';
 import { PickingFields, RangeDialog } from './RangeDialog';
 
 /** Each dialog keeps what was counted when it opened, whatever sync brings meanwhile. */
-type Step = { step: 'range' } | { step: 'log' | 'exempt'; cells: Cell[] } | { step: 'change'; entries: Entry[] };
+type Step =
+  | { step: 'range' }
+  | { step: 'log' | 'exempt'; cells: Cell[] }
+  | { step: 'change'; entries: Entry[]; all: readonly Entry[] };
 
 export function SelectionBar({ selection, days }: { selection: Selection; days: SelectedDays }): ReactElement {
   const t = useTranslate();
@@ -32,7 +35,8 @@ export function SelectionBar({ selection, days }: { selection: Selection; days: 
   const cells = cellsOf(days);
   const all = useEntries(monthsOf(cells));
   const entries = all ? selectedEntries(selection, days, all) : [];
-  const past = cells.filter(({ date }) => date <= today && date >= earliestDate(today));
+  const earliest = earliestDate(today);
+  const past = cells.filter(({ date }) => date <= today && date >= earliest);
   const [open, setOpen] = useState<Step | null>(null);
   const close = (saved: boolean): void => (saved ? stopSelecting() : setOpen(null));
   const remove = useAction(async () => close(await offerToDeleteEntries(entries)));
@@ -58,7 +62,7 @@ export function SelectionBar({ selection, days }: { selection: Selection; days: 
         <ActionTile
           label={t('select.change')}
           disabled={entries.length === 0}
-          onPress={() => setOpen({ step: 'change', entries })}
+          onPress={() => setOpen({ step: 'change', entries, all: all ?? [] })}
         />
         <ActionTile
           label={t('select.exempt')}
@@ -69,7 +73,7 @@ export function SelectionBar({ selection, days }: { selection: Selection; days: 
       </Box>
       {open?.step === 'range' && <RangeDialog selection={selection} onClose={() => setOpen(null)} />}
       {open?.step === 'log' && <LogDaysDialog cells={open.cells} onClose={close} />}
-      {open?.step === 'change' && <ChangeDaysDialog seen={open.entries} onClose={close} />}
+      {open?.step === 'change' && <ChangeDaysDialog seen={open.entries} entries={open.all} onClose={close} />}
       {open?.step === 'exempt' && <ExemptDaysDialog cells={open.cells} onClose={close} />}
     </ScrollView>
   );

@@ -25,7 +25,8 @@ export function CategoryFilter({
   const [widths, setWidths] = useState({ view: 0, content: 0 });
   const [chosenAt, setChosenAt] = useState(0);
   useEffect(() => {
-    scroller.current?.scrollTo({ x: chosen ? Math.max(0, chosenAt - SHOWN_OF_PREVIOUS) : 0, animated: false });
+    const x = chosen ? Math.max(0, chosenAt - SHOWN_OF_PREVIOUS) : 0;
+    if (x !== offset.current) scroller.current?.scrollTo({ x, animated: false });
   }, [chosen, chosenAt, widths]);
 
   const arrow = (by: number): ReactElement | false =>

@@ -3,10 +3,11 @@ import type { ReactElement } from 'react';
 import { Box } from '@/components/base/Box';
 import { Tappable } from '@/components/base/Tappable';
 
-import type { DayCellsProps } from './dayCellsProps';
+import { useCellsAfterPaint, type DayCellsProps } from './dayCellsProps';
 
 /** The targets that lie over a row's marks. */
-export function DayCells({ cells, onPress }: DayCellsProps): ReactElement {
+export function DayCells(props: DayCellsProps): ReactElement {
+  const { cells, onPress } = useCellsAfterPaint(props);
   return (
     <Box className="absolute inset-0 flex-row">
       {cells.map(({ name, disabled, selected }, index) =>

@@ -1,6 +1,6 @@
 import type { KeyboardEvent, MouseEvent, ReactElement } from 'react';
 
-import type { DayCellsProps } from './dayCellsProps';
+import { useCellsAfterPaint, type DayCellsProps } from './dayCellsProps';
 
 const STEPS: Record<string, [rows: number, columns: number]> = {
   ArrowLeft: [0, -1],
@@ -21,7 +21,8 @@ function moveFocus(event: KeyboardEvent<HTMLDivElement>): void {
 }
 
 /** Bare buttons with one listener for the row: a month has hundreds of cells. The arrow keys move among them. */
-export function DayCells({ cells, onPress }: DayCellsProps): ReactElement {
+export function DayCells(props: DayCellsProps): ReactElement {
+  const { cells, onPress } = useCellsAfterPaint(props);
   const press = ({ target }: MouseEvent): void =>
     target instanceof HTMLButtonElement ? onPress(indexOf(target)) : undefined;
   return (

@@ -50,7 +50,7 @@ export function MonthCalendar({ row, width }: { row: MonthRow; width: number }):
         {mondays.map((monday) => {
           const from = Math.max(0, monday);
           return (
-            <Box key={monday} className="h-[50px] border-t border-rule pt-0.5">
+            <Box key={monday} className="relative h-[50px] border-t border-rule pt-0.5">
               <Box aria-hidden className="flex-row">
                 {COLUMNS.map((column) => (
                   <Box key={column} className="flex-1 items-center">

@@ -52,7 +52,7 @@ export function DayHeadings({ month, rows, width }: Props): ReactElement {
   }));
   const categories = rows.map(({ category }) => category);
   return (
-    <Box className="h-[36px]">
+    <Box className="relative h-[36px]">
       <Weekends month={month} width={width} />
       <Box aria-hidden className="absolute inset-0">
         {dates.map((date, index) => {
@@ -106,9 +106,9 @@ function GridRow({ width, ...row }: MonthRow & { width: number }): ReactElement 
   const pitch = width / marks.length;
   const elapsed = datesOfMonth(month).filter((date) => date <= today).length;
   return (
-    <Box className="border-t border-rule pt-1.5">
+    <Box className="on-demand relative border-t border-rule pt-1.5">
       <RowTitle {...row} />
-      <Box className="h-[36px] justify-center">
+      <Box className="relative h-[36px] justify-center">
         <DayMarks marks={marks} elapsed={elapsed} pitch={pitch} size={Math.min(18, pitch - 1.75)} />
         <DayCells
           cells={cellsOfRow(t, row, today)}
@@ -122,7 +122,7 @@ function GridRow({ width, ...row }: MonthRow & { width: number }): ReactElement 
 /** The whole month at any width, with each name above its row. */
 export function MonthGrid({ month, rows, width }: Props): ReactElement {
   return (
-    <Box>
+    <Box className="relative">
       <Weekends month={month} width={width} />
       {rows.map((row) => (
         <GridRow key={row.category.id} {...row} width={width} />

@@ -1,3 +1,5 @@
+import { useAfterPaint } from '@/src/hooks/useAfterPaint';
+
 export interface DayCell {
   /** An empty one is a gap. */
   name: string;
@@ -9,4 +11,14 @@ export interface DayCell {
 export interface DayCellsProps {
   cells: DayCell[];
   onPress: (index: number) => void;
+}
+
+const NONE: DayCell[] = [];
+
+/** The marks are drawn first, and their hundreds of invisible targets a frame later. */
+export function useCellsAfterPaint({ cells, onPress }: DayCellsProps): DayCellsProps {
+  return {
+    cells: useAfterPaint(cells, NONE),
+    onPress: (index) => cells[index]?.name && !cells[index].disabled && onPress(index),
+  };
 }

@@ -1,0 +1,48 @@
+import { type ReactElement } from 'react';
+import { Snackbar } from 'react-native-paper';
+
+import { CORNERS, LAYOUT } from '@/constants/theme';
+import { currentToast, hideToast, type Toast } from '@/src/feedback/toasts';
+import { useTranslate } from '@/src/hooks/useTranslate';
+
+import { AppText } from './AppText';
+import { Box } from './base/Box';
+import { LinkButton } from './LinkButton';
+import { usePaperLook } from './paperLook';
+
+/** It takes its room from the end of the page's scroll area, so it covers nothing and moves nothing. */
+export function ToastView({ toast }: { toast: Toast }): ReactElement {
+  const t = useTranslate();
+  const look = usePaperLook();
+  const { message, undo } = toast;
+  const takeBack = (): void => {
+    if (currentToast.getState() !== toast) return;
+    hideToast();
+    undo?.();
+  };
+  return (
+    <Snackbar
+      visible
+      role="status"
+      duration={Infinity}
+      onDismiss={hideToast}
+      elevation={0}
+      theme={look}
+      wrapperStyle={{
+        position: 'relative',
+        alignItems: 'center',
+        paddingBottom: 6,
+        paddingHorizontal: LAYOUT.pagePadding,
+      }}
+      style={{ width: '100%', maxWidth: LAYOUT.formWidth, borderRadius: CORNERS.tile }}
+      contentStyle={{ marginVertical: 4 }}
+    >
+      <Box className="min-h-target flex-row flex-wrap content-center items-center gap-x-3">
+        <AppText tone="page" className="shrink grow basis-[8rem]">
+          {message}
+        </AppText>
+        {undo && <LinkButton tone="page" label={t('common.undo')} onPress={takeBack} />}
+      </Box>
+    </Snackbar>
+  );
+}
