@@ -60,6 +60,7 @@ async function tour(farmer, t, check) {
   await visit('category form', tap(t('colour.wheel')), farmer.role('img', t('colour.wheel')));
   await visit('exemption', tap(t('exemption.add')), farmer.field(t('entry.lastDay')));
   await farmer.tap(t('common.back'));
+  await visitDialog('merge', tap(t('merge.into')));
   await visitDialog('delete category', tap(t('common.delete')));
   await farmer.tap(t('common.back'));
   await visit('locations', tab('location.list'), farmer.button(/^Yard/));
@@ -79,6 +80,7 @@ async function tour(farmer, t, check) {
   await visitDialog('join', tap(t('sync.enter')));
   await farmer.tap(t('sync.create'));
   await visit('sync', () => farmer.answer(t('sync.create')), farmer.button(t('sync.copy')));
+  await visitDialog('turn off', tap(t('sync.turnOff')));
   await visitDialog('import', () =>
     farmer.pickBackup(
       JSON.stringify({ schemaVersion: 1, farm: FARM, locations: [], categories: [], entries: [] }),
@@ -93,6 +95,7 @@ async function tour(farmer, t, check) {
   await farmer.field(t('farm.name')).fill('Sonnenhof');
   await visit('onboarding', () => farmer.answer(t('erase.title')), farmer.button(t('common.continue')));
   await visit('first visit', () => farmer.page.goto(farmer.url), farmer.button(t('common.continue')));
+  await visit('existing records', tap(t('onboarding.hasRecords')), farmer.button(t('sync.enter')));
 }
 
 /** Words that stick out of the screen or of a box around them, unless that box scrolls. */

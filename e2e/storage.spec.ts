@@ -1,3 +1,5 @@
+import { readFileSync } from 'node:fs';
+
 import { entry, everyDay } from '@/src/testing/fixtures';
 import { generatedFarm } from '@/src/testing/generatedFarm';
 
@@ -54,17 +56,7 @@ test('records from a newer version are left alone', async ({ farmer }) => {
 
 test('an unreadable month has no status, and opens again once it can be read', async ({ farmer }) => {
   await farmer.open('2027-07-20', { entries: everyDay('2027-07-01', '2027-07-03') });
-  const swapMonth = (text) =>
-    farmer.page.evaluate(async (body) => {
-      const result = (request) => new Promise((done) => (request.onsuccess = () => done(request.result)));
-      const documents = (await result(indexedDB.open('pasture-log')))
-        .transaction('documents', 'readwrite')
-        .objectStore('documents');
-      const old = await result(documents.get('entries/2027-07'));
-      documents.put(body, 'entries/2027-07');
-      await new Promise((done) => (documents.transaction.oncomplete = done));
-      return old;
-    }, text);
+  const swapMonth = (text) => farmer.swapDocument('entries/2027-07', text);
   const whole = await swapMonth('[{"id":');
   await farmer.reload();
   await farmer.seesCard('Dairy cows', '0 days, Entries missing');
@@ -88,4 +80,83 @@ test('ten years of six categories are all there after a restart', async ({ farme
       .sort()
       .join();
   expect(ids(await farmer.exportAll())).toBe(ids(records));
+});
+
+test('an old damaged month is named, all else goes on, an export says so, and a backup mends it', async ({
+  farmer,
+}) => {
+  await farmer.open('2027-07-20', { entries: [...everyDay('2025-03-01', '2025-03-14'), entry('2027-07-01')] });
+  const backup = await farmer.exportAll();
+  await farmer.swapDocument('entries/2025-03', '[{"id":');
+  await farmer.page.goto(farmer.url);
+  await farmer.sees('Entries cannot be read: March 2025');
+  await farmer.log();
+  const lacking = await farmer.exportAll();
+  expect([lacking.name, lacking.entries.length]).toEqual(['pasture-backup-2027-07-20-incomplete.zip', 2]);
+  await farmer.sees('It lacks the entries that cannot be read: March 2025.');
+  await farmer.answer('Close');
+  await farmer.pickBackup(backup.bytes);
+  await farmer.answer('Import');
+  await farmer.sees('14 records imported');
+  await farmer.tab('Dashboard');
+  await expect(farmer.text('cannot be read')).toHaveCount(0);
+  expect(await farmer.swapDocument('entries/2025-03', '')).toBe('[{"id":');
+});
+
+test('the error screen gives the sync code, and an export that imports', async ({ farmer, tablet }) => {
+  await farmer.open('2027-07-20', { entries: everyDay('2027-07-01', '2027-07-03') });
+  const code = await farmer.createAccount();
+  await farmer.swapDocument('index/head', '{"farm":');
+  await farmer.page.reload();
+  await farmer.seesScreen('Something went wrong');
+  await farmer.sees(code);
+  const [download] = await Promise.all([farmer.page.waitForEvent('download'), farmer.tap(/^Export all data/)]);
+
+  await tablet.arrive('2027-07-20');
+  await tablet.tap('I already have records');
+  await tablet.pickBackup(readFileSync(await download.path()));
+  await tablet.answer('Import');
+  expect((await tablet.exportAll()).entries).toHaveLength(3);
+});
+
+test('a save goes through after the browser has closed the database connection', async ({ farmer }) => {
+  await farmer.page.addInitScript(() => {
+    const { transaction } = IDBDatabase.prototype;
+    IDBDatabase.prototype.transaction = function (...given) {
+      if (this.name === 'pasture-log') window.connection = this;
+      return transaction.apply(this, given);
+    };
+  });
+  await farmer.open('2027-07-20', { entries: [entry('2027-07-01')] });
+  await farmer.tab('Log an outing');
+  await farmer.field('Note').fill('Typed before');
+  await farmer.page.evaluate(() => window.connection.close());
+  await farmer.tap('Save');
+  await farmer.seesCard('Dairy cows', '2 of 26');
+});
+
+test('an error of the app’s own is not blamed on the device', async ({ farmer }) => {
+  await farmer.open('2027-07-20', { entries: [entry('2027-07-01')] }, { path: '/log' });
+  await farmer.field('Note').waitFor();
+  await farmer.page.evaluate(() => void (crypto.getRandomValues = () => JSON.parse('no dice')));
+  await farmer.tap('Save');
+  await farmer.sees('The app ran into an error of its own: SyntaxError');
+});
+
+test.describe('where the browser may evict', () => {
+  test.use({ persistent: false });
+
+  test('a notice says so until there is sync, and returns after an export', async ({ farmer }) => {
+    const notice = farmer.button('This browser may erase your only copy');
+    await farmer.open('2027-07-20', { entries: [entry('2027-07-01')] });
+    await notice.click();
+    await Promise.all([farmer.page.waitForEvent('download'), farmer.answer('Export all data')]);
+    await expect(notice).toBeHidden();
+    await farmer.waitUntil('2027-07-23');
+    await notice.click();
+    await farmer.answer('Create sync account');
+    await farmer.createAccount();
+    await farmer.tab('Dashboard');
+    await expect(notice).toBeHidden();
+  });
 });

@@ -69,7 +69,7 @@ async function addServiceWorker() {
     dontCacheBustURLsMatching: /^(_expo|assets)\//,
     navigateFallback: '/index.html',
     navigateFallbackDenylist: [/^\/(auth|sync|farm|health)\b/],
-    // No skipWaiting: an update waits until every tab is closed, so it interrupts no form and takes no file from an open tab.
+    // No skipWaiting: an update waits until it is asked for or every tab is closed, so it interrupts no form.
     clientsClaim: true,
     inlineWorkboxRuntime: true,
     sourcemap: false,

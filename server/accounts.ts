@@ -4,14 +4,16 @@ import type { SessionMode } from '@/src/protocol/wire';
 
 import type { Connection } from './databases';
 import { Refusal } from './refusal';
+import { wipeFarm } from './wiper';
 
 export interface Accounts {
   /** Gives the token. `beforeCreate` may refuse a new account by throwing. */
   signIn(mode: SessionMode, secret: string, beforeCreate: () => void): string;
   farmOf(token: string): number;
-  remove(token: string): void;
+  /** Resolves once nothing of the farm is left on the disk. */
+  remove(token: string): Promise<void>;
   /** Wipes deleted farms that a crash or a restored backup has left. */
-  wipeDeleted(): void;
+  wipeDeleted(): Promise<void>;
 }
 
 const sha256 = (text: string): string => createHash('sha256').update(text).digest('hex');
@@ -20,22 +22,23 @@ const sha256 = (text: string): string => createHash('sha256').update(text).diges
 export function createAccounts(farms: Connection, deleted: Connection): Accounts {
   const findFarm = farms.prepare<[string], number>('SELECT id FROM farms WHERE token_hash = ?').pluck();
   const findDeleted = deleted.prepare<[string]>('SELECT 1 FROM deleted WHERE token_hash = ?');
+  const wiping = new Set<string>();
 
   function lookUp(token: string): number | undefined {
     const hash = sha256(token);
+    // A farm counts as deleted only once it is gone.
+    if (wiping.has(hash)) throw new Refusal('server_error');
     if (findDeleted.get(hash)) throw new Refusal('farm_deleted');
     return findFarm.get(hash);
   }
 
-  function wipe(hash: string): void {
+  async function wipe(hash: string): Promise<boolean> {
     const farm = findFarm.get(hash);
-    if (farm === undefined) return;
-    farms.transaction(() => {
-      farms.prepare('DELETE FROM records WHERE farm = ?').run(farm);
-      farms.prepare('DELETE FROM farms WHERE id = ?').run(farm);
-    })();
-    // The write-ahead log would still hold the old pages.
-    farms.pragma('wal_checkpoint(TRUNCATE)');
+    if (farm === undefined) return true;
+    wiping.add(hash);
+    const gone = await wipeFarm(farms, farm);
+    wiping.delete(hash);
+    return gone;
   }
 
   return {
@@ -52,10 +55,12 @@ export function createAccounts(farms: Connection, deleted: Connection): Accounts
       if (farm === undefined) throw new Refusal('unauthorized');
       return farm;
     },
-    remove(token) {
+    async remove(token) {
       deleted.prepare('INSERT OR IGNORE INTO deleted VALUES (?)').run(sha256(token));
-      wipe(sha256(token));
+      if (!(await wipe(sha256(token)))) throw new Refusal('server_error');
     },
-    wipeDeleted: () => deleted.prepare<[], string>('SELECT token_hash FROM deleted').pluck().all().forEach(wipe),
+    async wipeDeleted() {
+      await Promise.all(deleted.prepare<[], string>('SELECT token_hash FROM deleted').pluck().all().map(wipe));
+    },
   };
 }

@@ -44,6 +44,7 @@ test.each([
   ['/sync/push', { records: many(501, { payload: 'A'.repeat(8000) }) }, 413],
   ['/sync/pull?since=yesterday', undefined, 400],
   ['/sync/pull?since=-1', undefined, 400],
+  ['/sync/pull?since=0&limit=0', undefined, 400],
   ['/sync/other', undefined, 404],
 ])('%s refuses bad input and stores nothing (case %#)', async (path, body, status) => {
   const { call } = await setUp();
@@ -79,6 +80,15 @@ test('a push that would overfill the farm stores nothing, but edits go on', asyn
   expect(await call('/sync/push', { records: many(4) })).toEqual({ status: 413, error: 'farm_full' });
   expect((await call('/sync/pull?since=0')).records).toEqual(many(2));
   expect((await call('/sync/push', { records: many(3, { updatedAt: '2999-01-01T00:00:00Z' }) })).status).toBe(200);
+});
+
+test('a farm is full at its byte limit, and can still shrink', async () => {
+  const { call } = await setUp({ farmMegabytes: 1 });
+  const large = { payload: 'A'.repeat(8000) };
+  expect((await call('/sync/push', { records: many(120, large) })).status).toBe(200);
+  expect(await call('/sync/push', { records: many(10, large, 120) })).toEqual({ status: 413, error: 'farm_full' });
+  await call('/sync/push', { records: many(20, { updatedAt: '2028-01-01T00:00:00Z' }) });
+  expect((await call('/sync/push', { records: many(10, large, 120) })).status).toBe(200);
 });
 
 test.each([

@@ -5,11 +5,19 @@ import { cors } from 'hono/cors';
 import type * as z from 'zod/mini';
 
 import { FORMAT, FORMAT_HEADER } from '@/src/protocol/format';
-import { ERROR_STATUS, pushRequest, sessionRequest, WIRE_LIMITS, type ErrorCode } from '@/src/protocol/wire';
+import {
+  ERROR_STATUS,
+  MARK_HEADER,
+  pushRequest,
+  sessionRequest,
+  WENT_BACK_HEADER,
+  WIRE_LIMITS,
+} from '@/src/protocol/wire';
+import type { ErrorCode, Marked } from '@/src/protocol/wire';
 
 import type { Accounts } from './accounts';
 import { Refusal } from './refusal';
-import type { SealedRecords } from './sealedRecords';
+import type { Caller, SealedRecords } from './sealedRecords';
 import { clientAddress } from './signUpLimit';
 
 interface Env {
@@ -22,6 +30,7 @@ interface Parts {
   records: SealedRecords;
   countSignUp: (address: string) => void;
   proxies: number;
+  hasRoom: () => Promise<boolean>;
 }
 
 const API_PATHS = ['/auth/*', '/sync/*', '/farm', '/health'];
@@ -34,12 +43,24 @@ const atMost = (maxSize: number): MiddlewareHandler => bodyLimit({ maxSize, onEr
 const readJson = (context: Context): Promise<unknown> => context.req.json().catch(() => refuse('malformed'));
 const checked = <T>(schema: z.ZodMiniType<T>, body: unknown): T => schema.safeParse(body).data ?? refuse('malformed');
 
-function formatOf(context: Context): number {
-  const named = context.req.header(FORMAT_HEADER) ?? '1';
-  return /^[1-9]\d{0,3}$/.test(named) ? Number(named) : refuse('malformed');
+const numberIn = (text: string | undefined, pattern: RegExp): number =>
+  pattern.test(text ?? '') ? Number(text) : refuse('malformed');
+
+const COUNT = /^[1-9]\d{0,3}$/;
+
+const callerOf = (context: Context<Env>): Caller => ({
+  farm: context.get('farm'),
+  format: numberIn(context.req.header(FORMAT_HEADER) ?? '1', COUNT),
+  mark: context.req.header(MARK_HEADER),
+});
+
+function marked(context: Context, { mark, wentBack, ...body }: Marked<object>): Response {
+  context.header(MARK_HEADER, mark);
+  if (wentBack) context.header(WENT_BACK_HEADER, 'true');
+  return context.json(body);
 }
 
-export function createApi({ accounts, records, countSignUp, proxies }: Parts): Hono<Env> {
+export function createApi({ accounts, records, countSignUp, proxies, hasRoom }: Parts): Hono<Env> {
   const api = new Hono<Env>();
 
   const signedIn: MiddlewareHandler<Env> = (context, next) => {
@@ -51,8 +72,8 @@ export function createApi({ accounts, records, countSignUp, proxies }: Parts): H
 
   // There are no cookies, so a page from another origin can do nothing without the sync code.
   const anyOrigin = cors({
-    allowHeaders: ['authorization', 'content-type', FORMAT_HEADER],
-    exposeHeaders: [FORMAT_HEADER],
+    allowHeaders: ['authorization', 'content-type', FORMAT_HEADER, MARK_HEADER],
+    exposeHeaders: [FORMAT_HEADER, MARK_HEADER, WENT_BACK_HEADER],
     maxAge: 7200,
   });
   for (const path of API_PATHS) {
@@ -63,7 +84,9 @@ export function createApi({ accounts, records, countSignUp, proxies }: Parts): H
     });
   }
 
-  api.get('/health', (context) => context.json({ status: 'ok' }));
+  api.get('/health', async (context) =>
+    (await hasRoom()) ? context.json({ status: 'ok' }) : context.json({ status: 'disk_full' }, 503),
+  );
 
   api.post('/auth/session', atMost(1024), async (context) => {
     const { mode, secret } = checked(sessionRequest, await readJson(context));
@@ -81,22 +104,17 @@ export function createApi({ accounts, records, countSignUp, proxies }: Parts): H
     if (Array.isArray(body?.records) && body.records.length > WIRE_LIMITS.recordsPerCall) refuse('too_large');
     const pushed = checked(pushRequest, body).records;
     if (pushed.some(({ payload }) => payload.length > WIRE_LIMITS.payloadLength)) refuse('too_large');
-    return context.json(records.push(context.get('farm'), formatOf(context), pushed));
+    return marked(context, records.push(callerOf(context), pushed));
   });
 
   api.get('/sync/pull', signedIn, (context) => {
-    const since = context.req.query('since') ?? '';
-    return context.json(
-      records.pull(
-        context.get('farm'),
-        formatOf(context),
-        /^\d{1,15}$/.test(since) ? Number(since) : refuse('malformed'),
-      ),
-    );
+    const { since, limit } = context.req.query();
+    const most = Math.min(WIRE_LIMITS.recordsPerCall, limit === undefined ? Infinity : numberIn(limit, COUNT));
+    return marked(context, records.pull(callerOf(context), numberIn(since, /^\d{1,15}$/), most));
   });
 
-  api.delete('/farm', signedIn, (context) => {
-    accounts.remove(context.get('token'));
+  api.delete('/farm', signedIn, async (context) => {
+    await accounts.remove(context.get('token'));
     return context.body(null, 204);
   });
 
@@ -105,7 +123,7 @@ export function createApi({ accounts, records, countSignUp, proxies }: Parts): H
   return api.onError((error, context) => {
     const code = error instanceof Refusal ? error.code : 'server_error';
     // No address and no body is ever logged.
-    if (code === 'server_error')
+    if (!(error instanceof Refusal))
       console.error(`${context.req.method} ${context.req.routePath} failed: ${error.message}`);
     return context.json({ error: code }, ERROR_STATUS[code]);
   });

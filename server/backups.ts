@@ -1,4 +1,4 @@
-import { existsSync, mkdirSync, mkdtempSync, rmSync } from 'node:fs';
+import { existsSync, mkdirSync, mkdtempSync, renameSync, rmSync } from 'node:fs';
 import path from 'node:path';
 
 import Sqlite from 'better-sqlite3';
@@ -20,7 +20,14 @@ function copyDatabase(from: string, to: string): void {
 /** Safe while the server runs. */
 export function backUp(dataDir: string, file: string): void {
   if (existsSync(file)) throw new Error('that file exists already');
-  copyDatabase(path.join(dataDir, FARMS_FILE), file);
+  // Under its name it is whole or not there.
+  const unfinished = `${file}.${process.pid}.part`;
+  try {
+    copyDatabase(path.join(dataDir, FARMS_FILE), unfinished);
+    renameSync(unfinished, file);
+  } finally {
+    for (const leftover of [unfinished, `${unfinished}-journal`]) rmSync(leftover, { force: true });
+  }
 }
 
 /** Prepares a copy first, so that the live database is replaced in one step or not at all. */
@@ -34,7 +41,7 @@ export async function restore(dataDir: string, file: string): Promise<void> {
     try {
       // Devices that see a new generation send everything again.
       copy.exec('UPDATE server SET generation = lower(hex(randomblob(16)))');
-      createAccounts(copy, deleted).wipeDeleted();
+      await createAccounts(copy, deleted).wipeDeleted();
       await copy.backup(path.join(dataDir, FARMS_FILE));
     } finally {
       copy.close();

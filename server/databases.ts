@@ -27,10 +27,21 @@ const FARM_MIGRATIONS = [
    );
    CREATE UNIQUE INDEX records_by_id ON records (farm, id);
    CREATE INDEX records_by_stamp ON records (farm, stamp);`,
-  'ALTER TABLE farms ADD COLUMN format INTEGER NOT NULL DEFAULT 1;',
+  `ALTER TABLE farms ADD COLUMN format INTEGER NOT NULL DEFAULT 1;
+   ALTER TABLE farms ADD COLUMN bytes INTEGER NOT NULL DEFAULT 0;
+   ALTER TABLE farms ADD COLUMN pushes INTEGER NOT NULL DEFAULT 0;
+   UPDATE farms SET bytes = (SELECT total(length(payload) + 100) FROM records WHERE farm = farms.id);
+   CREATE TABLE marks (
+     farm INTEGER NOT NULL,
+     slot INTEGER NOT NULL,
+     mark TEXT NOT NULL,
+     PRIMARY KEY (farm, slot)
+   ) WITHOUT ROWID;`,
 ];
 
 const DELETED_MIGRATIONS = ['CREATE TABLE deleted (token_hash TEXT PRIMARY KEY) WITHOUT ROWID;'];
+
+export const isDiskFull = (error: unknown): boolean => (error as { code?: string }).code === 'SQLITE_FULL';
 
 function open(file: string, migrations: readonly string[]): Connection {
   mkdirSync(path.dirname(file), { recursive: true, mode: 0o700 });
@@ -44,12 +55,16 @@ function open(file: string, migrations: readonly string[]): Connection {
   // A reply promises that the push survives a power cut.
   connection.pragma('synchronous = FULL');
   connection.pragma('secure_delete = ON');
-  // Writes even when there is nothing to migrate, so that a read-only folder fails at start.
-  connection
-    .transaction(() =>
-      connection.exec(`${migrations.slice(version).join('\n')} PRAGMA user_version = ${migrations.length};`),
-    )
-    .immediate();
+  try {
+    // Writes even when there is nothing to migrate, so that a read-only folder fails at start.
+    connection
+      .transaction(() =>
+        connection.exec(`${migrations.slice(version).join('\n')} PRAGMA user_version = ${migrations.length};`),
+      )
+      .immediate();
+  } catch (error) {
+    if (!isDiskFull(error) || version < migrations.length) throw error;
+  }
   return connection;
 }
 

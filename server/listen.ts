@@ -14,9 +14,13 @@ export interface Listening {
 }
 
 const GRACE_MS = 3000;
+const SILENCE_MS = 300_000;
 
 export async function listen(service: Service, { host, port }: Pick<Settings, 'host' | 'port'>): Promise<Listening> {
   const server = createAdaptorServer({ fetch: service.fetch }) as Server;
+  // A push on a weak signal may take long, so only silence ends a request.
+  server.requestTimeout = 0;
+  server.timeout = SILENCE_MS;
   await once(server.listen(port, host), 'listening');
   return {
     url: `http://${host.includes(':') ? `[${host}]` : host}:${(server.address() as AddressInfo).port}`,

@@ -1,29 +1,54 @@
-import { WIRE_LIMITS, wireSize, type PullReply, type PushReply, type SealedRecord } from '@/src/protocol/wire';
+import { WIRE_LIMITS, wireSize } from '@/src/protocol/wire';
+import type { Marked, PullReply, PushReply, SealedRecord } from '@/src/protocol/wire';
 
 import type { Connection } from './databases';
+import { createMarks } from './marks';
 import { Refusal } from './refusal';
 
-/** `format` is the device's. A farm holds the latest that was pushed to it, and refuses a device that knows less. */
+/** Who calls. A farm holds the latest format that was pushed to it, and refuses a device that knows less. */
+export interface Caller {
+  farm: number;
+  format: number;
+  mark: string | undefined;
+}
+
 export interface SealedRecords {
-  push(farm: number, format: number, records: readonly SealedRecord[]): PushReply;
-  pull(farm: number, format: number, since: number): PullReply;
+  push(caller: Caller, records: readonly SealedRecord[]): Marked<PushReply>;
+  pull(caller: Caller, since: number, limit: number): Marked<PullReply>;
+}
+
+export interface FarmLimits {
+  records: number;
+  bytes: number;
 }
 
 interface FarmState {
   last_stamp: number;
   size: number;
+  bytes: number;
   format: number;
+  pushes: number;
 }
 
 type Stored = [id: string, updatedAt: string, deleted: number, payload: string, stamp: number];
 
-export function createSealedRecords(farms: Connection, now: () => number, recordsPerFarm: number): SealedRecords {
+/** For a record's id, stamps and indexes. */
+const BYTES_BESIDE_PAYLOAD = 100;
+
+export function createSealedRecords(farms: Connection, now: () => number, limits: FarmLimits): SealedRecords {
+  const marks = createMarks(farms);
   const generation = farms.prepare<[], string>('SELECT generation FROM server').pluck();
-  const farmState = farms.prepare<[number], FarmState>('SELECT last_stamp, size, format FROM farms WHERE id = ?');
-  const saveFarmState = farms.prepare('UPDATE farms SET last_stamp = ?, size = ?, format = ? WHERE id = ?');
-  const storedAt = farms
-    .prepare<[number, string], string>('SELECT updated_at FROM records WHERE farm = ? AND id = ?')
-    .pluck();
+  const farmState = farms.prepare<[number], FarmState>(
+    'SELECT last_stamp, size, bytes, format, pushes FROM farms WHERE id = ?',
+  );
+  const saveFarmState = farms.prepare(
+    'UPDATE farms SET last_stamp = ?, size = ?, bytes = ?, format = ?, pushes = ? WHERE id = ?',
+  );
+  const stored = farms
+    .prepare<[number, string], [updatedAt: string, length: number]>(
+      'SELECT updated_at, length(payload) FROM records WHERE farm = ? AND id = ?',
+    )
+    .raw();
   const store = farms.prepare('REPLACE INTO records VALUES (?, ?, ?, ?, ?, ?)');
   const after = farms
     .prepare<[number, number, number], Stored>(
@@ -31,43 +56,50 @@ export function createSealedRecords(farms: Connection, now: () => number, record
     )
     .raw();
 
-  function stateFor(farm: number, format: number): FarmState {
+  function stateFor({ farm, format, mark }: Caller): FarmState & { wentBack: boolean } {
     const state = farmState.get(farm);
     if (!state) throw new Refusal('unauthorized');
     if (format < state.format) throw new Refusal('app_outdated');
-    return state;
+    return { ...state, wentBack: mark !== undefined && !marks.knows(farm, mark) };
   }
 
-  function push(farm: number, format: number, records: readonly SealedRecord[]): PushReply {
-    const state = stateFor(farm, format);
-    let { last_stamp: stamp, size } = state;
+  function push(caller: Caller, records: readonly SealedRecord[]): Marked<PushReply> {
+    const { farm, format } = caller;
+    const state = stateFor(caller);
+    let { last_stamp: stamp, size, bytes, pushes } = state;
     for (const { id, updatedAt, deleted, payload } of records) {
-      const known = storedAt.get(farm, id);
+      const known = stored.get(farm, id);
       // On a tie the server keeps what it has and devices take it, so all end up with the same version.
-      if (known !== undefined && Date.parse(updatedAt) <= Date.parse(known)) continue;
-      if (known === undefined && ++size > recordsPerFarm) throw new Refusal('farm_full');
+      if (known && Date.parse(updatedAt) <= Date.parse(known[0])) continue;
+      if (!known && ++size > limits.records) throw new Refusal('farm_full');
+      bytes += payload.length + (known ? -known[1] : BYTES_BESIDE_PAYLOAD);
       // The cursor is the server's own stamp: it only rises, whatever any clock says.
       stamp = Math.max(now(), stamp + 1);
       store.run(farm, id, stamp, updatedAt, Number(deleted), payload);
     }
-    if (stamp !== state.last_stamp || format > state.format) saveFarmState.run(stamp, size, format, farm);
-    return { before: state.last_stamp, next: stamp, generation: generation.get() ?? '' };
+    if (bytes > Math.max(limits.bytes, state.bytes)) throw new Refusal('farm_full');
+    if (stamp !== state.last_stamp) marks.add(farm, ++pushes);
+    if (stamp !== state.last_stamp || format > state.format)
+      saveFarmState.run(stamp, size, bytes, format, pushes, farm);
+    const reply = { before: state.last_stamp, next: stamp, generation: generation.get() ?? '' };
+    return { ...reply, mark: marks.of(farm, pushes), wentBack: state.wentBack };
   }
 
-  function pull(farm: number, format: number, since: number): PullReply {
-    stateFor(farm, format);
-    const rows = after.all(farm, since, WIRE_LIMITS.recordsPerCall + 1);
+  function pull(caller: Caller, since: number, limit: number): Marked<PullReply> {
+    const { pushes, wentBack } = stateFor(caller);
+    const rows = after.all(caller.farm, since, limit + 1);
     const records: SealedRecord[] = [];
     let next = since;
     let bytes = 0;
     for (const [id, updatedAt, deleted, payload, stamp] of rows) {
       const record = { id, updatedAt, deleted: deleted === 1, payload };
       bytes += wireSize(record);
-      if (records.length === WIRE_LIMITS.recordsPerCall || bytes > WIRE_LIMITS.bytesPerCall) break;
+      if (records.length === limit || bytes > WIRE_LIMITS.bytesPerCall) break;
       records.push(record);
       next = stamp;
     }
-    return { records, next, more: records.length < rows.length, generation: generation.get() ?? '' };
+    const reply = { records, next, more: records.length < rows.length, generation: generation.get() ?? '' };
+    return { ...reply, mark: marks.of(caller.farm, pushes), wentBack };
   }
 
   return { push: farms.transaction(push).immediate, pull: farms.transaction(pull) };

@@ -1,3 +1,4 @@
+import { statfs } from 'node:fs/promises';
 import path from 'node:path';
 
 import { Hono } from 'hono';
@@ -17,12 +18,16 @@ export interface ServiceOptions extends Pick<Settings, 'dataDir' | 'signUpsPerHo
   webRoot?: string;
   now?: () => number;
   recordsPerFarm?: number;
+  farmMegabytes?: number;
 }
 
 export interface Service {
   fetch: Hono['fetch'];
   close(): void;
 }
+
+/** The largest push is written twice: to the log, and to the database. */
+const ROOM_NEEDED = 3 * WIRE_LIMITS.bytesPerCall;
 
 const headers = secureHeaders({
   contentSecurityPolicy: {
@@ -49,16 +54,21 @@ export function openService({
   webRoot,
   now = Date.now,
   recordsPerFarm = WIRE_LIMITS.recordsPerFarm,
+  farmMegabytes = Infinity,
 }: ServiceOptions): Service {
   const farms = openFarms(path.join(dataDir, FARMS_FILE));
   const deleted = openDeletedAccounts(dataDir);
   const accounts = createAccounts(farms, deleted);
-  accounts.wipeDeleted();
+  void accounts.wipeDeleted();
 
-  const records = createSealedRecords(farms, now, recordsPerFarm);
+  const records = createSealedRecords(farms, now, { records: recordsPerFarm, bytes: farmMegabytes * 1e6 });
+  const hasRoom = (): Promise<boolean> => statfs(dataDir).then(({ bavail, bsize }) => bavail * bsize >= ROOM_NEEDED);
   const app = new Hono()
     .use(headers)
-    .route('/', createApi({ accounts, records, proxies, countSignUp: createSignUpLimit(signUpsPerHour, now) }));
+    .route(
+      '/',
+      createApi({ accounts, records, proxies, hasRoom, countSignUp: createSignUpLimit(signUpsPerHour, now) }),
+    );
   if (webRoot) app.route('/', createWebApp(webRoot));
 
   return {

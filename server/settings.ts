@@ -5,6 +5,7 @@ export interface Settings {
   port: number;
   dataDir: string;
   signUpsPerHour: number;
+  farmMegabytes: number;
   proxies: number;
 }
 
@@ -13,6 +14,7 @@ const DESCRIPTIONS = {
   HOST: ['127.0.0.1', 'the address to listen on; 0.0.0.0 opens it beyond this machine'],
   DATA_DIR: ['./data', 'the folder for the sync databases'],
   SIGNUPS_PER_HOUR: ['60', 'new sync accounts that one address may create in an hour'],
+  FARM_MEGABYTES: ['200', 'the most that one farm may store'],
   TRUSTED_PROXIES: ['0', 'how many reverse proxies stand in front and set X-Forwarded-For'],
 };
 
@@ -31,6 +33,7 @@ export function readSettings(environment: Record<string, string | undefined>): S
     port: whole('PORT', 65535),
     dataDir: path.resolve(text('DATA_DIR')),
     signUpsPerHour: whole('SIGNUPS_PER_HOUR', 1_000_000),
+    farmMegabytes: whole('FARM_MEGABYTES', 1_000_000),
     proxies: whole('TRUSTED_PROXIES', 10),
   };
 }

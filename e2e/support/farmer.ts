@@ -161,11 +161,32 @@ export class Farmer {
   stored() {
     return this.page.evaluate(async () => {
       const result = (request) => new Promise((done) => (request.onsuccess = () => done(request.result)));
-      const database = await result(indexedDB.open('pasture-log'));
-      const keys = await result(database.transaction('documents').objectStore('documents').getAllKeys());
-      database.close();
-      return [...keys, ...Object.keys(localStorage)];
+      const keys = Object.keys(localStorage);
+      for (const { name } of await indexedDB.databases()) {
+        const database = await result(indexedDB.open(name));
+        const store = name === 'pasture-log' ? 'documents' : database.objectStoreNames[0];
+        keys.push(...(await result(database.transaction(store).objectStore(store).getAllKeys())));
+        database.close();
+      }
+      return keys;
     });
+  }
+
+  /** Overwrites a stored document, and gives what it held. */
+  swapDocument(key, text) {
+    return this.page.evaluate(
+      async ([name, body]) => {
+        const result = (request) => new Promise((done) => (request.onsuccess = () => done(request.result)));
+        const database = await result(indexedDB.open('pasture-log'));
+        const documents = database.transaction('documents', 'readwrite').objectStore('documents');
+        const old = await result(documents.get(name));
+        documents.put(body, name);
+        await new Promise((done) => (documents.transaction.oncomplete = done));
+        database.close();
+        return old;
+      },
+      [key, text],
+    );
   }
 
   seesPending = (count) => expect(this.text(/^Pending changes$/).locator('..')).toHaveText(`Pending changes${count}`);

@@ -23,8 +23,13 @@ export const test = base.extend({
     },
     { scope: 'worker' },
   ],
-  farmer: async ({ page, server }, use) => {
+  /** Whether the browser promises to keep the records. */
+  persistent: [true, { option: true }],
+  farmer: async ({ page, server, persistent }, use) => {
     const complaints = [];
+    await page.context().addInitScript((kept) => {
+      if (navigator.storage) navigator.storage.persist = navigator.storage.persisted = async () => kept;
+    }, persistent);
     watch(page.context(), complaints);
     await use(new Farmer(page, server.url));
     expect(complaints).toEqual([]);

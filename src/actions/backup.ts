@@ -1,45 +1,91 @@
-import { backupOf, type FarmRecords } from '@/src/backup/backupFormat';
+import { backupOf, inImportableParts, type FarmRecords } from '@/src/backup/backupFormat';
 import { checkBackup } from '@/src/backup/checkBackup';
+import { importBackup, previewImport, type ImportPreview } from '@/src/backup/mergeBackup';
 import { packBackup } from '@/src/backup/packBackup';
 import { BackupRefused, refuse } from '@/src/backup/refusal';
 import { refusalText } from '@/src/backup/refusalText';
 import { unpackBackup } from '@/src/backup/unpackBackup';
 import { ask } from '@/src/feedback/questions';
+import { showToast } from '@/src/feedback/toasts';
 import { currentTranslator } from '@/src/i18n/language';
+import { joinPhrases, monthList } from '@/src/i18n/phrases';
 import { preferences } from '@/src/preferences/preferences';
+import { settleRecords } from '@/src/records/commands/settle';
 import { journal } from '@/src/records/deviceJournal';
+import { damagedMonths } from '@/src/records/figures';
+import { rescuedSnapshot } from '@/src/records/rescue';
+import type { Snapshot } from '@/src/records/snapshot';
 import { LIMITS } from '@/src/rules/limits';
 import { readToday } from '@/src/shell/clock';
 import { files } from '@/src/shell/files';
 
 type OnProgress = (share: number) => void;
 
-export async function exportAllData(onProgress: OnProgress): Promise<void> {
-  onProgress(0);
+async function exportSnapshot(snapshot: Snapshot, onProgress: OnProgress): Promise<void> {
   const t = currentTranslator();
   const { notifyEnabled, notifyTime } = preferences.getState();
-  const backup = backupOf(
-    await journal.loadAll(),
-    { language: t.language, notifyEnabled, notifyTime },
-    t('herd.recoveredName'),
-    journal.platform.now(),
+  const settings = { language: t.language, notifyEnabled, notifyTime };
+  const months = damagedMonths(snapshot);
+  const lacks = joinPhrases(
+    months.length > 0 && t('backup.lacks', { months: monthList(t, months) }),
+    snapshot.local.link?.behind && t('notice.behind'),
   );
-  await files.shareZip(`pasture-backup-${readToday()}`, await packBackup(t, backup, onProgress));
+  const parts = inImportableParts(backupOf(snapshot, settings, t('herd.recoveredName'), journal.platform.now()));
+  for (const [index, part] of parts.entries()) {
+    const name = [
+      'pasture-backup',
+      readToday(),
+      parts.length > 1 && `${index + 1}-of-${parts.length}`,
+      lacks && 'incomplete',
+    ];
+    const zip = await packBackup(t, part, (share) => onProgress((index + share) / parts.length));
+    await files.shareZip(name.filter(Boolean).join('-'), zip);
+  }
+  if (lacks) void ask({ title: t('backup.lacksTitle'), message: lacks });
+}
+
+export async function exportAllData(onProgress: OnProgress): Promise<void> {
+  onProgress(0);
+  await exportSnapshot(await journal.loadAll(), onProgress);
+}
+
+/** For the error screen: it reads the database by itself. */
+export async function exportWhatIsReadable(onProgress: OnProgress): Promise<void> {
+  onProgress(0);
+  const database = await journal.platform.openDatabase();
+  await exportSnapshot(await rescuedSnapshot(database, currentTranslator()('herd.recoveredName')), onProgress);
+}
+
+export interface CheckedBackup {
+  records: FarmRecords;
+  preview: ImportPreview;
 }
 
 /** Null if the user cancels, or has been told why the file is refused. */
-export async function pickBackup(onProgress: OnProgress): Promise<FarmRecords | null> {
+export async function pickBackup(onProgress: OnProgress): Promise<CheckedBackup | null> {
   const file = await files.pick();
   if (!file) return null;
   try {
     onProgress(0);
     if (file.size > LIMITS.backupBytes) refuse({ cause: 'tooLarge' });
     const content = await unpackBackup(await file.bytes(), (share) => onProgress(share / 2));
-    return await checkBackup(content, (share) => onProgress((1 + share) / 2));
+    const records = await checkBackup(content, (share) => onProgress((1 + share) / 2));
+    return { records, preview: await journal.run(previewImport(records)) };
   } catch (error) {
     if (!(error instanceof BackupRefused)) throw error;
     const t = currentTranslator();
     void ask({ title: t('refusal.title'), message: refusalText(t, error.why) });
     return null;
   }
+}
+
+export interface ImportChoices {
+  bringBack: boolean;
+  keepRegion: boolean;
+}
+
+export async function takeBackup(records: FarmRecords, { bringBack, keepRegion }: ImportChoices): Promise<void> {
+  const count = await journal.run(importBackup(records, bringBack, keepRegion));
+  await journal.run(settleRecords);
+  showToast(currentTranslator()('backup.imported', { count }));
 }

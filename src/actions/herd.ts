@@ -3,6 +3,7 @@ import { currentTranslator } from '@/src/i18n/language';
 import { joinPhrases } from '@/src/i18n/phrases';
 import { addCategory, archiveCategory, changeCategory, deleteCategory } from '@/src/records/commands/categories';
 import { addLocation, changeLocation, deleteLocation } from '@/src/records/commands/locations';
+import { membersOf } from '@/src/records/commands/members';
 import { journal } from '@/src/records/deviceJournal';
 import type { ShownCategory, ShownLocation } from '@/src/records/roster';
 import { lastEntryOf, usageOf } from '@/src/records/usage';
@@ -57,7 +58,8 @@ export async function offerToDeleteCategory(
   saveForm: SaveAsArchived<CategoryValues>,
 ): Promise<boolean> {
   const t = currentTranslator();
-  const count = usageOf(journal.snapshot).byCategory.get(category.id)?.entries ?? 0;
+  const seen = await journal.run(membersOf(category.id));
+  const count = seen.filter(({ table }) => table === 'entry').length;
   const answer = await ask<'archive' | 'delete'>({
     title: t('herd.deleteTitle', { name: category.label }),
     message: count > 0 ? t('category.deleteEntries', { count }) : t('herd.noEntries'),
@@ -67,7 +69,7 @@ export async function offerToDeleteCategory(
     const movedOn = await askForMove(category, true);
     return movedOn !== null && saveForm({ archived: true, movedOn });
   }
-  if (answer) await journal.run(deleteCategory(category));
+  if (answer) await journal.run(deleteCategory(category, seen));
   return answer !== null;
 }
 

@@ -3,9 +3,10 @@ import { FORMAT } from '@/src/protocol/format';
 import { plainCategory, plainLocation, rosterOf } from '@/src/records/roster';
 import { hasPremium, liveEntries, type Snapshot } from '@/src/records/snapshot';
 import { monthsInUse, usageOf } from '@/src/records/usage';
+import { LIMITS } from '@/src/rules/limits';
 import { byDateAndTime } from '@/src/rules/outings';
 import type { Farm, Instant, Language } from '@/src/rules/records';
-import type { Lists } from '@/src/rules/tables';
+import { rowsOf, type Lists } from '@/src/rules/tables';
 
 export const BACKUP_NAME = 'backup.json';
 
@@ -43,4 +44,32 @@ export function backupOf(snapshot: Snapshot, settings: DeviceSettings, unnamed: 
     stays: categories.flatMap(({ stays }) => stays),
     entries: monthsInUse(usageOf(snapshot)).flatMap((month) => liveEntries(snapshot, [month]).sort(byDateAndTime)),
   };
+}
+
+/** No less than an entry takes in the file, without its note. */
+const ENTRY_BYTES = 500;
+const MOST_BYTES_PER_LETTER = 6;
+
+/** One backup, or several if it is more than an import takes. Each has the whole farm but for the other parts' entries. */
+export function inImportableParts(
+  backup: Backup,
+  limits: Record<'backupRecords' | 'backupBytes', number> = LIMITS,
+): Backup[] {
+  const head = { ...backup, entries: [] };
+  const room = {
+    records: limits.backupRecords - rowsOf(head).length,
+    bytes: limits.backupBytes - 3 * JSON.stringify(head).length,
+  };
+  const parts: Backup[] = [{ ...head, entries: [] }];
+  let bytes = 0;
+  for (const entry of backup.entries) {
+    const own = ENTRY_BYTES + MOST_BYTES_PER_LETTER * (entry.note?.length ?? 0);
+    if (bytes + own > room.bytes || parts[parts.length - 1].entries.length >= room.records) {
+      parts.push({ ...head, entries: [] });
+      bytes = 0;
+    }
+    parts[parts.length - 1].entries.push(entry);
+    bytes += own;
+  }
+  return parts;
 }

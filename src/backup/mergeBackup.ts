@@ -1,13 +1,14 @@
-import { requireFarm } from '@/src/records/commands/guards';
 import { rowKey } from '@/src/records/documents';
 import type { Draft } from '@/src/records/draft';
 import type { Command } from '@/src/records/journal';
-import { isDeleted, type Row } from '@/src/rules/records';
+import { namesakesAmong } from '@/src/rules/namesakes';
+import { isDeleted } from '@/src/rules/records';
+import type { Category, Farm, Location, Region, Row, Table } from '@/src/rules/records';
 import { rowsOf } from '@/src/rules/tables';
 
 import type { FarmRecords } from './backupFormat';
 
-export interface ImportCounts {
+interface ImportCounts {
   added: number;
   updated: number;
   /** In the file, but deleted here since. */
@@ -27,24 +28,56 @@ async function compare(draft: Draft, file: FarmRecords): Promise<Record<keyof Im
   return sorted;
 }
 
+export interface ImportPreview extends ImportCounts {
+  /** The area here, if the file brings another. */
+  otherRegion: Region | null;
+  /** The categories and locations that will be merged with one of the same name. */
+  namesakes: string[];
+}
+
+const hasJustStarted = (draft: Draft): boolean => draft.head.categories.every(isDeleted);
+
+/** An earlier backup of this very farm does not take a change of area back. */
+const bringsRegion = (farm: Farm, { farm: filed }: FarmRecords): boolean =>
+  farm.region !== filed.region && (farm.id !== filed.id || filed.updatedAt > farm.updatedAt);
+
 export const previewImport =
-  (file: FarmRecords): Command<ImportCounts> =>
+  (file: FarmRecords): Command<ImportPreview> =>
   async (draft) => {
     const { added, updated, deletedHere } = await compare(draft, file);
-    return { added: added.length, updated: updated.length, deletedHere: deletedHere.length };
+    const { farm } = draft.head;
+    const { categories, locations } = draft.roster;
+    const namesakes = (here: readonly (Category | Location)[], table: Table): string[] => {
+      const arriving = added.filter((row) => row.table === table).map(({ record }) => record as Category | Location);
+      const groups = namesakesAmong([...here, ...arriving]);
+      return groups.filter((group) => group.some((one) => arriving.includes(one))).map(([{ name }]) => name);
+    };
+    const whole = <R extends { recovered: boolean }>(records: R[]): R[] =>
+      records.filter(({ recovered }) => !recovered);
+    return {
+      added: added.length,
+      updated: updated.length,
+      deletedHere: deletedHere.length,
+      otherRegion: farm && bringsRegion(farm, file) ? farm.region : null,
+      namesakes: [...namesakes(whole(categories), 'category'), ...namesakes(whole(locations), 'location')],
+    };
   };
 
-/** Merges by id, and the newer record wins. Gives how many it wrote. */
-export const importBackup =
-  (file: FarmRecords, bringBack: boolean): Command<number> =>
-  async (draft) => {
-    const farm = requireFarm(draft);
-    const justStarted = draft.head.categories.every(isDeleted);
-    const { name, region } = justStarted ? file.farm : farm;
-    const number = farm.number || file.farm.number || farm.number;
-    if (farm.name !== name || farm.region !== region || farm.number !== number)
-      draft.edit('farm', { ...farm, name, region, number });
+function takeFarm(draft: Draft, file: FarmRecords, keepRegion: boolean): void {
+  const { farm } = draft.head;
+  if (!farm) return draft.put({ table: 'farm', record: file.farm });
+  const name = hasJustStarted(draft) ? file.farm.name : farm.name;
+  const region = bringsRegion(farm, file) && !keepRegion ? file.farm.region : farm.region;
+  const number = farm.number || file.farm.number || farm.number;
+  if (farm.name !== name || farm.region !== region || farm.number !== number)
+    draft.edit('farm', { ...farm, name, region, number });
+}
 
+/** Merges by id, and the newer record wins. Gives how many it wrote. `settleRecords` then merges the namesakes. */
+export const importBackup =
+  (file: FarmRecords, bringBack: boolean, keepRegion = false): Command<number> =>
+  async (draft) => {
+    takeFarm(draft, file, keepRegion);
     const { added, updated, deletedHere } = await compare(draft, file);
     for (const row of added.concat(updated)) draft.merge(row, 'backup');
     if (bringBack) for (const { table, record } of deletedHere) draft.edit(table, record);

@@ -5,6 +5,10 @@ export const de: Catalogue = {
   'app.name': 'Auslaufjournal',
   'onboarding.about':
     'Weide und Laufhof eintragen und sofort sehen, ob das Minimum des Monats erreichbar ist. Auch ohne Empfang.',
+  'onboarding.hasRecords': 'Ich habe schon Aufzeichnungen',
+  'onboarding.fetch': 'Holen Sie sie vom anderen Gerät oder aus einem Export.',
+  'onboarding.awaited':
+    'Ihr Betrieb wird geladen. Dauert es lange, öffnen Sie die App auf dem anderen Gerät, damit es fertig senden kann.',
 
   'common.back': 'Zurück',
   'common.cancel': 'Abbrechen',
@@ -128,6 +132,14 @@ export const de: Catalogue = {
   'notice.account.deleted': 'Auf einem anderen Gerät wurden alle Daten gelöscht',
   'notice.account.app_outdated': 'App aktualisieren: Bis dahin wird nicht synchronisiert',
   'notice.account.server_outdated': 'Der Sync-Server braucht sein Update: Es wird nicht synchronisiert',
+  'notice.account.code_lost': 'Code erneut eingeben: Bis dahin wird nichts synchronisiert',
+  'notice.deletedHere': 'Die synchronisierte Kopie ist gelöscht. Die Daten sind noch hier',
+  'notice.behind': 'Es fehlen Aufzeichnungen: Das Herunterladen ist nicht abgeschlossen.',
+  'notice.stale': 'Seit {date} nicht synchronisiert: Aufzeichnungen können fehlen oder warten',
+  'notice.returned': 'Gelöscht, aber auch geändert und darum mit den Einträgen zurück: {names}',
+  'notice.damaged': 'Einträge sind nicht lesbar: {months}',
+  'notice.update': 'Update bereit',
+  'notice.evictable': 'Der Browser kann Ihre einzige Kopie löschen',
   'chart.about':
     'Gezählte Tage pro Monat: dieses Jahr farbig, das Vorjahr grau. Die Linie ist das Minimum des jeweiligen Jahres.',
   'chart.yearBefore': 'im Vorjahr {verdict}',
@@ -345,6 +357,28 @@ export const de: Catalogue = {
   'select.changed': { one: '{count} Eintrag geändert', other: '{count} Einträge geändert' },
   'select.deleted': { one: '{count} Eintrag gelöscht', other: '{count} Einträge gelöscht' },
 
+  'damage.about':
+    'Das Beschädigte bleibt unberührt, und ein solcher Monat hat keinen Stand. Die Synchronisierung holt die Einträge von selbst zurück, ebenso eine Sicherung. Fehlt beides, tragen Sie die Tage neu ein und fahren dann fort.',
+  'damage.accept': 'Ohne sie fortfahren',
+
+  'update.formOpen':
+    'Ein Formular enthält ungespeicherte Eingaben. Speichern oder verwerfen Sie sie und aktualisieren Sie dann.',
+
+  'eviction.about':
+    'Er hat nicht zugesagt, die Daten zu behalten. Safari löscht sie nach sieben Tagen ohne Besuch, andere bei knappem Speicher.',
+  'eviction.install': 'App installieren',
+  'eviction.howToInstall':
+    'Wählen Sie im Browsermenü «Installieren» oder «Zum Home-Bildschirm», auf dem iPhone unter «Teilen». Dort startet die installierte App leer: Exportieren Sie zuerst hier und wählen Sie «Ich habe schon Aufzeichnungen».',
+  'eviction.later': 'In drei Tagen erinnern',
+
+  'merge.into': 'Zusammenführen mit',
+  'merge.title': '{from} mit {into} zusammenführen?',
+  'merge.about.category':
+    'Einträge, Befreiungen und Aufenthalte gehen mit. Es gilt das Minimum der Kategorie mit dem früheren ersten Eintrag. Das lässt sich nicht rückgängig machen.',
+  'merge.about.location': 'Einträge und Aufenthalte gehen mit. Das lässt sich nicht rückgängig machen.',
+  'merge.confirm': 'Zusammenführen',
+  'merge.done': '{from} gehört jetzt zu {into}',
+
   'herd.active': 'Aktiv',
   'herd.archive': 'Archiv',
   'herd.archiveInstead': 'Stattdessen archivieren',
@@ -493,6 +527,11 @@ export const de: Catalogue = {
   'backup.bringBack': 'Hier gelöschte Datensätze zurückholen ({count})',
   'backup.confirm': 'Importieren',
   'backup.imported': { one: '{count} Datensatz importiert', other: '{count} Datensätze importiert' },
+  'backup.takeRegion': 'Gebiet der Sicherung übernehmen: {region}',
+  'backup.regionHere': 'Bisher: {region}',
+  'backup.merges': 'Wird mit Gleichnamigem zusammengeführt: {names}',
+  'backup.lacksTitle': 'Der Export ist unvollständig',
+  'backup.lacks': 'Es fehlen die nicht lesbaren Einträge: {months}.',
   'refusal.title': 'Es wurde nichts importiert',
   'refusal.tooLarge': 'Die Sicherung ist grösser als {megabytes} MB.',
   'refusal.tooMany': 'Die Sicherung enthält mehr als {records} Datensätze.',
@@ -526,8 +565,15 @@ export const de: Catalogue = {
   'erase.device': 'Dieses Gerät leeren',
   'erase.deviceOnly': 'Nur dieses Gerät leeren',
   'erase.offlineTitle': 'Die synchronisierte Kopie wurde nicht gelöscht',
-  'erase.offline':
-    'Es besteht keine Verbindung zum Sync-Server. Wenn Sie nur dieses Gerät leeren, bleibt die Kopie dort. Zum späteren Löschen brauchen Sie den Sync-Code.',
+  'erase.unconfirmedTitle': 'Die synchronisierte Kopie besteht vielleicht noch',
+  'erase.keepCode': 'Um die Kopie später zu löschen, brauchen Sie diesen Code: {code}',
+  'erase.copy': 'Synchronisierte Kopie löschen',
+  'erase.copyAbout':
+    'Die Daten bleiben auf diesem Gerät. Ihre anderen Geräte synchronisieren nicht mehr, und was sie nicht weitergegeben haben, bleibt nur dort.',
+  'erase.leftTitle': 'Eine synchronisierte Kopie besteht noch',
+  'erase.left':
+    'Dieses Gerät hat früher mit {server} synchronisiert. Andere Geräte nutzen diese Kopie vielleicht noch.',
+  'erase.leaveCopy': 'Kopie dort lassen',
 
   'sync.group': 'Synchronisierung',
   'sync.off': 'Synchronisierung aus',
@@ -536,8 +582,7 @@ export const de: Catalogue = {
   'sync.createAbout':
     'Sie erhalten einen Code für Ihre anderen Geräte. Die Daten werden hier verschlüsselt; der Server kann sie nicht lesen.',
   'sync.enter': 'Sync-Code eingeben',
-  'sync.joinAbout':
-    'Der Code steht in den Einstellungen Ihres anderen Geräts. Die Daten hier werden mit jenem Betrieb zusammengeführt und übernehmen Name und Gebiet.',
+  'sync.joinAbout': 'Der Code steht in den Einstellungen Ihres anderen Geräts.',
   'sync.join': 'Verbinden',
   'sync.code': 'Sync-Code',
   'sync.codeHint':
@@ -557,13 +602,30 @@ export const de: Catalogue = {
   'sync.now': 'Jetzt synchronisieren',
   'sync.turnOff': 'Synchronisierung ausschalten',
   'sync.turnOffAbout':
-    'Die Daten bleiben auf diesem Gerät und auf dem Server. Sie brauchen den Sync-Code, um sich wieder zu verbinden oder die Kopie zu löschen.',
+    'Die Daten bleiben auf diesem Gerät, und was synchronisiert wurde, bleibt auf dem Server. Um wieder beizutreten, brauchen Sie den Code.',
   'sync.missing':
     'Konto fehlt: Der Server kennt dieses Sync-Konto nicht. Ihre Daten und ausstehenden Änderungen sind auf diesem Gerät sicher.',
   'sync.uploadAgain': 'Neu hochladen',
   'sync.deletedElsewhere':
     'Auf einem anderen Gerät wurden alle Daten gelöscht; die Synchronisierung ist beendet. Dieses Gerät hat seine Daten noch: exportieren, behalten oder löschen Sie sie.',
   'sync.keep': 'Daten hier behalten',
+  'sync.joinMerges':
+    'Die Daten hier kommen zu jenem Betrieb und übernehmen seinen Namen und sein Gebiet. Gleichnamige Kategorien und Orte werden zusammengeführt.',
+  'sync.enterAgain': 'Code erneut eingeben',
+  'sync.turnOffPending': {
+    one: '{count} Änderung wurde nicht gesendet und ist nur auf diesem Gerät.',
+    other: '{count} Änderungen wurden nicht gesendet und sind nur auf diesem Gerät.',
+  },
+  'sync.turnOffAndDelete': 'Ausschalten und Kopie löschen',
+  'sync.deletedHere':
+    'Die synchronisierte Kopie wurde gelöscht, wie hier verlangt. Dieses Gerät hat seine Daten noch: Exportieren, behalten oder löschen Sie sie.',
+  'sync.kind.farm': 'Betrieb',
+  'sync.kind.premium': 'Premium',
+  'sync.kind.category': 'Kategorien',
+  'sync.kind.location': 'Orte',
+  'sync.kind.exemption': 'Befreiungen',
+  'sync.kind.stay': 'Aufenthalte',
+  'sync.kind.entry': 'Einträge',
   'syncProblem.unreachable': 'Der Server ist nicht erreichbar. Es geht nichts verloren.',
   'syncProblem.server_error': 'Der Server meldet einen Fehler. Es geht nichts verloren.',
   'syncProblem.foreign_reply': 'Es antwortet kein Sync-Server. Prüfen Sie die Adresse oder melden Sie sich im WLAN an.',
@@ -577,6 +639,8 @@ export const de: Catalogue = {
     'Aktualisieren Sie die App: Ein anderes Gerät hat diesen Betrieb in einem neueren Format gespeichert. Sie können weiter eintragen; nach dem Update wird alles gesendet.',
   'syncProblem.server_outdated':
     'Der Sync-Server braucht sein Update. Bis dahin warten Ihre Änderungen auf diesem Gerät.',
+  'syncProblem.code_lost':
+    'Dieses Gerät hat den Code nicht mehr. Ihre Daten und ausstehenden Änderungen sind hier sicher.',
 
   'failure.title': 'Etwas ist schiefgegangen',
   'failure.recordsKept':
@@ -590,6 +654,10 @@ export const de: Catalogue = {
   'failure.file': 'Die Datei konnte nicht gelesen, geschrieben oder geteilt werden. Ihre Daten wurden nicht verändert.',
   'failure.gone.category': 'Diese Kategorie wurde inzwischen gelöscht. Wählen Sie eine andere.',
   'failure.gone.location': 'Dieser Ort wurde inzwischen gelöscht. Wählen Sie einen Ort.',
+  'failure.erased': 'Die Daten auf diesem Gerät wurden inzwischen gelöscht.',
+  'failure.other': 'In der App selbst ist ein Fehler aufgetreten: {cause}',
+  'failure.notLoadedTitle': 'Noch nicht geladen',
+  'failure.notLoaded': 'Diese Ansicht braucht einmal eine Verbindung. Sie erscheint, sobald eine besteht.',
   'notFound.title': 'Nicht gefunden',
   'notFound.text': 'Diese Seite oder dieser Eintrag existiert nicht oder wurde gelöscht.',
 };

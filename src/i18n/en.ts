@@ -2,6 +2,10 @@ export const en = {
   'app.name': 'Pasture Log',
   'onboarding.about':
     "Log pasture and yard outings and see at once whether the month's minimum is in reach. It works without a signal.",
+  'onboarding.hasRecords': 'I already have records',
+  'onboarding.fetch': 'Fetch them from your other device, or from an export.',
+  'onboarding.awaited':
+    'Waiting for your farm. If this lasts, open the app on your other device, so that it can finish sending.',
 
   'common.back': 'Back',
   'common.cancel': 'Cancel',
@@ -125,6 +129,14 @@ export const en = {
   'notice.account.deleted': 'All data was deleted from another device',
   'notice.account.app_outdated': 'Update the app: until then nothing is synced',
   'notice.account.server_outdated': 'The sync server needs its update: nothing is synced',
+  'notice.account.code_lost': 'Enter your code again: until then nothing is synced',
+  'notice.deletedHere': 'The synced copy is deleted. The records are still here',
+  'notice.behind': 'Records are missing: the download is not finished.',
+  'notice.stale': 'Not synced since {date}: records may be missing or waiting',
+  'notice.returned': 'Deleted, but back with its entries because it was also changed: {names}',
+  'notice.damaged': 'Entries cannot be read: {months}',
+  'notice.update': 'Update ready',
+  'notice.evictable': 'This browser may erase your only copy',
   'chart.about': "Days counted per month: this year in colour, a year before in grey. The line is each year's minimum.",
   'chart.yearBefore': 'a year before {verdict}',
   'chart.comparison': '{now} so far; {before} in the same days a year before',
@@ -340,6 +352,27 @@ export const en = {
   'select.changed': { one: '{count} entry changed', other: '{count} entries changed' },
   'select.deleted': { one: '{count} entry deleted', other: '{count} entries deleted' },
 
+  'damage.about':
+    'What is damaged stays untouched, and such a month has no status. Sync brings the entries back by itself, and so does a backup. Without either, log the days again and then go on.',
+  'damage.accept': 'Go on without them',
+
+  'update.formOpen': 'A form has input that is not saved. Save or discard it, then update.',
+
+  'eviction.about':
+    'It has not promised to keep the records. Safari erases them after seven days without a visit, and others when space runs short.',
+  'eviction.install': 'Install the app',
+  'eviction.howToInstall':
+    'Choose "Install" or "Add to Home Screen" in the browser\'s menu, on an iPhone under Share. There the installed app starts empty: export here first, and choose "I already have records".',
+  'eviction.later': 'Remind me in three days',
+
+  'merge.into': 'Merge into',
+  'merge.title': 'Merge {from} into {into}?',
+  'merge.about.category':
+    'Its entries, exemptions and stays go along. The minimums of the one with the earlier first entry hold. This cannot be undone.',
+  'merge.about.location': 'Its entries and stays go along. This cannot be undone.',
+  'merge.confirm': 'Merge',
+  'merge.done': '{from} is now part of {into}',
+
   'herd.active': 'Active',
   'herd.archive': 'Archive',
   'herd.archiveInstead': 'Archive instead',
@@ -488,6 +521,11 @@ export const en = {
   'backup.bringBack': 'Bring back the records deleted here ({count})',
   'backup.confirm': 'Import',
   'backup.imported': { one: '{count} record imported', other: '{count} records imported' },
+  'backup.takeRegion': "Take the backup's area: {region}",
+  'backup.regionHere': 'Now: {region}',
+  'backup.merges': 'Merged with those of the same name: {names}',
+  'backup.lacksTitle': 'The export is incomplete',
+  'backup.lacks': 'It lacks the entries that cannot be read: {months}.',
   'refusal.title': 'Nothing was imported',
   'refusal.tooLarge': 'The backup is larger than {megabytes} MB.',
   'refusal.tooMany': 'The backup holds more than {records} records.',
@@ -517,8 +555,14 @@ export const en = {
   'erase.device': 'Erase this device',
   'erase.deviceOnly': 'Erase this device only',
   'erase.offlineTitle': 'The synced copy was not deleted',
-  'erase.offline':
-    'There is no connection to the sync server. If you erase only this device, the copy stays there, and you need the sync code to delete it later.',
+  'erase.unconfirmedTitle': 'The synced copy may still exist',
+  'erase.keepCode': 'To delete the copy later you need this sync code: {code}',
+  'erase.copy': 'Delete the synced copy',
+  'erase.copyAbout':
+    'The records stay on this device. Your other devices stop syncing, and what they have not passed on stays only there.',
+  'erase.leftTitle': 'A synced copy is left',
+  'erase.left': 'This device once synced with {server}. Other devices may still use that copy.',
+  'erase.leaveCopy': 'Leave the copy there',
 
   'sync.group': 'Sync',
   'sync.off': 'Sync off',
@@ -527,8 +571,7 @@ export const en = {
   'sync.createAbout':
     'You get a code to enter on your other devices. Records are encrypted here, and the server cannot read them.',
   'sync.enter': 'Enter a sync code',
-  'sync.joinAbout':
-    'The code is in the Settings of your other device. The records here are merged into that farm, and take its name and area.',
+  'sync.joinAbout': 'The code is in the Settings of your other device.',
   'sync.join': 'Join',
   'sync.code': 'Sync code',
   'sync.codeHint':
@@ -548,13 +591,30 @@ export const en = {
   'sync.now': 'Sync now',
   'sync.turnOff': 'Turn off sync',
   'sync.turnOffAbout':
-    'The records stay on this device and on the server. You need the sync code to join again, or to delete the synced copy.',
+    'The records stay on this device, and what has been synced stays on the server. You need the sync code to join again.',
   'sync.missing':
     'Account missing: the server does not know this sync account. Your records and pending changes are safe on this device.',
   'sync.uploadAgain': 'Upload again',
   'sync.deletedElsewhere':
     'All data was deleted from another device, and sync has stopped. This device still has its records: export, keep or erase them.',
   'sync.keep': 'Keep the records here',
+  'sync.joinMerges':
+    'The records here join that farm, and take its name and area. Categories and locations of the same name are merged.',
+  'sync.enterAgain': 'Enter your code again',
+  'sync.turnOffPending': {
+    one: '{count} change has not been sent, and is on this device only.',
+    other: '{count} changes have not been sent, and are on this device only.',
+  },
+  'sync.turnOffAndDelete': 'Turn off and delete the synced copy',
+  'sync.deletedHere':
+    'The synced copy has been deleted, as you asked here. This device still has its records: export, keep or erase them.',
+  'sync.kind.farm': 'Farm',
+  'sync.kind.premium': 'Premium',
+  'sync.kind.category': 'Categories',
+  'sync.kind.location': 'Locations',
+  'sync.kind.exemption': 'Exemptions',
+  'sync.kind.stay': 'Stays',
+  'sync.kind.entry': 'Entries',
   'syncProblem.unreachable': 'The server cannot be reached. Nothing is lost.',
   'syncProblem.server_error': 'The server reported an error. Nothing is lost.',
   'syncProblem.foreign_reply': 'What answered is not a sync server. Check the address, or sign in to the Wi-Fi.',
@@ -567,6 +627,7 @@ export const en = {
   'syncProblem.app_outdated':
     'Update the app: another device has saved this farm in a newer format. You can go on logging, and all is sent after the update.',
   'syncProblem.server_outdated': 'The sync server needs its update. Until then your changes wait on this device.',
+  'syncProblem.code_lost': 'This device no longer has the sync code. Your records and pending changes are safe here.',
 
   'failure.title': 'Something went wrong',
   'failure.recordsKept': "Your records have not been changed. Try again, and do not clear the app's data.",
@@ -578,6 +639,10 @@ export const en = {
   'failure.file': 'The file could not be read, written or shared. Your records have not been changed.',
   'failure.gone.category': 'That category has been deleted meanwhile. Choose another.',
   'failure.gone.location': 'That location has been deleted meanwhile. Choose a location.',
+  'failure.erased': 'The records on this device have been erased meanwhile.',
+  'failure.other': 'The app ran into an error of its own: {cause}',
+  'failure.notLoadedTitle': 'Not loaded yet',
+  'failure.notLoaded': 'This screen needs the connection once. It appears as soon as there is one.',
   'notFound.title': 'Not found',
   'notFound.text': 'This page or record does not exist, or has been deleted.',
 } as const;

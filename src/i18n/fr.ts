@@ -5,6 +5,10 @@ export const fr: Catalogue = {
   'app.name': 'Journal des sorties',
   'onboarding.about':
     'Notez les sorties au pâturage et à l’aire d’exercice, et voyez aussitôt si le minimum du mois est à portée. Même sans réseau.',
+  'onboarding.hasRecords': 'J’ai déjà des données',
+  'onboarding.fetch': 'Reprenez-les de votre autre appareil ou d’un export.',
+  'onboarding.awaited':
+    'Votre exploitation arrive. Si cela dure, ouvrez l’app sur l’autre appareil pour qu’il termine l’envoi.',
 
   'common.back': 'Retour',
   'common.cancel': 'Annuler',
@@ -131,6 +135,14 @@ export const fr: Catalogue = {
   'notice.account.deleted': 'Toutes les données ont été supprimées depuis un autre appareil',
   'notice.account.app_outdated': 'Mettez l’application à jour : d’ici là, rien n’est synchronisé',
   'notice.account.server_outdated': 'Le serveur doit être mis à jour : rien n’est synchronisé',
+  'notice.account.code_lost': 'Saisissez de nouveau votre code : d’ici là, rien n’est synchronisé',
+  'notice.deletedHere': 'La copie synchronisée est supprimée. Les données sont encore ici',
+  'notice.behind': 'Des données manquent : le téléchargement n’est pas terminé.',
+  'notice.stale': 'Pas de synchronisation depuis le {date} : des données peuvent manquer ou attendre',
+  'notice.returned': 'Supprimée, mais aussi modifiée et donc de retour avec ses sorties : {names}',
+  'notice.damaged': 'Des sorties sont illisibles : {months}',
+  'notice.update': 'Mise à jour prête',
+  'notice.evictable': 'Ce navigateur peut effacer votre seule copie',
   'chart.about':
     'Jours comptés par mois : cette année en couleur, l’année précédente en gris. Le trait est le minimum de chaque année.',
   'chart.yearBefore': 'l’année précédente {verdict}',
@@ -352,6 +364,28 @@ export const fr: Catalogue = {
   'select.changed': { one: '{count} sortie modifiée', other: '{count} sorties modifiées' },
   'select.deleted': { one: '{count} sortie supprimée', other: '{count} sorties supprimées' },
 
+  'damage.about':
+    'Ce qui est endommagé reste intact, et un tel mois n’a pas d’état. La synchronisation ramène les sorties d’elle-même, tout comme une sauvegarde. À défaut, notez de nouveau les jours, puis continuez.',
+  'damage.accept': 'Continuer sans elles',
+
+  'update.formOpen':
+    'Un formulaire contient une saisie non enregistrée. Enregistrez-la ou abandonnez-la, puis mettez à jour.',
+
+  'eviction.about':
+    'Il n’a pas promis de garder les données. Safari les efface après sept jours sans visite, d’autres quand la place manque.',
+  'eviction.install': 'Installer l’app',
+  'eviction.howToInstall':
+    'Choisissez « Installer » ou « Sur l’écran d’accueil » dans le menu du navigateur, sur iPhone sous « Partager ». L’app installée y démarre vide : exportez d’abord ici, puis choisissez « J’ai déjà des données ».',
+  'eviction.later': 'Me le rappeler dans trois jours',
+
+  'merge.into': 'Fusionner avec',
+  'merge.title': 'Fusionner {from} avec {into} ?',
+  'merge.about.category':
+    'Ses sorties, dispenses et séjours suivent. Les minimums de la catégorie dont la première sortie est la plus ancienne s’appliquent. C’est irréversible.',
+  'merge.about.location': 'Ses sorties et séjours suivent. C’est irréversible.',
+  'merge.confirm': 'Fusionner',
+  'merge.done': '{from} fait maintenant partie de {into}',
+
   'herd.active': 'Actif',
   'herd.archive': 'Archive',
   'herd.archiveInstead': 'Archiver plutôt',
@@ -502,6 +536,11 @@ export const fr: Catalogue = {
   'backup.bringBack': 'Rétablir les enregistrements supprimés ici ({count})',
   'backup.confirm': 'Importer',
   'backup.imported': { one: '{count} enregistrement importé', other: '{count} enregistrements importés' },
+  'backup.takeRegion': 'Reprendre la région de la sauvegarde : {region}',
+  'backup.regionHere': 'Actuellement : {region}',
+  'backup.merges': 'Fusion avec ceux du même nom : {names}',
+  'backup.lacksTitle': 'L’export est incomplet',
+  'backup.lacks': 'Il manque les sorties illisibles : {months}.',
   'refusal.title': 'Rien n’a été importé',
   'refusal.tooLarge': 'La sauvegarde dépasse {megabytes} Mo.',
   'refusal.tooMany': 'La sauvegarde contient plus de {records} enregistrements.',
@@ -533,8 +572,15 @@ export const fr: Catalogue = {
   'erase.device': 'Effacer cet appareil',
   'erase.deviceOnly': 'Effacer seulement cet appareil',
   'erase.offlineTitle': 'La copie synchronisée n’a pas été supprimée',
-  'erase.offline':
-    'Pas de connexion au serveur de synchronisation. Si vous n’effacez que cet appareil, la copie y reste, et il faudra le code pour la supprimer plus tard.',
+  'erase.unconfirmedTitle': 'La copie synchronisée existe peut-être encore',
+  'erase.keepCode': 'Pour supprimer la copie plus tard, il vous faut ce code : {code}',
+  'erase.copy': 'Supprimer la copie synchronisée',
+  'erase.copyAbout':
+    'Les données restent sur cet appareil. Vos autres appareils cessent de synchroniser, et ce qu’ils n’ont pas transmis ne reste que chez eux.',
+  'erase.leftTitle': 'Il reste une copie synchronisée',
+  'erase.left':
+    'Cet appareil s’est synchronisé avec {server}. D’autres appareils utilisent peut-être encore cette copie.',
+  'erase.leaveCopy': 'Laisser la copie',
 
   'sync.group': 'Synchronisation',
   'sync.off': 'Synchronisation désactivée',
@@ -543,8 +589,7 @@ export const fr: Catalogue = {
   'sync.createAbout':
     'Vous recevez un code à saisir sur vos autres appareils. Les données sont chiffrées ici, et le serveur ne peut pas les lire.',
   'sync.enter': 'Saisir un code de synchronisation',
-  'sync.joinAbout':
-    'Le code figure dans les réglages de votre autre appareil. Les données d’ici rejoignent cette exploitation et en prennent le nom et la région.',
+  'sync.joinAbout': 'Le code se trouve dans les réglages de votre autre appareil.',
   'sync.join': 'Rejoindre',
   'sync.code': 'Code de synchronisation',
   'sync.codeHint':
@@ -564,13 +609,30 @@ export const fr: Catalogue = {
   'sync.now': 'Synchroniser maintenant',
   'sync.turnOff': 'Désactiver la synchronisation',
   'sync.turnOffAbout':
-    'Les données restent sur cet appareil et sur le serveur. Il faudra le code pour vous reconnecter ou supprimer la copie.',
+    'Les données restent sur cet appareil, et ce qui a été synchronisé reste sur le serveur. Il faut le code pour rejoindre de nouveau.',
   'sync.missing':
     'Compte introuvable : le serveur ne connaît pas ce compte. Vos données et modifications en attente restent sur cet appareil.',
   'sync.uploadAgain': 'Renvoyer les données',
   'sync.deletedElsewhere':
     'Toutes les données ont été supprimées depuis un autre appareil, et la synchronisation est arrêtée. Cet appareil a encore les siennes : exportez-les, gardez-les ou effacez-les.',
   'sync.keep': 'Garder les données ici',
+  'sync.joinMerges':
+    'Les données d’ici rejoignent cette exploitation et prennent son nom et sa région. Les catégories et lieux du même nom sont fusionnés.',
+  'sync.enterAgain': 'Saisir de nouveau le code',
+  'sync.turnOffPending': {
+    one: '{count} modification n’a pas été envoyée et n’existe que sur cet appareil.',
+    other: '{count} modifications n’ont pas été envoyées et n’existent que sur cet appareil.',
+  },
+  'sync.turnOffAndDelete': 'Désactiver et supprimer la copie',
+  'sync.deletedHere':
+    'La copie synchronisée a été supprimée, comme demandé ici. Cet appareil a encore ses données : exportez-les, gardez-les ou effacez-les.',
+  'sync.kind.farm': 'Exploitation',
+  'sync.kind.premium': 'Premium',
+  'sync.kind.category': 'Catégories',
+  'sync.kind.location': 'Lieux',
+  'sync.kind.exemption': 'Dispenses',
+  'sync.kind.stay': 'Séjours',
+  'sync.kind.entry': 'Sorties',
   'syncProblem.unreachable': 'Le serveur est injoignable. Rien n’est perdu.',
   'syncProblem.server_error': 'Le serveur signale une erreur. Rien n’est perdu.',
   'syncProblem.foreign_reply':
@@ -585,6 +647,8 @@ export const fr: Catalogue = {
     'Mettez l’application à jour : un autre appareil a enregistré cette exploitation dans un format plus récent. Vous pouvez continuer à noter ; tout sera envoyé après la mise à jour.',
   'syncProblem.server_outdated':
     'Le serveur de synchronisation doit être mis à jour. D’ici là, vos changements attendent sur cet appareil.',
+  'syncProblem.code_lost':
+    'Cet appareil n’a plus le code. Vos données et modifications en attente sont en sécurité ici.',
 
   'failure.title': 'Une erreur s’est produite',
   'failure.recordsKept':
@@ -597,6 +661,10 @@ export const fr: Catalogue = {
   'failure.file': 'Le fichier n’a pas pu être lu, écrit ou partagé. Vos données n’ont pas été modifiées.',
   'failure.gone.category': 'Cette catégorie a été supprimée entre-temps. Choisissez-en une autre.',
   'failure.gone.location': 'Ce lieu a été supprimé entre-temps. Choisissez un lieu.',
+  'failure.erased': 'Les données de cet appareil ont été effacées entre-temps.',
+  'failure.other': 'L’app a rencontré une erreur interne : {cause}',
+  'failure.notLoadedTitle': 'Pas encore chargé',
+  'failure.notLoaded': 'Cet écran a besoin une fois de la connexion. Il apparaît dès qu’il y en a une.',
   'notFound.title': 'Introuvable',
   'notFound.text': 'Cette page ou cette donnée n’existe pas ou a été supprimée.',
 };

@@ -4,6 +4,10 @@ import type { Catalogue } from './en';
 export const it: Catalogue = {
   'app.name': 'Registro delle uscite',
   'onboarding.about': 'Registri le uscite e veda subito se il minimo del mese è raggiungibile. Anche senza campo.',
+  'onboarding.hasRecords': 'Ho già delle registrazioni',
+  'onboarding.fetch': 'Le recuperi dall’altro dispositivo o da un’esportazione.',
+  'onboarding.awaited':
+    'La sua azienda è in arrivo. Se l’attesa è lunga, apra l’app sull’altro dispositivo perché finisca l’invio.',
 
   'common.back': 'Indietro',
   'common.cancel': 'Annulla',
@@ -130,6 +134,14 @@ export const it: Catalogue = {
   'notice.account.deleted': 'Tutti i dati sono stati eliminati da un altro dispositivo',
   'notice.account.app_outdated': 'Aggiorni l’app: fino ad allora nulla viene sincronizzato',
   'notice.account.server_outdated': 'Il server va aggiornato: nulla viene sincronizzato',
+  'notice.account.code_lost': 'Inserisca di nuovo il codice: fino ad allora non si sincronizza nulla',
+  'notice.deletedHere': 'La copia sincronizzata è eliminata. I dati sono ancora qui',
+  'notice.behind': 'Mancano dei dati: lo scaricamento non è concluso.',
+  'notice.stale': 'Nessuna sincronizzazione dal {date}: dei dati possono mancare o essere in attesa',
+  'notice.returned': 'Eliminata, ma anche modificata e quindi di nuovo qui con le sue uscite: {names}',
+  'notice.damaged': 'Alcune uscite non sono leggibili: {months}',
+  'notice.update': 'Aggiornamento pronto',
+  'notice.evictable': 'Il browser può cancellare la sua unica copia',
   'chart.about':
     'Giorni contati al mese: quest’anno a colori, l’anno prima in grigio. La linea è il minimo di ogni anno.',
   'chart.yearBefore': 'l’anno prima {verdict}',
@@ -350,6 +362,27 @@ export const it: Catalogue = {
   'select.changed': { one: '{count} uscita modificata', other: '{count} uscite modificate' },
   'select.deleted': { one: '{count} uscita eliminata', other: '{count} uscite eliminate' },
 
+  'damage.about':
+    'Ciò che è danneggiato resta intatto e un mese così non ha uno stato. La sincronizzazione riporta le uscite da sola, come pure un backup. Altrimenti registri di nuovo i giorni e poi prosegua.',
+  'damage.accept': 'Prosegui senza',
+
+  'update.formOpen': 'Un modulo contiene dati non salvati. Li salvi o li scarti, poi aggiorni.',
+
+  'eviction.about':
+    'Non ha garantito di conservare i dati. Safari li cancella dopo sette giorni senza visite, altri quando manca spazio.',
+  'eviction.install': 'Installa l’app',
+  'eviction.howToInstall':
+    'Scelga «Installa» o «Aggiungi alla schermata Home» nel menu del browser, su iPhone sotto «Condividi». Lì l’app installata parte vuota: prima esporti qui, poi scelga «Ho già delle registrazioni».',
+  'eviction.later': 'Ricordamelo fra tre giorni',
+
+  'merge.into': 'Unisci a',
+  'merge.title': 'Unire {from} a {into}?',
+  'merge.about.category':
+    'Uscite, esoneri e soggiorni la seguono. Valgono i minimi della categoria con la prima uscita più vecchia. Non si può annullare.',
+  'merge.about.location': 'Uscite e soggiorni lo seguono. Non si può annullare.',
+  'merge.confirm': 'Unisci',
+  'merge.done': '{from} ora fa parte di {into}',
+
   'herd.active': 'Attivo',
   'herd.archive': 'Archivio',
   'herd.archiveInstead': 'Archivia invece',
@@ -499,6 +532,11 @@ export const it: Catalogue = {
   'backup.bringBack': 'Recupera i record eliminati qui ({count})',
   'backup.confirm': 'Importa',
   'backup.imported': { one: '{count} record importato', other: '{count} record importati' },
+  'backup.takeRegion': 'Riprendi la regione del backup: {region}',
+  'backup.regionHere': 'Ora: {region}',
+  'backup.merges': 'Uniti a quelli con lo stesso nome: {names}',
+  'backup.lacksTitle': 'L’esportazione è incompleta',
+  'backup.lacks': 'Mancano le uscite illeggibili: {months}.',
   'refusal.title': 'Non è stato importato nulla',
   'refusal.tooLarge': 'Il backup supera {megabytes} MB.',
   'refusal.tooMany': 'Il backup contiene più di {records} record.',
@@ -528,8 +566,15 @@ export const it: Catalogue = {
   'erase.device': 'Cancella questo dispositivo',
   'erase.deviceOnly': 'Cancella solo questo dispositivo',
   'erase.offlineTitle': 'La copia sincronizzata non è stata eliminata',
-  'erase.offline':
-    'Non c’è connessione con il server. Se cancella solo questo dispositivo, la copia resta lì e per eliminarla più tardi servirà il codice.',
+  'erase.unconfirmedTitle': 'La copia sincronizzata potrebbe esistere ancora',
+  'erase.keepCode': 'Per eliminare la copia più tardi serve questo codice: {code}',
+  'erase.copy': 'Elimina la copia sincronizzata',
+  'erase.copyAbout':
+    'I dati restano su questo dispositivo. Gli altri dispositivi smettono di sincronizzare e ciò che non hanno trasmesso resta solo lì.',
+  'erase.leftTitle': 'Resta una copia sincronizzata',
+  'erase.left':
+    'Questo dispositivo si sincronizzava con {server}. Altri dispositivi potrebbero usare ancora quella copia.',
+  'erase.leaveCopy': 'Lascia la copia',
 
   'sync.group': 'Sincronizzazione',
   'sync.off': 'Sincronizzazione disattivata',
@@ -538,8 +583,7 @@ export const it: Catalogue = {
   'sync.createAbout':
     'Riceverà un codice da inserire sugli altri dispositivi. I dati sono cifrati qui e il server non può leggerli.',
   'sync.enter': 'Inserisci un codice di sincronizzazione',
-  'sync.joinAbout':
-    'Il codice è nelle impostazioni dell’altro dispositivo. I dati di qui si uniscono a quell’azienda e ne prendono nome e regione.',
+  'sync.joinAbout': 'Il codice si trova nelle impostazioni dell’altro dispositivo.',
   'sync.join': 'Collega',
   'sync.code': 'Codice di sincronizzazione',
   'sync.codeHint':
@@ -559,13 +603,30 @@ export const it: Catalogue = {
   'sync.now': 'Sincronizza ora',
   'sync.turnOff': 'Disattiva la sincronizzazione',
   'sync.turnOffAbout':
-    'I dati restano su questo dispositivo e sul server. Servirà il codice per ricollegarsi o eliminare la copia.',
+    'I dati restano su questo dispositivo e ciò che è stato sincronizzato resta sul server. Per ricollegarsi serve il codice.',
   'sync.missing':
     'Account mancante: il server non conosce questo account. I dati e le modifiche in attesa sono al sicuro su questo dispositivo.',
   'sync.uploadAgain': 'Carica di nuovo',
   'sync.deletedElsewhere':
     'Tutti i dati sono stati eliminati da un altro dispositivo e la sincronizzazione è terminata. Questo dispositivo ha ancora i suoi: li esporti, li tenga o li cancelli.',
   'sync.keep': 'Tieni i dati qui',
+  'sync.joinMerges':
+    'I dati di qui confluiscono in quell’azienda e ne prendono nome e regione. Categorie e luoghi con lo stesso nome vengono uniti.',
+  'sync.enterAgain': 'Inserisci di nuovo il codice',
+  'sync.turnOffPending': {
+    one: '{count} modifica non è stata inviata ed è solo su questo dispositivo.',
+    other: '{count} modifiche non sono state inviate e sono solo su questo dispositivo.',
+  },
+  'sync.turnOffAndDelete': 'Disattiva ed elimina la copia',
+  'sync.deletedHere':
+    'La copia sincronizzata è stata eliminata, come richiesto qui. Questo dispositivo ha ancora i suoi dati: li esporti, li tenga o li cancelli.',
+  'sync.kind.farm': 'Azienda',
+  'sync.kind.premium': 'Premium',
+  'sync.kind.category': 'Categorie',
+  'sync.kind.location': 'Luoghi',
+  'sync.kind.exemption': 'Esoneri',
+  'sync.kind.stay': 'Soggiorni',
+  'sync.kind.entry': 'Uscite',
   'syncProblem.unreachable': 'Il server non è raggiungibile. Non si perde nulla.',
   'syncProblem.server_error': 'Il server segnala un errore. Non si perde nulla.',
   'syncProblem.foreign_reply':
@@ -580,6 +641,8 @@ export const it: Catalogue = {
     'Aggiorni l’app: un altro dispositivo ha salvato questa azienda in un formato più recente. Può continuare a registrare; tutto sarà inviato dopo l’aggiornamento.',
   'syncProblem.server_outdated':
     'Il server di sincronizzazione va aggiornato. Fino ad allora le modifiche restano su questo dispositivo.',
+  'syncProblem.code_lost':
+    'Questo dispositivo non ha più il codice. I dati e le modifiche in attesa sono al sicuro qui.',
 
   'failure.title': 'Qualcosa è andato storto',
   'failure.recordsKept': 'I suoi dati non sono stati modificati. Riprovi e non cancelli i dati dell’app.',
@@ -592,6 +655,10 @@ export const it: Catalogue = {
     'Non è stato possibile leggere, scrivere o condividere il file. I suoi dati non sono stati modificati.',
   'failure.gone.category': 'Quella categoria è stata eliminata nel frattempo. Ne scelga un’altra.',
   'failure.gone.location': 'Quel luogo è stato eliminato nel frattempo. Scelga un luogo.',
+  'failure.erased': 'Nel frattempo i dati di questo dispositivo sono stati cancellati.',
+  'failure.other': 'L’app ha avuto un errore interno: {cause}',
+  'failure.notLoadedTitle': 'Non ancora caricato',
+  'failure.notLoaded': 'Questa schermata richiede una volta la connessione. Appare appena c’è.',
   'notFound.title': 'Non trovato',
   'notFound.text': 'Questa pagina o questo dato non esiste o è stato eliminato.',
 };

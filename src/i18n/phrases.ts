@@ -14,7 +14,7 @@ import {
 } from '@/src/rules/records';
 import type { TrackedExemption } from '@/src/rules/tracking';
 
-import { monthsTitle } from './dates';
+import { monthsTitle, monthTitle } from './dates';
 import type { Translate } from './translate';
 
 // Wording that the Dashboard, the Timeline and the report share.
@@ -113,3 +113,6 @@ export const periodTitle = (t: Translate, period: Period, today: CalendarDate): 
   period.span === 'recent'
     ? monthsTitle(t.language, monthsOfPeriod(period, today))
     : `${t(`season.${period.span}`)} ${periodYears(period)}`;
+
+export const monthList = (t: Translate, months: readonly string[]): string =>
+  months.map((month) => monthTitle(t.language, month)).join(', ');

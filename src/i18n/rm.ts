@@ -4,6 +4,10 @@ import type { Catalogue } from './en';
 export const rm: Catalogue = {
   'app.name': 'Schurnal da sortida',
   'onboarding.about': 'Nudai las sortidas e vesai immediat, sch’il minimum dal mais è cuntanschibel. Er senza rait.',
+  'onboarding.hasRecords': 'Jau hai gia registraziuns',
+  'onboarding.fetch': 'Surpigliai ellas da l’auter apparat u d’in export.',
+  'onboarding.awaited':
+    'Voss manaschi vegn chargià. Sch’i dura ditg, avri l’app sin l’auter apparat per ch’el possia trametter tut.',
 
   'common.back': 'Enavos',
   'common.cancel': 'Interrumper',
@@ -130,6 +134,14 @@ export const rm: Catalogue = {
   'notice.account.deleted': 'Tut las datas èn vegnidas stizzadas sin in auter apparat',
   'notice.account.app_outdated': 'Actualisai l’app: fin lura na vegn sincronisà nagut',
   'notice.account.server_outdated': 'Il server sto vegnir actualisà: nagut na vegn sincronisà',
+  'notice.account.code_lost': 'Endatai danovamain il code: fin lura na vegn nagut sincronisà',
+  'notice.deletedHere': 'La copia sincronisada è stizzada. Las datas èn anc qua',
+  'notice.behind': 'I mancan registraziuns: la telechargiada n’è betg terminada.',
+  'notice.stale': 'Betg sincronisà dapi ils {date}: registraziuns pon mancar u spetgar',
+  'notice.returned': 'Stizzà, ma era midà e perquai puspè qua cun las endataziuns: {names}',
+  'notice.damaged': 'Endataziuns n’èn betg legiblas: {months}',
+  'notice.update': 'Actualisaziun pronta',
+  'notice.evictable': 'Il navigatur po stizzar Vossa suletta copia',
   'chart.about':
     'Dis dumbrads per mais: quest onn en colur, l’onn avant en grisch. La lingia è il minimum da mintga onn.',
   'chart.yearBefore': 'l’onn avant {verdict}',
@@ -345,6 +357,27 @@ export const rm: Catalogue = {
   'select.changed': { one: '{count} endataziun midada', other: '{count} endataziuns midadas' },
   'select.deleted': { one: '{count} endataziun stizzada', other: '{count} endataziuns stizzadas' },
 
+  'damage.about':
+    'Quai ch’è donnegià resta intact, ed in tal mais n’ha nagin stadi. La sincronisaziun porta enavos las endataziuns, medemamain ina copia da segirezza. Uschiglio endatai danovamain ils dis e cuntinuai lura.',
+  'damage.accept': 'Cuntinuar senza ellas',
+
+  'update.formOpen': 'In formular cuntegna datas betg memorisadas. Memorisai u sbittai ellas ed actualisai lura.',
+
+  'eviction.about':
+    'El n’ha betg empermess da mantegnair las datas. Safari las stizza suenter set dis senza visita, auters sch’i manca plazza.',
+  'eviction.install': 'Installar l’app',
+  'eviction.howToInstall':
+    'Tscherni «Installar» u «Agiuntar al visur da partenza» en il menu dal navigatur, sin l’iPhone sut «Cundivider». Là cumenza l’app installada vida: exportai l’emprim qua e tscherni «Jau hai gia registraziuns».',
+  'eviction.later': 'Regurdar en trais dis',
+
+  'merge.into': 'Unir cun',
+  'merge.title': 'Unir {from} cun {into}?',
+  'merge.about.category':
+    'Endataziuns, dispensaziuns e dimoras suondan. I valan ils minimums da la categoria cun l’emprima endataziun pli veglia. Quai na sa lascha betg revocar.',
+  'merge.about.location': 'Endataziuns e dimoras suondan. Quai na sa lascha betg revocar.',
+  'merge.confirm': 'Unir',
+  'merge.done': '{from} tutga ussa tar {into}',
+
   'herd.active': 'Activ',
   'herd.archive': 'Archiv',
   'herd.archiveInstead': 'Pli gugent archivar',
@@ -494,6 +527,11 @@ export const rm: Catalogue = {
   'backup.bringBack': 'Recuperar las datas stizzadas qua ({count})',
   'backup.confirm': 'Importar',
   'backup.imported': { one: '{count} unitad da datas importada', other: '{count} unitads da datas importadas' },
+  'backup.takeRegion': 'Surpigliar la regiun da la copia: {region}',
+  'backup.regionHere': 'Ussa: {region}',
+  'backup.merges': 'Vegn unì cun quels dal medem num: {names}',
+  'backup.lacksTitle': 'L’export è incumplet',
+  'backup.lacks': 'I mancan las endataziuns nunlegiblas: {months}.',
   'refusal.title': 'Nagut n’è vegnì importà',
   'refusal.tooLarge': 'La copia è pli gronda che {megabytes} MB.',
   'refusal.tooMany': 'La copia cuntegna dapli che {records} unitads da datas.',
@@ -524,8 +562,14 @@ export const rm: Catalogue = {
   'erase.device': 'Svidar quest apparat',
   'erase.deviceOnly': 'Svidar mo quest apparat',
   'erase.offlineTitle': 'La copia sincronisada n’è betg vegnida stizzada',
-  'erase.offline':
-    'I na dat nagina colliaziun cun il server. Sche Vus svidais mo quest apparat, resta la copia là. Per la stizzar pli tard duvrais Vus il code.',
+  'erase.unconfirmedTitle': 'La copia sincronisada exista forsa anc',
+  'erase.keepCode': 'Per stizzar la copia pli tard duvrais Vus quest code: {code}',
+  'erase.copy': 'Stizzar la copia sincronisada',
+  'erase.copyAbout':
+    'Las datas restan sin quest apparat. Voss auters apparats na sincroniseschan betg pli, e quai ch’els n’han betg transmess resta mo là.',
+  'erase.leftTitle': 'I resta ina copia sincronisada',
+  'erase.left': 'Quest apparat ha sincronisà cun {server}. Auters apparats dovran forsa anc questa copia.',
+  'erase.leaveCopy': 'Laschar la copia',
 
   'sync.group': 'Sincronisaziun',
   'sync.off': 'Sincronisaziun deactivada',
@@ -534,8 +578,7 @@ export const rm: Catalogue = {
   'sync.createAbout':
     'Vus survegnis in code per Voss auters apparats. Las datas vegnan criptadas qua, ed il server na las po betg leger.',
   'sync.enter': 'Endatar in code da sincronisaziun',
-  'sync.joinAbout':
-    'Il code stat en ils parameters da Voss auter apparat. Las datas da qua vegnan unidas cun quel manaschi e surpiglian num e regiun.',
+  'sync.joinAbout': 'Il code stat en ils parameters da Voss auter apparat.',
   'sync.join': 'Colliar',
   'sync.code': 'Code da sincronisaziun',
   'sync.codeHint':
@@ -555,13 +598,30 @@ export const rm: Catalogue = {
   'sync.now': 'Sincronisar ussa',
   'sync.turnOff': 'Deactivar la sincronisaziun',
   'sync.turnOffAbout':
-    'Las datas restan sin quest apparat e sin il server. Vus duvrais il code per As colliar danovamain u stizzar la copia.',
+    'Las datas restan sin quest apparat, e quai ch’è sincronisà resta sin il server. Per sa colliar danovamain dovri il code.',
   'sync.missing':
     'Il conto manca: il server n’enconuscha betg quest conto. Vossas datas e midadas pendentas èn segiras sin quest apparat.',
   'sync.uploadAgain': 'Chargiar si danovamain',
   'sync.deletedElsewhere':
     'Tut las datas èn vegnidas stizzadas d’in auter apparat, e la sincronisaziun è finida. Quest apparat ha anc sias datas: exportai, tegni u stizzai ellas.',
   'sync.keep': 'Tegnair las datas qua',
+  'sync.joinMerges':
+    'Las datas da qua vegnan tar quel manaschi e surpiglian ses num e sia regiun. Categorias e lieus dal medem num vegnan unids.',
+  'sync.enterAgain': 'Endatar danovamain il code',
+  'sync.turnOffPending': {
+    one: '{count} midada n’è betg tramessa ed è mo sin quest apparat.',
+    other: '{count} midadas n’èn betg tramessas ed èn mo sin quest apparat.',
+  },
+  'sync.turnOffAndDelete': 'Deactivar e stizzar la copia',
+  'sync.deletedHere':
+    'La copia sincronisada è vegnida stizzada, sco dumandà qua. Quest apparat ha anc sias datas: exportai, tegnai u stizzai ellas.',
+  'sync.kind.farm': 'Manaschi',
+  'sync.kind.premium': 'Premium',
+  'sync.kind.category': 'Categorias',
+  'sync.kind.location': 'Lieus',
+  'sync.kind.exemption': 'Dispensaziuns',
+  'sync.kind.stay': 'Dimoras',
+  'sync.kind.entry': 'Endataziuns',
   'syncProblem.unreachable': 'Il server n’è betg cuntanschibel. Nagut na va a perder.',
   'syncProblem.server_error': 'Il server annunzia in sbagl. Nagut na va a perder.',
   'syncProblem.foreign_reply':
@@ -576,6 +636,7 @@ export const rm: Catalogue = {
     'Actualisai l’app: In auter apparat ha memorisà quest manaschi en in format pli nov. Vus pudais nudar vinavant; suenter l’actualisaziun vegn tut tramess.',
   'syncProblem.server_outdated':
     'Il server da sincronisaziun sto vegnir actualisà. Fin lura spetgan Vossas midadas sin quest apparat.',
+  'syncProblem.code_lost': 'Quest apparat n’ha betg pli il code. Vossas datas e midadas pendentas èn segiras qua.',
 
   'failure.title': 'Insatge n’ha betg funcziunà',
   'failure.recordsKept':
@@ -589,6 +650,10 @@ export const rm: Catalogue = {
     'La datoteca n’ha betg pudì vegnir legida, scritta u partida. Vossas datas n’èn betg vegnidas midadas.',
   'failure.gone.category': 'Questa categoria è vegnida stizzada entant. Tscherni in’autra.',
   'failure.gone.location': 'Quest lieu è vegnì stizzà entant. Tscherni in lieu.',
+  'failure.erased': 'Las datas sin quest apparat èn vegnidas stizzadas en il fratemp.',
+  'failure.other': 'L’app ha gì in agen sbagl: {cause}',
+  'failure.notLoadedTitle': 'Anc betg chargià',
+  'failure.notLoaded': 'Questa vista dovra ina giada ina colliaziun. Ella cumpara uschespert ch’i dat ina.',
   'notFound.title': 'Betg chattà',
   'notFound.text': 'Questa pagina u endataziun n’exista betg u è vegnida stizzada.',
 };

@@ -15,6 +15,8 @@ export interface Preferences {
   notifyTime: string;
   /** The days that the three-day notice no longer asks about, by `stayedInKey`. */
   stayedIn: string[];
+  /** The day on which to say again that the browser may erase the records. */
+  evictionQuietUntil: string;
 }
 
 const KEY = 'preferences';
@@ -24,6 +26,7 @@ const DEFAULTS: Preferences = {
   notifyEnabled: true,
   notifyTime: '07:00',
   stayedIn: [],
+  evictionQuietUntil: '',
 };
 
 export const preferences = createStore<Preferences>(() => DEFAULTS);

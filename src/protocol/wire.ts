@@ -40,6 +40,14 @@ export type SealedRecord = z.output<typeof sealedRecord>;
 export type PushReply = z.output<typeof pushReply>;
 export type PullReply = z.output<typeof pullReply>;
 
+/** A call shows the last mark that the device was given here, and the reply gives the farm's latest. */
+export const MARK_HEADER = 'pasture-mark';
+/** In a reply if the server does not know the mark: it has gone back to an earlier state. */
+export const WENT_BACK_HEADER = 'pasture-went-back';
+
+/** A reply with what its headers say. */
+export type Marked<Reply> = Reply & { mark?: string; wentBack?: boolean };
+
 export const ERROR_STATUS = {
   malformed: 400,
   unauthorized: 401,

@@ -1,5 +1,6 @@
 import { dayNumber, monthOf, type Month } from '@/src/rules/calendar';
 import { isTombstone, type Instant, type ListTable, type Row, type Table, type Tables } from '@/src/rules/records';
+import { deletedAt } from '@/src/rules/stamps';
 import { ALL_TABLES, isListTable, rowOf, TABLES, type ListName } from '@/src/rules/tables';
 
 // The stored format. Documents under `index/` are small and read at start; those under `entries/` when needed.
@@ -22,10 +23,19 @@ export interface SyncLink {
   /** New with every account set up here, so that a late reply cannot reach another account or an erased device. */
   id: string;
   server: string;
-  account: 'available' | 'missing' | 'deleted' | 'app_outdated' | 'server_outdated';
+  account: 'available' | 'missing' | 'code_lost' | 'deleted' | 'app_outdated' | 'server_outdated';
   cursor: number;
   generation: string | null;
+  /** Of the server's last reply that was acted on. */
+  mark?: string;
+  linkedAt?: Instant;
   lastSyncAt: Instant | null;
+  /** The server holds entries that have not arrived. */
+  behind?: boolean;
+  /** The keys of the documents that stand in for damaged ones, and for which all was pulled again. */
+  refilled?: string[];
+  /** This device has asked the server to delete the farm. */
+  deleting?: boolean;
   /** Keys of pulled records that did not open or validate. */
   setAside: string[];
   /** The last revision that put something in the queue. */
@@ -37,6 +47,10 @@ export interface Local {
   link: SyncLink | null;
   /** Whether this device's store last said "premium". */
   storeAnswer: boolean;
+  /** Ids of categories and locations that came by sync or import, and may have a namesake here. */
+  arrived?: string[];
+  /** Ids of categories that were deleted and came back, until the user has seen that. */
+  returned?: string[];
 }
 
 /** A month, or `PURGED` for the tombstones, which have no date. */
@@ -53,6 +67,8 @@ export interface Tally {
   categories: [id: string, entries: number, lastPasture: number, lastYard: number][];
   locations: [id: string, entries: number][];
   oldestDelete: Instant | null;
+  /** The categories whose delete has taken entries of this bucket. */
+  deletedWith?: string[];
   /** A document that cannot be read stays as it is, and the bucket goes on in a numbered one beside it. */
   copy?: number;
   /** How many entries went with such a document and have not come back. */
@@ -69,11 +85,13 @@ export function tallyOf(
 ): Tally {
   const categories = new Map<string, Tally['categories'][number]>();
   const locations = new Map<string, number>();
+  const deletedWith = new Set<string>();
   let oldestDelete: Instant | null = null;
   for (const entry of entries) {
     if (isTombstone(entry)) continue;
     if (entry.deleted) {
-      if (oldestDelete === null || entry.updatedAt < oldestDelete) oldestDelete = entry.updatedAt;
+      if (oldestDelete === null || deletedAt(entry) < oldestDelete) oldestDelete = deletedAt(entry);
+      if (entry.deletedWith) deletedWith.add(entry.categoryId);
       continue;
     }
     const line = categories.get(entry.categoryId) ?? [entry.categoryId, 0, 0, 0];
@@ -89,6 +107,7 @@ export function tallyOf(
     categories: [...categories.values()],
     locations: [...locations],
     oldestDelete,
+    ...(deletedWith.size > 0 && { deletedWith: [...deletedWith] }),
     ...(!!copy && { copy }),
     ...(!!lost && lost > 0 && { lost }),
   };

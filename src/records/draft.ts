@@ -1,6 +1,6 @@
 import { monthOf, zurichDate, type CalendarDate, type Month } from '@/src/rules/calendar';
 import { isDeleted, isLive, isTombstone } from '@/src/rules/records';
-import type { Entry, Instant, Records, Row, Table, Tables } from '@/src/rules/records';
+import type { Entry, Instant, Records, Row, Stamped, Table, Tables } from '@/src/rules/records';
 import { editStamp, followUpStamp } from '@/src/rules/stamps';
 import { rowOf, settled } from '@/src/rules/tables';
 
@@ -20,6 +20,13 @@ type Values<T extends Table> = Omit<Records[T], 'updatedAt'>;
 
 /** The records as they were before a change. One that did not exist stands here as deleted. */
 export type Undo = { row: Row; followUp: boolean }[];
+
+/** What the user deletes, and what is not deleted, no longer follows its category's delete. */
+function withoutCause<V extends object>(values: V): V {
+  if (!('deletedWith' in values)) return values;
+  const { deletedWith: _deletedWith, ...own } = values;
+  return own as V;
+}
 
 /** One all-or-none change in the making. `head`, `roster` and `entriesIn` show it already; `snapshot` does not. */
 export class Draft {
@@ -124,12 +131,13 @@ export class Draft {
 
   /** A change that the user made on this device. An existing entry must have been read first. */
   edit<T extends Table>(table: T, values: Values<T>, step?: number): void {
-    this.write(table, values, false, (previous) => editStamp(Date.parse(this.now), previous, step));
+    this.write(table, withoutCause(values), false, (previous) => editStamp(Date.parse(this.now), previous, step));
   }
 
   /** A change that follows from another, and loses to whatever a user did to the record on another device. */
   followUp<T extends Table>(table: T, values: Values<T>, steps?: number): void {
-    this.write(table, values, true, (previous) => (previous ? followUpStamp(previous, steps) : this.now));
+    const own = isDeleted(values as Values<T> & Stamped) ? values : withoutCause(values);
+    this.write(table, own, true, (previous) => (previous ? followUpStamp(previous, steps) : this.now));
   }
 
   /** Stores a record with the stamp it has, and sends it on. */
@@ -151,12 +159,27 @@ export class Draft {
       if (from === 'backup') this.put(incoming);
       else this.store(incoming);
     }
+    const { table, record } = incoming;
+    if (!local && (table === 'category' || table === 'location')) this.remember('arrived', [record.id]);
+    if (
+      local &&
+      table === 'category' &&
+      isDeleted(local.record) &&
+      !isDeleted(result.record) &&
+      !('mergedInto' in result.record)
+    )
+      this.remember('returned', [record.id]);
     if (!local && incoming.table === 'entry' && !incoming.record.deleted) this.noteFound(bucketOf(incoming.record), 1);
   }
 
   /** So many of the entries that a damaged month had lost are back. */
   noteFound(bucket: Bucket, count: number): void {
     this.found.set(bucket, (this.found.get(bucket) ?? 0) + count);
+  }
+
+  /** Adds ids to one of this device's lists. */
+  remember(list: 'arrived' | 'returned', ids: readonly string[]): void {
+    if (ids.length > 0) this.setLocal({ [list]: [...new Set([...(this.local[list] ?? []), ...ids])] });
   }
 
   sendEverything(): void {

@@ -22,7 +22,13 @@ const steady = weakMapMemoize((entries: readonly Entry[]) =>
 export const entriesOfCategory = (snapshot: Snapshot, categoryId: string, month: Month): readonly Entry[] =>
   steady(byCategory(liveEntriesOf(snapshot, month)).get(categoryId) ?? NONE);
 
-export const isIncomplete = ({ tallies }: Snapshot, month: Month): boolean => !!tallies.get(month)?.lost;
+/** The months that have lost entries with a damaged document. */
+export const damagedMonths = ({ tallies }: Pick<Snapshot, 'tallies'>): Month[] =>
+  [...tallies].flatMap(([month, { lost }]) => (lost ? month : [])).sort();
+
+/** Some of the month's entries are damaged, or may still be on the server. */
+export const isIncomplete = ({ tallies, local }: Snapshot, month: Month): boolean =>
+  !!tallies.get(month)?.lost || !!local.link?.behind;
 
 const figuresOf = weakMapMemoize(
   (

@@ -178,7 +178,12 @@ describe('deleting', () => {
     const tombstone = { updatedAt: '2027-07-20T08:00:00.001Z', deleted: true, purged: true };
     expect((await allRows(journal)).filter(({ record }) => record.deleted).map(({ record }) => record)).toEqual([
       { id: COWS.id, ...tombstone },
-      { id: entries[0].id, ...tombstone },
+      {
+        id: entries[0].id,
+        ...tombstone,
+        updatedAt: '2019-05-01T05:00:00.002Z',
+        deletedWith: '2027-07-20T08:00:00.000Z',
+      },
     ]);
   });
 

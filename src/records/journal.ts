@@ -2,7 +2,8 @@ import { createStore } from 'zustand/vanilla';
 
 import { inTurn } from '@/src/tasks/inTurn';
 
-import { StaleRevision } from './database/database';
+import { StaleRevision, type Database } from './database/database';
+import { asStorageFailure, namingFailures } from './database/failures';
 import type { Bucket } from './documents';
 import { Draft } from './draft';
 import type { Answers } from './objection';
@@ -24,7 +25,9 @@ export class Journal {
   private cache: RecordCache | null = null;
 
   constructor(readonly platform: Platform) {
-    this.outbox = new Outbox(platform.storage);
+    this.outbox = new Outbox(
+      namingFailures(platform.storage, ['getItem', 'setItem', 'getAllKeys', 'multiSet', 'multiRemove']),
+    );
   }
 
   get snapshot(): Snapshot {
@@ -62,10 +65,20 @@ export class Journal {
     });
   }
 
+  /** Looks whether a month is whole, without keeping it in memory. A damaged one shows in its tally from then on. */
+  inspect(bucket: Bucket): Promise<void> {
+    return this.exclusively((cache) => cache.inspect(bucket));
+  }
+
+  private async open(): Promise<Database> {
+    const database = await this.platform.openDatabase().catch(asStorageFailure);
+    return namingFailures(database, ['revision', 'read', 'keys', 'write', 'erase']);
+  }
+
   private exclusively<T>(task: (cache: RecordCache) => Promise<T>): Promise<T> {
     return this.queued(() =>
       this.platform.tabs.exclude('records', async () => {
-        const cache = (this.cache ??= new RecordCache(await this.platform.openDatabase()));
+        const cache = (this.cache ??= new RecordCache(await this.open()));
         for (;;) {
           try {
             return await this.attempt(cache, task);

@@ -49,6 +49,12 @@ export class RecordCache {
     if (missing.length > 0) await this.adopt(this.snapshot, missing);
   }
 
+  async inspect(bucket: Bucket): Promise<void> {
+    if (this.snapshot.buckets.has(bucket)) return;
+    const read = await this.readBuckets([bucket], this.snapshot);
+    if (read.get(bucket)?.tally !== this.snapshot.tallies.get(bucket)) await this.load([bucket]);
+  }
+
   /** Memory changes only once the write is on disk. */
   async write({ head, local, buckets, rows }: Changes): Promise<void> {
     const index = new Map<string, string>();

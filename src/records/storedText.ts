@@ -10,7 +10,7 @@ export type StoredHead = Partial<Head> & { format?: number };
 
 export const headText = (head: Head): string => JSON.stringify({ ...head, format: FORMAT } satisfies StoredHead);
 
-function parseOrNull(text: string | undefined): unknown {
+export function parseOrNull(text: string | undefined): unknown {
   try {
     return JSON.parse(text ?? 'null');
   } catch {

@@ -10,7 +10,7 @@ import { headText, readBucket, readTally, type StoredHead } from './storedText';
 type Documents = ReadonlyMap<string, string>;
 
 /** The highest copy of each bucket that has a document. */
-function copiesAmong(keys: readonly string[]): Map<Bucket, number> {
+export function copiesAmong(keys: readonly string[]): Map<Bucket, number> {
   const copies = new Map<Bucket, number>();
   for (const key of keys) {
     const [bucket, copy = 0] = key.slice(ENTRIES.length).split('+');

@@ -15,7 +15,7 @@ export const LIMITS = {
   yearsAhead: 2,
   daysInOneSave: 366,
   backupBytes: 150_000_000,
-  backupRecords: 200_000,
+  backupRecords: 500_000,
 } as const;
 
 export const earliestDate = (today: CalendarDate): CalendarDate => addYears(today, -LIMITS.yearsBack);

@@ -37,6 +37,11 @@ export interface Stamped {
   updatedAt: Instant;
 }
 
+export interface Follower {
+  /** Set while it is deleted only because its category is: the stamp of that delete. */
+  deletedWith?: Instant;
+}
+
 export interface Farm extends Stamped {
   name: string;
   region: Region;
@@ -50,7 +55,7 @@ export interface Premium extends Stamped {
   active: boolean;
 }
 
-export interface Category extends Stamped {
+export interface Category extends Stamped, Follower {
   name: string;
   species: Species;
   headCount: number | null;
@@ -79,7 +84,7 @@ export interface Location extends Stamped {
   deleted: boolean;
 }
 
-export interface Entry extends Stamped {
+export interface Entry extends Stamped, Follower {
   categoryId: string;
   locationId: string;
   date: CalendarDate;
@@ -94,7 +99,7 @@ export interface Entry extends Stamped {
 }
 
 /** What an entry says, before it has an identity. */
-export type Outing = Omit<Entry, 'id' | 'createdAt' | 'updatedAt' | 'deleted'>;
+export type Outing = Omit<Entry, 'id' | 'createdAt' | 'updatedAt' | 'deleted' | 'deletedWith'>;
 
 /** From a first to a last day. Null leaves that end open. */
 export interface OpenSpan {
@@ -103,7 +108,7 @@ export interface OpenSpan {
 }
 
 /** A whole category owed no outing on these days. Only `not_on_farm` may have an open end. */
-export interface Exemption extends Stamped, OpenSpan {
+export interface Exemption extends Stamped, Follower, OpenSpan {
   categoryId: string;
   reason: Ground;
   note: string | null;
@@ -112,7 +117,7 @@ export interface Exemption extends Stamped, OpenSpan {
 }
 
 /** The alp, or a pasture used for weeks. Its days count once they are confirmed, which writes entries. */
-export interface Stay extends Stamped {
+export interface Stay extends Stamped, Follower {
   categoryId: string;
   locationId: string;
   kind: Kind;
@@ -124,7 +129,7 @@ export interface Stay extends Stamped {
 }
 
 /** All that is kept of a purged record: enough to stop an old device from bringing it back. */
-export interface Tombstone extends Stamped {
+export interface Tombstone extends Stamped, Follower {
   deleted: true;
   purged: true;
 }

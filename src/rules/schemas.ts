@@ -31,7 +31,8 @@ const nullAsMissing = <T>(schema: z.ZodMiniType<T>): z.ZodMiniOptional<z.ZodMini
     ),
   );
 const inOrder = z.refine<OpenSpan>(({ first, last }) => !first || !last || first <= last, { path: ['last'] });
-const life = { createdAt: instant, updatedAt: instant, deleted: z.boolean() };
+const deletedWith = z.optional(instant);
+const life = { createdAt: instant, updatedAt: instant, deleted: z.boolean(), deletedWith };
 
 export const SCHEMAS: { [T in Table]: z.ZodMiniType<Records[T]> } = {
   farm: z.object({
@@ -112,4 +113,5 @@ export const tombstoneSchema: z.ZodMiniType<Tombstone> = z.object({
   updatedAt: instant,
   deleted: z.literal(true),
   purged: z.literal(true),
+  deletedWith,
 });

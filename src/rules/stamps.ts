@@ -1,11 +1,11 @@
-import type { Instant, Tombstone } from './records';
+import type { Follower, Instant, Tombstone } from './records';
 
 const KEEP_DELETED_MS = 30 * 24 * 60 * 60 * 1000;
 
 /** Leaves room below every edit for a follow-up and a purge of the version that it replaces. */
 const EDIT_STEP_MS = 10;
 
-interface Version {
+interface Version extends Follower {
   updatedAt: Instant;
   deleted?: boolean;
 }
@@ -29,9 +29,12 @@ export const followUpStamp = ({ updatedAt, deleted }: Version, steps = 1): Insta
 export const wasEdited = ({ createdAt, updatedAt }: Version & { createdAt: Instant }): boolean =>
   Date.parse(updatedAt) - Date.parse(createdAt) >= EDIT_STEP_MS;
 
-export const purgeIsDue = (deletedAt: Instant, now: number): boolean => Date.parse(deletedAt) + KEEP_DELETED_MS <= now;
+export const deletedAt = ({ updatedAt, deletedWith }: Version): Instant => deletedWith ?? updatedAt;
+
+export const purgeIsDue = (deleted: Instant, now: number): boolean => Date.parse(deleted) + KEEP_DELETED_MS <= now;
 
 /** Stamped just after the delete, never now, so that it cannot beat a later restore on another device. */
-export function tombstoneOf({ id, updatedAt }: Version & { id: string }): Tombstone {
-  return { id, updatedAt: asInstant(Date.parse(updatedAt) + 1), deleted: true, purged: true };
+export function tombstoneOf({ id, updatedAt, deletedWith }: Version & { id: string }): Tombstone {
+  const stamp = asInstant(Date.parse(updatedAt) + 1);
+  return { id, updatedAt: stamp, deleted: true, purged: true, ...(deletedWith && { deletedWith }) };
 }

@@ -8,6 +8,7 @@ export const host: Host = {
   applyLook: ({ theme }) => Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme),
   tick: () => void selectionAsync().catch(() => undefined),
   prepareOfflineStart: () => undefined,
+  applyUpdate: () => true,
   protectRecords: () => undefined,
   restart: (inPlace) => void inPlace(),
   justWentBack: () => false,

@@ -1,8 +1,17 @@
-import type { Host } from './hostApi';
+import { hostState, type Host } from './hostApi';
+import { keepAppOffline, startNewRelease } from './offlineApp';
 
 let wentBack = false;
 window.addEventListener('popstate', () => (wentBack = true));
 for (const input of ['pointerdown', 'click', 'keydown']) window.addEventListener(input, () => (wentBack = false), true);
+
+let unsavedForms = 0;
+
+async function askToPersist(): Promise<void> {
+  // Firefox asks the user, who may never answer.
+  hostState.setState({ evictable: !(await navigator.storage?.persisted()) });
+  hostState.setState({ evictable: !(await navigator.storage?.persist()) });
+}
 
 export const host: Host = {
   applyLook({ dark, language, title }) {
@@ -11,15 +20,22 @@ export const host: Host = {
     document.title = title;
   },
   tick: () => navigator.vibrate?.(10),
-  // These two exist only over https or on this machine. The app works without them, so a refusal is only logged.
-  prepareOfflineStart: () =>
-    void (__DEV__ || navigator.serviceWorker?.register('/service-worker.js').catch(console.warn)),
-  protectRecords: () => void navigator.storage?.persist().catch(console.warn),
+  // The app works without these two, so a failure is only logged.
+  prepareOfflineStart: () => void (__DEV__ || keepAppOffline().catch(console.warn)),
+  protectRecords: () => void askToPersist().catch(console.warn),
+  applyUpdate() {
+    if (unsavedForms === 0) startNewRelease();
+    return unsavedForms === 0;
+  },
   restart: () => window.location.reload(),
   justWentBack: () => wentBack,
   askBeforeClosing() {
     const ask = (event: Event): void => event.preventDefault();
     window.addEventListener('beforeunload', ask);
-    return () => window.removeEventListener('beforeunload', ask);
+    unsavedForms += 1;
+    return () => {
+      window.removeEventListener('beforeunload', ask);
+      unsavedForms -= 1;
+    };
   },
 };

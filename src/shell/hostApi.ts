@@ -1,5 +1,14 @@
+import { createStore } from 'zustand/vanilla';
+
 import type { Preferences } from '@/src/preferences/preferences';
 import type { Language } from '@/src/rules/records';
+
+export const hostState = createStore(() => ({
+  /** A new release has been downloaded. */
+  updateReady: false,
+  /** The browser has not promised to keep the records. */
+  evictable: false,
+}));
 
 /** What the app asks of the phone or browser around it. */
 export interface Host {
@@ -7,6 +16,8 @@ export interface Host {
   /** A haptic tick, where the device has one. */
   tick(): void;
   prepareOfflineStart(): void;
+  /** Starts the new release. False, and nothing happens, while a form holds unsaved input. */
+  applyUpdate(): boolean;
   /** Asks that the records are not evicted when space runs short. */
   protectRecords(): void;
   /** After an error. A browser reloads, which also brings a newer release. */

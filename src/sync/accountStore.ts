@@ -1,13 +1,11 @@
 import { deleteItemAsync, getItemAsync, setItemAsync } from 'expo-secure-store';
 
-import type { Vault } from './syncClient';
-
-const KEY = 'sync-code';
+import type { Vault } from './vault';
 
 export const vault: Vault = {
-  read: () => getItemAsync(KEY),
-  write: (code) => setItemAsync(KEY, code),
-  clear: () => deleteItemAsync(KEY),
+  read: (key = 'sync-code') => getItemAsync(key),
+  write: (text, key = 'sync-code') => setItemAsync(key, text),
+  clear: (key = 'sync-code') => deleteItemAsync(key),
 };
 
 export const defaultServer = (): string => process.env.EXPO_PUBLIC_SYNC_URL ?? '';

@@ -1,12 +1,17 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
+import { setTimeout } from 'node:timers/promises';
 
-import { expect, onTestFinished, test } from 'vitest';
+import { afterEach, beforeEach, describe, expect, onTestFinished, test } from 'vitest';
 
-import { http, httpApi } from './httpApi';
+import { httpApi } from './httpApi';
+import { PATIENCE } from './patience';
 
-async function answering(status, body, headers = {}) {
-  const server = createServer((_request, response) => status && response.writeHead(status, headers).end(body));
+const answering = (status, body, headers = {}) =>
+  serving((_request, response) => status && response.writeHead(status, headers).end(body));
+
+async function serving(answer) {
+  const server = createServer(answer);
   await once(server.listen(0, '127.0.0.1'), 'listening');
   onTestFinished(() => void server.close().closeAllConnections());
   return httpApi(`http://127.0.0.1:${server.address().port}`);
@@ -31,9 +36,29 @@ test.each([
   }
 });
 
-test('a server that never answers is unreachable', async () => {
-  const { timeout } = http.defaults;
-  http.defaults.timeout = 50;
-  onTestFinished(() => void (http.defaults.timeout = timeout));
-  await expect((await answering(null)).push('t', [])).rejects.toThrow('unreachable');
+describe('patience', () => {
+  const usual = { ...PATIENCE };
+  beforeEach(() => void (PATIENCE.silenceMs = 1000));
+  afterEach(() => void Object.assign(PATIENCE, usual));
+
+  test('ends for a server that never answers', async () => {
+    await expect((await answering(null)).push('t', [])).rejects.toThrow('unreachable');
+  });
+
+  test('lasts while a reply trickles in', async () => {
+    const api = await serving(async (_request, response) => {
+      response.writeHead(200, { 'pasture-format': '2' });
+      for (let drip = 0; drip < 25; drip += 1) await setTimeout(100, response.write(' '));
+      response.end('{"records":[],"next":0,"more":false,"generation":"g"}');
+    });
+    expect(await api.pull('t', 0)).toMatchObject({ generation: 'g' });
+  });
+
+  test('allows for a push that waits in a buffer', async () => {
+    const api = await serving(async (request, response) => {
+      await setTimeout(1500, request.resume());
+      response.end('{"before":0,"next":1,"generation":"g"}');
+    });
+    expect(await api.push('t', [{ id: 'a', payload: 'A'.repeat(30_000) }])).toMatchObject({ next: 1 });
+  });
 });

@@ -2,15 +2,16 @@ import axios, { type AxiosRequestConfig, type AxiosResponse } from 'axios';
 import type * as z from 'zod/mini';
 
 import { FORMAT, FORMAT_HEADER } from '@/src/protocol/format';
-import { pullReply, pushReply, sessionReply } from '@/src/protocol/wire';
+import { MARK_HEADER, pullReply, pushReply, sessionReply, WENT_BACK_HEADER, type Marked } from '@/src/protocol/wire';
 
+import { whileMoving } from './patience';
 import { SyncError, type SyncApi, type SyncProblem } from './syncApi';
 
-/** Long enough for a full page on a weak signal. */
-const TIMEOUT_MS = 60_000;
-const SHORT_TIMEOUT_MS = 15_000;
+// Bodies come as JSON text, which axios would parse once more to check it.
+export const http = axios.create({ maxRedirects: 0, validateStatus: null, transformRequest: [] });
 
-export const http = axios.create({ timeout: TIMEOUT_MS, maxRedirects: 0, validateStatus: null });
+const call = (request: AxiosRequestConfig<string>): Promise<AxiosResponse> =>
+  whileMoving(request.data?.length ?? 0, (options) => http.request({ ...request, ...options }));
 
 function refusalOf({ status, data }: AxiosResponse<{ error?: unknown } | null>): SyncProblem {
   const code = data?.error;
@@ -24,14 +25,14 @@ const confirmsGuard = ({ headers }: AxiosResponse): boolean => Number(headers[FO
 /** A browser sends no call with the format's header to a server from before that header on another origin. */
 async function whyUnanswered({ baseURL }: AxiosRequestConfig, error: unknown): Promise<SyncProblem> {
   if (!axios.isAxiosError(error) || error.code !== 'ERR_NETWORK') return 'unreachable';
-  const health = await http.request({ baseURL, url: '/health', timeout: SHORT_TIMEOUT_MS }).catch(() => null);
+  const health = await call({ baseURL, url: '/health' }).catch(() => null);
   return health?.data?.status === 'ok' && !confirmsGuard(health) ? 'server_outdated' : 'unreachable';
 }
 
 async function send(request: AxiosRequestConfig, expectedStatus: number): Promise<AxiosResponse> {
-  const response = await http
-    .request({ ...request, headers: { ...request.headers, [FORMAT_HEADER]: FORMAT } })
-    .catch(async (error: unknown) => Promise.reject(new SyncError(await whyUnanswered(request, error))));
+  const response = await call({ ...request, headers: { ...request.headers, [FORMAT_HEADER]: FORMAT } }).catch(
+    async (error: unknown) => Promise.reject(new SyncError(await whyUnanswered(request, error))),
+  );
   if (response.status !== expectedStatus) throw new SyncError(refusalOf(response));
   return response;
 }
@@ -43,24 +44,38 @@ function contentOf<Reply>({ data }: AxiosResponse, shape: z.ZodMiniType<Reply>):
   return reply.data;
 }
 
+const marked = <Reply>(response: AxiosResponse, shape: z.ZodMiniType<Reply>): Marked<Reply> => ({
+  ...contentOf(response, shape),
+  mark: response.headers[MARK_HEADER] as string | undefined,
+  wentBack: !!response.headers[WENT_BACK_HEADER],
+});
+
 export function httpApi(baseURL: string): SyncApi {
-  const as = (token: string): AxiosRequestConfig => ({ baseURL, headers: { Authorization: `Bearer ${token}` } });
+  const as = (token: string, mark?: string): AxiosRequestConfig => ({
+    baseURL,
+    headers: { Authorization: `Bearer ${token}`, [MARK_HEADER]: mark },
+  });
+  const post = ({ headers }: AxiosRequestConfig, url: string, body: object): Promise<AxiosResponse> => {
+    const request = { baseURL, url, method: 'POST', data: JSON.stringify(body) };
+    return send({ ...request, headers: { ...headers, 'Content-Type': 'application/json' } }, 200);
+  };
   return {
-    async session(mode, secret) {
-      const request = { baseURL, method: 'POST', url: '/auth/session', timeout: SHORT_TIMEOUT_MS };
-      return contentOf(await send({ ...request, data: { mode, secret } }, 200), sessionReply).token;
+    async check() {
+      const health = await call({ baseURL, url: '/health' }).catch(() => Promise.reject(new SyncError('unreachable')));
+      if (confirmsGuard(health)) return;
+      throw new SyncError(health.data?.status === 'ok' ? 'server_outdated' : 'foreign_reply');
     },
-    push: async (token, records) =>
-      contentOf(await send({ ...as(token), method: 'POST', url: '/sync/push', data: { records } }, 200), pushReply),
-    async pull(token, since) {
-      const response = await send({ ...as(token), url: '/sync/pull', params: { since } }, 200);
-      const page = contentOf(response, pullReply);
+    session: async (mode, secret) => contentOf(await post({}, '/auth/session', { mode, secret }), sessionReply).token,
+    push: async (token, records, mark) => marked(await post(as(token, mark), '/sync/push', { records }), pushReply),
+    async pull(token, since, limit, mark) {
+      const response = await send({ ...as(token, mark), url: '/sync/pull', params: { since, limit } }, 200);
+      const page = marked(response, pullReply);
       // Every sync pulls first, so nothing is pushed to such a server.
       if (!confirmsGuard(response)) throw new SyncError('server_outdated');
       return page;
     },
     async deleteFarm(token) {
-      await send({ ...as(token), method: 'DELETE', url: '/farm', timeout: SHORT_TIMEOUT_MS }, 204);
+      await send({ ...as(token), method: 'DELETE', url: '/farm' }, 204);
     },
   };
 }

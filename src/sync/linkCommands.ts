@@ -1,6 +1,6 @@
-import type { SessionMode } from '@/src/protocol/wire';
+import type { Marked, SessionMode } from '@/src/protocol/wire';
 import { requireFarm } from '@/src/records/commands/guards';
-import type { SyncLink } from '@/src/records/documents';
+import { entriesKey, type SyncLink } from '@/src/records/documents';
 import type { Draft } from '@/src/records/draft';
 import type { Command } from '@/src/records/journal';
 import { MOST_LISTED } from '@/src/records/outbox';
@@ -12,7 +12,7 @@ import { NEVER } from '@/src/rules/stamps';
 export const linkDevice =
   (server: string, mode: SessionMode): Command<void> =>
   async (draft) => {
-    const farm = requireFarm(draft);
+    const farm = mode === 'join' ? draft.head.farm : requireFarm(draft);
     await draft.outbox.clear();
     draft.setLocal({
       link: {
@@ -21,7 +21,9 @@ export const linkDevice =
         account: 'available',
         cursor: 0,
         generation: null,
+        linkedAt: draft.now,
         lastSyncAt: null,
+        behind: mode === 'join',
         setAside: [],
         queuedRevision: 0,
       },
@@ -33,15 +35,39 @@ export const linkDevice =
     else for (const row of everyRow(await draft.whole())) draft.put(row);
 
     // Backdated, this device's name and region lose to those of the farm it joins.
-    if (mode === 'join') draft.put({ table: 'farm', record: { ...farm, updatedAt: NEVER } });
+    if (farm && mode === 'join') draft.put({ table: 'farm', record: { ...farm, updatedAt: NEVER } });
+  };
+
+/** Does nothing if the device has left that account since. */
+export const changeLink =
+  ({ id }: SyncLink, changes: Partial<SyncLink>): Command<void> =>
+  (draft) => {
+    const { link } = draft.local;
+    if (link?.id === id) draft.setLocal({ link: { ...link, ...changes } });
   };
 
 export const unlinkDevice: Command<void> = (draft) => draft.setLocal({ link: null });
+
+/** The server has gone back to an earlier state: it lacks what came since, and its stamps start over. */
+export function startOver(draft: Draft, link: SyncLink, { generation, mark }: Marked<{ generation: string }>): void {
+  draft.sendEverything();
+  draft.setLocal({ link: { ...link, cursor: 0, generation, mark, setAside: [] } });
+}
+
+/** After a month was found damaged, all is pulled once more. True if that is now to be done. */
+export function planRefill(draft: Draft, link: SyncLink): boolean {
+  const refilled = [...draft.snapshot.tallies].flatMap(([bucket, tally]) =>
+    tally.copy ? entriesKey(bucket, tally) : [],
+  );
+  if (refilled.every((key) => link.refilled?.includes(key))) return false;
+  draft.setLocal({ link: { ...link, cursor: 0, refilled } });
+  return true;
+}
 
 const toTheMinute = (instant: Instant | null): string | undefined => instant?.slice(0, 16);
 
 /** Settings shows the minute, so a second sync within it needs no write. */
 export function noteSynced(draft: Draft, link: SyncLink): void {
-  if (link.account === 'available' && toTheMinute(link.lastSyncAt) === toTheMinute(draft.now)) return;
-  draft.setLocal({ link: { ...link, account: 'available', lastSyncAt: draft.now } });
+  if (link.account === 'available' && !link.deleting && toTheMinute(link.lastSyncAt) === toTheMinute(draft.now)) return;
+  draft.setLocal({ link: { ...link, account: 'available', deleting: false, lastSyncAt: draft.now } });
 }

@@ -1,26 +1,22 @@
-import { WIRE_LIMITS, wireSize, type PushReply, type SealedRecord } from '@/src/protocol/wire';
+import { WIRE_LIMITS, wireSize, type SealedRecord } from '@/src/protocol/wire';
 import { headRows, rowKey, type Bucket } from '@/src/records/documents';
 import type { Command } from '@/src/records/journal';
-import type { EverythingMark, Queue } from '@/src/records/outbox';
-import { bucketRows, type Snapshot } from '@/src/records/snapshot';
+import type { EverythingMark } from '@/src/records/outbox';
+import { bucketRows } from '@/src/records/snapshot';
 import type { Row } from '@/src/rules/records';
 import { inSlices, pause } from '@/src/tasks/inSlices';
 
+import { startOver } from './linkCommands';
+import { bucketsLeft } from './pending';
 import { NONCE_BYTES, seal } from './sealing';
 import type { Session } from './session';
 
-function inBatches(records: readonly SealedRecord[]): SealedRecord[][] {
-  const batches: SealedRecord[][] = [];
-  let bytes = Infinity;
-  for (const record of records) {
-    bytes += wireSize(record);
-    if (bytes > WIRE_LIMITS.bytesPerCall || batches[batches.length - 1].length === WIRE_LIMITS.recordsPerCall) {
-      batches.push([]);
-      bytes = wireSize(record);
-    }
-    batches[batches.length - 1].push(record);
-  }
-  return batches;
+/** The server went back to an earlier state during the push, so the sync begins again with a pull. */
+export class WentBack extends Error {}
+
+function firstBatch(records: readonly SealedRecord[], most: number): SealedRecord[] {
+  let bytes = 0;
+  return records.slice(0, most).filter((record) => (bytes += wireSize(record)) <= WIRE_LIMITS.bytesPerCall);
 }
 
 const NONCES_AT_ONCE = 2000;
@@ -36,52 +32,55 @@ function sealAll({ journal, keys }: Session, rows: readonly Row[]): Promise<Seal
 
 /** `acknowledge` runs once the server has all of them. */
 async function send(session: Session, records: readonly SealedRecord[], acknowledge: Command<void>): Promise<void> {
-  const replies: PushReply[] = [];
-  for (const batch of inBatches(records)) replies.push(await session.call((token) => session.api.push(token, batch)));
-  await session.run(async (draft, link) => {
-    await acknowledge(draft);
-    // Where nothing but a push lies between the cursor and `next`, there is no need to pull it back.
-    const cursor = replies.reduce(
-      (at, { before, next, generation }) => (before === at && generation === link.generation ? next : at),
-      link.cursor,
+  const { api, pushes, journal } = session;
+  let { cursor = 0, mark, generation = null } = journal.snapshot.local.link ?? {};
+  for (let left = records; left.length > 0;) {
+    const batch = firstBatch(left, pushes.size);
+    const reply = await session.call((token) =>
+      pushes.timed(
+        () => api.push(token, batch, mark),
+        () => batch.length,
+      ),
     );
-    draft.setLocal({ link: { ...link, cursor } });
-  });
-}
-
-const bucketsLeft = ({ tallies }: Snapshot, { sentThrough }: EverythingMark): Bucket[] =>
-  [...tallies.keys()].filter((bucket) => bucket > (sentThrough ?? '')).sort();
-
-export function pendingCount(snapshot: Snapshot, { keys, everything }: Queue): number {
-  if (!everything) return keys.length;
-  const ofHead = everything.sentThrough === null ? headRows(snapshot.head).length : 0;
-  return bucketsLeft(snapshot, everything).reduce(
-    (sum, bucket) => sum + (snapshot.tallies.get(bucket)?.size ?? 0),
-    keys.length + ofHead,
-  );
+    if (reply.wentBack || reply.generation !== generation) {
+      await session.run((draft, link) => startOver(draft, link, reply));
+      throw new WentBack();
+    }
+    // Where nothing but a push lies between the cursor and `next`, there is no need to pull it back.
+    if (reply.before === cursor) cursor = reply.next;
+    ({ mark, generation } = reply);
+    left = left.slice(batch.length);
+  }
+  // The mark first: with an older one, the device would miss that the server has lost what the queue no longer holds.
+  await session.run((draft, link) => draft.setLocal({ link: { ...link, cursor, mark } }));
+  await session.run(acknowledge);
 }
 
 /** Month by month, so that an upload which breaks off goes on where it was. */
 async function pushEverything(session: Session, mark: EverythingMark, onProgress: () => void): Promise<void> {
   const snapshot = await session.journal.loadAll();
-  const parts: { rows: Row[]; through: Bucket | null }[] = [
-    { rows: mark.sentThrough === null ? headRows(snapshot.head) : [], through: null },
-  ];
-  for (const bucket of bucketsLeft(snapshot, mark)) {
-    const rows = bucketRows(snapshot, bucket);
-    const last = parts[parts.length - 1];
-    if (last.through !== null && last.rows.length + rows.length > WIRE_LIMITS.recordsPerCall)
-      parts.push({ rows, through: bucket });
-    else Object.assign(last, { rows: last.rows.concat(rows), through: bucket });
+  const buckets = bucketsLeft(snapshot, mark);
+  async function sealPart(first: Row[]): Promise<{ sealed: SealedRecord[]; through: Bucket | 'done' }> {
+    let rows = first;
+    let through = '';
+    for (const bucket of [...buckets]) {
+      const more = bucketRows(snapshot, bucket);
+      if (through && rows.length + more.length > session.pushes.size) break;
+      rows = rows.concat(more);
+      through = bucket;
+      buckets.shift();
+    }
+    const end = buckets.length > 0 ? through : 'done';
+    return { sealed: await sealAll(session, rows), through: end };
   }
-  let sealed = await sealAll(session, parts[0].rows);
-  for (const [index, { through }] of parts.entries()) {
-    const next = parts.at(index + 1);
+
+  let coming: ReturnType<typeof sealPart> | null = sealPart(mark.sentThrough === null ? headRows(snapshot.head) : []);
+  while (coming) {
+    const { sealed, through }: Awaited<ReturnType<typeof sealPart>> = await coming;
     // The next part is sealed while the server stores this one.
-    const sealingNext = pause().then(() => sealAll(session, next?.rows ?? []));
-    await send(session, sealed, (draft) => draft.outbox.advance(mark, next && through ? through : 'done'));
+    coming = through === 'done' ? null : pause().then(() => sealPart([]));
+    await send(session, sealed, (draft) => draft.outbox.advance(mark, through));
     onProgress();
-    sealed = await sealingNext;
   }
 }
 
@@ -108,7 +107,7 @@ export async function pushChanges(session: Session, onProgress: () => void): Pro
       return outbox.read();
     });
     if (everything) await pushEverything(session, everything, onProgress);
-    else if (keys.length > 0) await pushKeys(session, keys.slice(0, WIRE_LIMITS.recordsPerCall));
+    else if (keys.length > 0) await pushKeys(session, keys.slice(0, session.pushes.size));
     else return;
     onProgress();
   }

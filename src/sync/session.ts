@@ -2,6 +2,7 @@ import type { SyncLink } from '@/src/records/documents';
 import type { Draft } from '@/src/records/draft';
 import type { Journal } from '@/src/records/journal';
 
+import { Pace } from './pace';
 import { problemOf, type SyncApi } from './syncApi';
 import type { AccountKeys } from './syncCode';
 
@@ -11,6 +12,8 @@ export class LinkGone extends Error {}
 /** A device's dealings with one account. */
 export class Session {
   private token: string | null = null;
+  readonly pulls = new Pace(() => this.journal.platform.now());
+  readonly pushes = new Pace(() => this.journal.platform.now());
 
   constructor(
     readonly journal: Journal,

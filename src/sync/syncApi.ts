@@ -1,10 +1,12 @@
-import type { PullReply, PushReply, SealedRecord, SessionMode } from '@/src/protocol/wire';
+import type { Marked, PullReply, PushReply, SealedRecord, SessionMode } from '@/src/protocol/wire';
 
-/** The server's four calls. */
+/** The server's calls. */
 export interface SyncApi {
+  /** Resolves if a sync server answers. It is told nothing. */
+  check(): Promise<void>;
   session(mode: SessionMode, secret: string): Promise<string>;
-  push(token: string, records: SealedRecord[]): Promise<PushReply>;
-  pull(token: string, since: number): Promise<PullReply>;
+  push(token: string, records: SealedRecord[], mark?: string): Promise<Marked<PushReply>>;
+  pull(token: string, since: number, limit?: number, mark?: string): Promise<Marked<PullReply>>;
   deleteFarm(token: string): Promise<void>;
 }
 
@@ -21,6 +23,8 @@ export type SyncProblem =
   | 'server_outdated'
   | 'farm_full'
   | 'too_many_accounts'
+  /** The device has its link to an account, but not the code. */
+  | 'code_lost'
   | 'mistyped_code'
   | 'unsafe_address';
 
@@ -29,5 +33,8 @@ export class SyncError extends Error {
     super(problem);
   }
 }
+
+/** The server was asked to delete the farm, and it is not known whether it has. */
+export class DeleteUnconfirmed extends SyncError {}
 
 export const problemOf = (error: unknown): SyncProblem | null => (error instanceof SyncError ? error.problem : null);

@@ -16,6 +16,10 @@ export class MemoryServer implements SyncApi {
   failure: FailureMode = null;
   private readonly farms = new Map<string, Farm | 'deleted'>();
 
+  check: SyncApi['check'] = async () => {
+    if (this.failure) throw new SyncError(PROBLEMS[this.failure]);
+  };
+
   session: SyncApi['session'] = async (mode, secret) => {
     const token = `token-${secret}`;
     if (mode === 'create' && !this.failure && !this.farms.has(token))

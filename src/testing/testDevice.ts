@@ -9,7 +9,7 @@ import { Journal } from '@/src/records/journal';
 import { NO_OTHER_TABS, type KeyValueStorage, type Platform } from '@/src/records/platform';
 import { everyRow, liveEntries } from '@/src/records/snapshot';
 import type { Entry, Row } from '@/src/rules/records';
-import type { Vault } from '@/src/sync/syncClient';
+import type { Vault } from '@/src/sync/vault';
 
 import { asExpoConnection } from './sqliteConnection';
 
@@ -24,8 +24,12 @@ export function memoryStorage(items = new Map<string, string>()): KeyValueStorag
 }
 
 export function memoryVault(): Vault {
-  let kept: string | null = null;
-  return { read: async () => kept, write: async (code) => void (kept = code), clear: async () => void (kept = null) };
+  const kept = new Map<string, string>();
+  return {
+    read: async (key = 'sync-code') => kept.get(key) ?? null,
+    write: async (text, key = 'sync-code') => void kept.set(key, text),
+    clear: async (key = 'sync-code') => void kept.delete(key),
+  };
 }
 
 /** A phone: the app's own SQL on a real SQLite. A second Journal on the same platform is a restart. */

@@ -7,12 +7,13 @@ import { endOn } from '@/src/actions/stays';
 import { useAction } from '@/src/hooks/useAction';
 import { useActiveCategories, useAtRisk, useTetherDeadline } from '@/src/hooks/useFigures';
 import { usePreference } from '@/src/hooks/usePreference';
-import { useEntries } from '@/src/hooks/useRecords';
+import { useEntries, useSnapshot } from '@/src/hooks/useRecords';
 import { useOvershotStays } from '@/src/hooks/useStays';
 import { useToday } from '@/src/hooks/useToday';
 import { useTranslate } from '@/src/hooks/useTranslate';
 import { dayTitle } from '@/src/i18n/dates';
 import { labelList, riskText, tetherText } from '@/src/i18n/phrases';
+import { isIncomplete } from '@/src/records/figures';
 import type { ShownCategory } from '@/src/records/roster';
 import { earlier, lastDayOf, type CalendarDate, type Month } from '@/src/rules/calendar';
 import { catchUpMonths, stayedInKey, stillAsked, unrecordedDays } from '@/src/rules/catchUp';
@@ -55,7 +56,8 @@ function CatchUpNotices(): ReactElement[] {
   const entries = useEntries(catchUpMonths(today));
   const active = useActiveCategories();
   const [stayedIn, setStayedIn] = usePreference('stayedIn');
-  return (entries ? unrecordedDays({ categories: active, entries, today, stayedIn }) : []).map(
+  const whole = useSnapshot((snapshot) => !catchUpMonths(today).some((month) => isIncomplete(snapshot, month)));
+  return (entries && whole ? unrecordedDays({ categories: active, entries, today, stayedIn }) : []).map(
     ({ date, categories }) => (
       <NoticeLine
         key={date}

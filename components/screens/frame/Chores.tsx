@@ -1,13 +1,11 @@
 import { useEffect } from 'react';
 
-import { reportFailedWrite } from '@/src/feedback/failures';
+import { inspectMonths, tidyUp } from '@/src/actions/upkeep';
 import { useEntitlementCheck } from '@/src/hooks/useBilling';
 import { useSnapshot } from '@/src/hooks/useRecords';
 import { useReminderPlanning } from '@/src/hooks/useReminders';
 import { useBackgroundSync } from '@/src/hooks/useSync';
 import { useToday } from '@/src/hooks/useToday';
-import { purgeDeleted } from '@/src/records/commands/purge';
-import { journal } from '@/src/records/deviceJournal';
 import { reminders } from '@/src/reminders/deviceReminders';
 import { host } from '@/src/shell/host';
 import { followConnection } from '@/src/shell/queries';
@@ -19,7 +17,8 @@ export function Chores(): null {
   useEffect(() => followConnection(), []);
   useEffect(() => host.prepareOfflineStart(), []);
   useEffect(() => (hasFarm ? host.protectRecords() : undefined), [hasFarm]);
-  useEffect(() => void journal.run(purgeDeleted).catch(reportFailedWrite), [today]);
+  useEffect(() => void tidyUp(), [today]);
+  useEffect(() => inspectMonths(), []);
   useBackgroundSync();
   useEntitlementCheck();
   useReminderPlanning(reminders);

@@ -1,34 +1,51 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState, type ComponentType, type ReactElement } from 'react';
+import { useEffect, type ComponentType, type ReactElement } from 'react';
+import { useStore } from 'zustand';
+import { createStore } from 'zustand/vanilla';
 
+import { Button } from '@/components/Button';
+import { CentredPage } from '@/components/CentredPage';
 import { InView } from '@/src/hooks/useRecords';
-import { halt } from '@/src/shell/start';
+import { useTranslate } from '@/src/hooks/useTranslate';
+import { host } from '@/src/shell/host';
 
 // All but the Dashboard loads as one piece after it shows. One piece, because Metro
 // moves whatever two pieces share into the script that a browser must load first.
 type Parts = typeof import('./laterParts');
 
 const AFTER_FIRST_PAINT_MS = 150;
+const RETRY_MS = { first: 500, longest: 15_000 };
 
-let loaded: Parts | null = null;
+const piece = createStore<{ asked: boolean; parts: Parts | null; failed: boolean }>(() => ({
+  asked: false,
+  parts: null,
+  failed: false,
+}));
 
-async function loadParts(): Promise<Parts> {
-  loaded = await import('./laterParts');
-  return loaded;
+function tryToLoad(retryAfter: number): void {
+  import('./laterParts').then(
+    (parts) => piece.setState({ parts, failed: false }),
+    (error: unknown) => {
+      console.warn(error);
+      piece.setState({ failed: true });
+      setTimeout(() => tryToLoad(Math.min(RETRY_MS.longest, 2 * retryAfter)), retryAfter);
+    },
+  );
 }
 
-function lazily(name: keyof Parts, delay: number, onFailure: (error: unknown) => void): ComponentType {
-  return function Later(): ReactElement | null {
-    const [parts, setParts] = useState(loaded);
-    useEffect(() => {
-      const load = (): void => void loadParts().then(setParts, onFailure);
-      if (!parts && delay === 0) load();
-      const timer = parts || delay === 0 ? undefined : setTimeout(load, delay);
-      return () => clearTimeout(timer);
-    }, [parts]);
-    const Part = parts?.[name];
-    return Part ? <Part /> : null;
-  };
+function askForPiece(): void {
+  if (piece.getState().asked) return;
+  piece.setState({ asked: true });
+  tryToLoad(RETRY_MS.first);
+}
+
+function NotLoaded(): ReactElement {
+  const t = useTranslate();
+  return (
+    <CentredPage icon="cloud-off-outline" title={t('failure.notLoadedTitle')} text={t('failure.notLoaded')}>
+      <Button label={t('common.retry')} onPress={() => host.restart(async () => tryToLoad(RETRY_MS.first))} />
+    </CentredPage>
+  );
 }
 
 export function whileInView(Part: ComponentType): ComponentType {
@@ -41,7 +58,23 @@ export function whileInView(Part: ComponentType): ComponentType {
   };
 }
 
-export const later = (screen: keyof Parts): ComponentType => whileInView(lazily(screen, 0, halt));
+export function later(screen: keyof Parts): ComponentType {
+  return whileInView(function LaterScreen(): ReactElement | null {
+    const { parts, failed } = useStore(piece);
+    useEffect(() => askForPiece(), []);
+    const Screen = parts?.[screen] ?? (failed ? NotLoaded : null);
+    return Screen && <Screen />;
+  });
+}
 
-/** For what the Dashboard can do without: should the piece not arrive, outings can still be logged. */
-export const afterPaint = (part: keyof Parts): ComponentType => lazily(part, AFTER_FIRST_PAINT_MS, console.warn);
+/** For what the Dashboard can do without: until the piece arrives, outings can still be logged. */
+export function afterPaint(name: keyof Parts): ComponentType {
+  return function LaterPart(): ReactElement | null {
+    const Part = useStore(piece, ({ parts }) => parts)?.[name];
+    useEffect(() => {
+      const timer = setTimeout(askForPiece, AFTER_FIRST_PAINT_MS);
+      return () => clearTimeout(timer);
+    }, []);
+    return Part ? <Part /> : null;
+  };
+}

@@ -17,3 +17,5 @@ export { NotFoundScreen } from './NotFoundScreen';
 export { OnboardingScreen } from './OnboardingScreen';
 export { ExemptionScreen } from '../exemption/ExemptionScreen';
 export { DayScreen } from '../day/DayScreen';
+export { RescueGroup } from './RescueGroup';
+export { BrowserNotices } from '../dashboard/BrowserNotices';

@@ -24,6 +24,7 @@ import { SPECIES, type Category, type Scheme, type Species } from '@/src/rules/r
 import { readToday } from '@/src/shell/clock';
 
 import { ColourField } from './ColourField';
+import { MergeButton } from './MergeButton';
 import { MinimumFields } from './MinimumFields';
 import { ExemptionEditor, type ExemptionOpening } from '../exemption/ExemptionEditor';
 import { ExemptionList } from '../exemption/ExemptionList';
@@ -122,6 +123,7 @@ export function CategoryEditor({ category, exit }: { category?: ShownCategory; e
           onChange={movedOn.onChange}
         />
       )}
+      {category && <MergeButton record={category} onMerged={() => exit.onDone(null)} />}
     </EditorScreen>
   );
 }

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactElement, ReactNode } from 'react';
+import { Fragment, type ReactElement, type ReactNode } from 'react';
 
 import { AppText } from '@/components/AppText';
 import { Box } from '@/components/base/Box';
@@ -9,6 +9,9 @@ import { EmptyState } from '@/components/EmptyState';
 import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
 import { useTranslate } from '@/src/hooks/useTranslate';
+import type { ShownCategory, ShownLocation } from '@/src/records/roster';
+
+import { MergeButton } from './MergeButton';
 
 const LISTS = {
   category: { address: '/categories', form: '/categories/edit', icon: 'cow' },
@@ -42,7 +45,7 @@ function ListSwitch({ current }: { current: List }): ReactElement {
   );
 }
 
-export function HerdList<R extends { archived: boolean }>({
+export function HerdList<R extends ShownCategory | ShownLocation>({
   list,
   records,
   row,
@@ -53,6 +56,17 @@ export function HerdList<R extends { archived: boolean }>({
 }): ReactElement {
   const t = useTranslate();
   const add = <Button icon="plus" label={t(`${list}.add`)} onPress={() => router.push(LISTS[list].form)} />;
+  // A number after the name shows that two are split.
+  const withMerge = (record: R): ReactElement => (
+    <Fragment key={record.id}>
+      {row(record)}
+      {record.label !== record.name && (
+        <Box className="py-1.5">
+          <MergeButton record={record} />
+        </Box>
+      )}
+    </Fragment>
+  );
   const active = records.filter(({ archived }) => !archived);
   const archived = records.filter((record) => record.archived);
   return (
@@ -67,8 +81,8 @@ export function HerdList<R extends { archived: boolean }>({
           {add}
         </EmptyState>
       )}
-      {active.length > 0 && <Section label={t('herd.active')}>{active.map(row)}</Section>}
-      {archived.length > 0 && <Section label={t('status.archived')}>{archived.map(row)}</Section>}
+      {active.length > 0 && <Section label={t('herd.active')}>{active.map(withMerge)}</Section>}
+      {archived.length > 0 && <Section label={t('status.archived')}>{archived.map(withMerge)}</Section>}
     </Screen>
   );
 }

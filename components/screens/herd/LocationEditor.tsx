@@ -16,6 +16,8 @@ import { locationForm, type LocationInput } from '@/src/rules/forms';
 import { namesTaken } from '@/src/rules/names';
 import { LOCATION_TYPES, type Location } from '@/src/rules/records';
 
+import { MergeButton } from './MergeButton';
+
 function openingValues(location: Location | undefined): LocationInput {
   if (!location) return { name: '', type: 'valley_pasture', altitudeM: '', areaAres: '', note: '', archived: false };
   const { name, type, altitudeM, areaAres, note, archived } = location;
@@ -54,6 +56,7 @@ export function LocationEditor({ location, exit }: { location?: ShownLocation; e
       </Pair>
       <TextField multiline label={t('form.note')} hint={t('form.optional')} {...note} />
       {location && <SwitchRow label={t('status.archived')} hint={t('location.archivedHint')} {...archived} />}
+      {location && <MergeButton record={location} onMerged={() => exit.onDone(null)} />}
     </EditorScreen>
   );
 }

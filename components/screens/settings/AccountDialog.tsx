@@ -1,28 +1,24 @@
 import { useMutation } from '@tanstack/react-query';
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { DialogFrame } from '@/components/DialogFrame';
 import { Notice } from '@/components/Notice';
 import { TextField } from '@/components/TextField';
+import { ACCOUNT_STEPS } from '@/src/actions/sync';
+import { syncErrorText } from '@/src/feedback/syncErrorText';
 import { useSnapshot } from '@/src/hooks/useRecords';
 import { useTranslate } from '@/src/hooks/useTranslate';
+import { joinPhrases } from '@/src/i18n/phrases';
 import { queries } from '@/src/shell/queries';
 import { defaultServer } from '@/src/sync/accountStore';
-import { syncClient } from '@/src/sync/deviceSync';
 import { problemOf } from '@/src/sync/syncApi';
 
-import { syncErrorText } from './syncErrorText';
-
 const STEPS = {
-  create: { title: 'sync.create', confirm: 'sync.create', run: (server: string) => syncClient.createAccount(server) },
-  join: {
-    title: 'sync.enter',
-    confirm: 'sync.join',
-    run: (server: string, code: string) => syncClient.join(server, code),
-  },
-  move: { title: 'sync.move', confirm: 'common.save', run: (server: string) => syncClient.moveTo(server) },
+  create: { title: 'sync.create', confirm: 'sync.create' },
+  join: { title: 'sync.enter', confirm: 'sync.join' },
+  move: { title: 'sync.move', confirm: 'common.save' },
 } as const;
 
 export type AccountStep = keyof typeof STEPS;
@@ -32,10 +28,15 @@ export function AccountDialog({ mode, onClose }: { mode: AccountStep; onClose: (
   const t = useTranslate();
   const [server, setServer] = useState(useSnapshot(({ local }) => local.link?.server) ?? defaultServer());
   const [code, setCode] = useState('');
+  const attempt = useRef<AbortController>(null);
+  const cancel = (): void => {
+    attempt.current?.abort();
+    onClose();
+  };
+  const hasFarm = useSnapshot(({ head }) => head.farm !== null);
   const { mutate, error, isPending } = useMutation(
     {
-      mutationFn: () => STEPS[mode].run(server, code),
-      onSuccess: onClose,
+      mutationFn: () => ACCOUNT_STEPS[mode](server, code, (attempt.current = new AbortController()).signal),
     },
     queries,
   );
@@ -44,8 +45,10 @@ export function AccountDialog({ mode, onClose }: { mode: AccountStep; onClose: (
   const field = problem === 'unsafe_address' ? 'server' : problem === 'mistyped_code' ? 'code' : null;
 
   return (
-    <DialogFrame title={t(STEPS[mode].title)} onClose={onClose}>
-      <AppText tone="secondary">{t(`sync.${mode}About`)}</AppText>
+    <DialogFrame title={t(STEPS[mode].title)} onClose={cancel}>
+      <AppText tone="secondary">
+        {joinPhrases(t(`sync.${mode}About`), mode === 'join' && hasFarm && t('sync.joinMerges'))}
+      </AppText>
       {mode === 'join' && (
         <TextField
           label={t('sync.code')}
@@ -66,8 +69,12 @@ export function AccountDialog({ mode, onClose }: { mode: AccountStep; onClose: (
         onChange={setServer}
       />
       {text && !field && <Notice problem text={text} />}
-      <Button label={t(STEPS[mode].confirm)} disabled={isPending} onPress={() => mutate()} />
-      <Button look="outline" label={t('common.cancel')} onPress={onClose} />
+      <Button
+        label={t(STEPS[mode].confirm)}
+        disabled={isPending}
+        onPress={() => mutate(undefined, { onSuccess: onClose })}
+      />
+      <Button look="outline" label={t('common.cancel')} onPress={cancel} />
     </DialogFrame>
   );
 }

@@ -8,10 +8,10 @@ import { useTranslate } from '@/src/hooks/useTranslate';
 
 import { TaskRow } from './TaskRow';
 
-export function ExportRow(): ReactElement {
+export function ExportRow({ task = exportAllData }: { task?: typeof exportAllData }): ReactElement {
   const t = useTranslate();
   const [share, track] = useProgress();
-  const run = useAction(() => track(exportAllData).catch(reportFailedFile));
+  const run = useAction(() => track(task).catch(reportFailedFile));
   return (
     <TaskRow
       icon="tray-arrow-up"

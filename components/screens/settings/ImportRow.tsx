@@ -4,48 +4,50 @@ import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { DialogFrame } from '@/components/DialogFrame';
 import { Group } from '@/components/Group';
+import { Notice } from '@/components/Notice';
 import { SwitchRow } from '@/components/SwitchRow';
 import { ValueRow } from '@/components/ValueRow';
-import { pickBackup } from '@/src/actions/backup';
-import type { FarmRecords } from '@/src/backup/backupFormat';
-import { importBackup, previewImport, type ImportCounts } from '@/src/backup/mergeBackup';
+import { pickBackup, takeBackup, type CheckedBackup, type ImportChoices } from '@/src/actions/backup';
 import { reportFailedFile } from '@/src/feedback/failures';
-import { showToast } from '@/src/feedback/toasts';
 import { useAction } from '@/src/hooks/useAction';
 import { useProgress } from '@/src/hooks/useProgress';
 import { useTranslate } from '@/src/hooks/useTranslate';
 import { groupedNumber } from '@/src/i18n/phrases';
-import { journal } from '@/src/records/deviceJournal';
 
 import { TaskRow } from './TaskRow';
 
-interface Checked {
-  file: FarmRecords;
-  counts: ImportCounts;
-}
-
 function ImportDialog({
-  file,
-  counts,
+  records: { farm },
+  preview,
   onClose,
-}: Checked & { onClose: (bringBack: boolean | null) => void }): ReactElement {
+}: CheckedBackup & { onClose: (choices: ImportChoices | null) => void }): ReactElement {
   const t = useTranslate();
   const [bringBack, setBringBack] = useState(false);
+  const [takeRegion, setTakeRegion] = useState(true);
   return (
     <DialogFrame title={t('backup.import')} onClose={() => onClose(null)}>
-      <AppText tone="secondary">{t('backup.preview', { farm: file.farm.name })}</AppText>
+      <AppText tone="secondary">{t('backup.preview', { farm: farm.name })}</AppText>
       <Group>
-        <ValueRow label={t('backup.added')} value={groupedNumber(counts.added)} />
-        <ValueRow label={t('backup.updated')} value={groupedNumber(counts.updated)} />
-        {counts.deletedHere > 0 && (
+        <ValueRow label={t('backup.added')} value={groupedNumber(preview.added)} />
+        <ValueRow label={t('backup.updated')} value={groupedNumber(preview.updated)} />
+        {preview.otherRegion && (
           <SwitchRow
-            label={t('backup.bringBack', { count: counts.deletedHere })}
+            label={t('backup.takeRegion', { region: t(`region.${farm.region}`) })}
+            hint={t('backup.regionHere', { region: t(`region.${preview.otherRegion}`) })}
+            value={takeRegion}
+            onChange={setTakeRegion}
+          />
+        )}
+        {preview.deletedHere > 0 && (
+          <SwitchRow
+            label={t('backup.bringBack', { count: preview.deletedHere })}
             value={bringBack}
             onChange={setBringBack}
           />
         )}
       </Group>
-      <Button label={t('backup.confirm')} onPress={() => onClose(bringBack)} />
+      {preview.namesakes.length > 0 && <Notice text={t('backup.merges', { names: preview.namesakes.join(', ') })} />}
+      <Button label={t('backup.confirm')} onPress={() => onClose({ bringBack, keepRegion: !takeRegion })} />
       <Button look="outline" label={t('common.cancel')} onPress={() => onClose(null)} />
     </DialogFrame>
   );
@@ -54,20 +56,15 @@ function ImportDialog({
 export function ImportRow(): ReactElement {
   const t = useTranslate();
   const [share, track] = useProgress();
-  const [checked, setChecked] = useState<Checked | null>(null);
+  const [checked, setChecked] = useState<CheckedBackup | null>(null);
 
-  const pick = useAction(() =>
-    track(async (onProgress) => {
-      const file = await pickBackup(onProgress);
-      if (file) setChecked({ file, counts: await journal.run(previewImport(file)) });
-    }).catch(reportFailedFile),
-  );
-  const close = useAction(async (bringBack: boolean | null) => {
+  const pick = useAction(() => track(pickBackup).then(setChecked, reportFailedFile));
+  const close = useAction(async (choices: ImportChoices | null) => {
     setChecked(null);
-    if (!checked || bringBack === null) return;
-    await track(async (onProgress) => {
+    if (!checked || !choices) return;
+    await track((onProgress) => {
       onProgress('busy');
-      showToast(t('backup.imported', { count: await journal.run(importBackup(checked.file, bringBack)) }));
+      return takeBackup(checked.records, choices);
     });
   });
 

@@ -1,4 +1,3 @@
-import { useQuery } from '@tanstack/react-query';
 import { setStringAsync } from 'expo-clipboard';
 import type { ReactElement } from 'react';
 
@@ -8,15 +7,9 @@ import { Field } from '@/components/Field';
 import { LinkButton } from '@/components/LinkButton';
 import { showToast } from '@/src/feedback/toasts';
 import { useTranslate } from '@/src/hooks/useTranslate';
-import { queries } from '@/src/shell/queries';
-import { syncClient } from '@/src/sync/deviceSync';
 
-export function SyncCode({ linkId }: { linkId: string }): ReactElement {
+export function SyncCode({ code }: { code: string | null }): ReactElement {
   const t = useTranslate();
-  const { data: code } = useQuery(
-    { queryKey: ['code', linkId], queryFn: () => syncClient.vault.read(), gcTime: 0 },
-    queries,
-  );
   const copy = async (text: string): Promise<void> =>
     showToast(t((await setStringAsync(text).catch(() => false)) ? 'sync.copied' : 'sync.notCopied'));
   return (

@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 
+import { AppText } from '@/components/AppText';
 import { Box } from '@/components/base/Box';
 import { Button } from '@/components/Button';
 import { Group } from '@/components/Group';
@@ -9,26 +10,29 @@ import { ListRow } from '@/components/ListRow';
 import { Notice } from '@/components/Notice';
 import { ValueRow } from '@/components/ValueRow';
 import { eraseThisDevice } from '@/src/actions/erase';
+import { keepRecordsHere, offerToTurnOffSync, uploadAgain } from '@/src/actions/sync';
 import { ask } from '@/src/feedback/questions';
+import { syncErrorText } from '@/src/feedback/syncErrorText';
 import { useAction } from '@/src/hooks/useAction';
 import { useSnapshot } from '@/src/hooks/useRecords';
-import { syncNow, useSyncStatus } from '@/src/hooks/useSync';
+import { syncNow, useSyncCode, useSyncStatus } from '@/src/hooks/useSync';
 import { useTranslate } from '@/src/hooks/useTranslate';
 import { instantTitle } from '@/src/i18n/dates';
-import { groupedNumber, joinPhrases } from '@/src/i18n/phrases';
+import { groupedNumber, joinFacts, joinPhrases } from '@/src/i18n/phrases';
 import type { SyncLink } from '@/src/records/documents';
 import { queries } from '@/src/shell/queries';
-import { syncClient } from '@/src/sync/deviceSync';
+import { totalOf } from '@/src/sync/pending';
 import { problemOf } from '@/src/sync/syncApi';
 
 import { AccountDialog, type AccountStep } from './AccountDialog';
 import { ExportRow } from './ExportRow';
 import { SyncCode } from './SyncCode';
-import { syncErrorText } from './syncErrorText';
+
+const HAS_OWN_NOTICE: unknown[] = ['unauthorized', 'code_lost'];
 
 function MissingAccount({ onEnterCode }: { onEnterCode: () => void }): ReactElement {
   const t = useTranslate();
-  const { mutate, error } = useMutation({ mutationFn: () => syncClient.uploadAgain() }, queries);
+  const { mutate, error } = useMutation({ mutationFn: uploadAgain }, queries);
   return (
     <Notice problem text={joinPhrases(t('sync.missing'), error && syncErrorText(t, error))}>
       <LinkButton label={t('sync.uploadAgain')} onPress={() => mutate()} />
@@ -37,16 +41,16 @@ function MissingAccount({ onEnterCode }: { onEnterCode: () => void }): ReactElem
   );
 }
 
-function DeletedElsewhere(): ReactElement {
+function DeletedCopy({ fromHere }: { fromHere: boolean }): ReactElement {
   const t = useTranslate();
-  const keep = useAction(() => syncClient.turnOff());
+  const keep = useAction(keepRecordsHere);
   const erase = useAction(async () => {
     const answers = [{ value: 'erase', label: t('erase.device'), look: 'danger' as const }];
     if (await ask({ title: t('erase.device'), message: t('erase.warning'), answers })) await eraseThisDevice();
   });
   return (
     <Group>
-      <Notice problem text={t('sync.deletedElsewhere')} />
+      <Notice problem text={t(fromHere ? 'sync.deletedHere' : 'sync.deletedElsewhere')} />
       <ExportRow />
       <ListRow ruled={false} icon="check" title={t('sync.keep')} onPress={keep} />
       <ListRow ruled={false} danger icon="trash-can-outline" title={t('erase.device')} onPress={erase} />
@@ -56,30 +60,33 @@ function DeletedElsewhere(): ReactElement {
 
 function SyncStatus({ link, onStep }: { link: SyncLink; onStep: (step: AccountStep) => void }): ReactElement {
   const t = useTranslate();
-  const { pending, running, received, error } = useSyncStatus(link);
-  const turnOff = useAction(async () => {
-    if (
-      await ask({
-        title: t('sync.turnOff'),
-        message: t('sync.turnOffAbout'),
-        answers: [{ value: 'off', label: t('sync.turnOff') }],
-      })
-    )
-      await syncClient.turnOff();
-  });
+  const { pending, running, received, error } = useSyncStatus();
+  const code = useSyncCode(link.id);
+  const turnOff = useAction(offerToTurnOffSync);
   const busy = received > 0 ? t('sync.receiving', { received: groupedNumber(received) }) : t('sync.running');
   return (
     <Group>
       {link.account === 'missing' && <MissingAccount onEnterCode={() => onStep('join')} />}
-      {error && problemOf(error) !== 'unauthorized' && <Notice text={syncErrorText(t, error)} />}
+      {link.account === 'code_lost' && (
+        <Notice problem text={t('syncProblem.code_lost')}>
+          <LinkButton label={t('sync.enterAgain')} onPress={() => onStep('join')} />
+        </Notice>
+      )}
+      {!!error && !HAS_OWN_NOTICE.includes(problemOf(error)) && <Notice text={syncErrorText(t, error)} />}
+      {link.behind && <Notice text={t('notice.behind')} />}
       <ValueRow
         label={t('sync.last')}
-        value={running ? busy : link.lastSyncAt ? instantTitle(link.lastSyncAt) : t('sync.never')}
+        value={running && !error ? busy : link.lastSyncAt ? instantTitle(link.lastSyncAt) : t('sync.never')}
       />
-      <ValueRow label={t('sync.pending')} value={pending === undefined ? '' : groupedNumber(pending)} />
+      <ValueRow label={t('sync.pending')} value={pending ? groupedNumber(totalOf(pending)) : ''} />
+      {pending && totalOf(pending) > 0 && (
+        <AppText tone="secondary">
+          {joinFacts(...[...pending].map(([table, count]) => `${t(`sync.kind.${table}`)}: ${groupedNumber(count)}`))}
+        </AppText>
+      )}
       {link.setAside.length > 0 && <ValueRow label={t('sync.setAside')} value={groupedNumber(link.setAside.length)} />}
       <ListRow ruled={false} title={t('sync.server')} detail={link.server} onPress={() => onStep('move')} />
-      <SyncCode linkId={link.id} />
+      <SyncCode code={code} />
       <Box className="gap-2">
         <Button look="outline" label={t('sync.now')} onPress={() => void syncNow()} />
         <Button look="outline" label={t('sync.turnOff')} onPress={turnOff} />
@@ -101,7 +108,12 @@ export function SyncGroup(): ReactElement {
           <ListRow ruled={false} icon="cloud-sync-outline" title={t('sync.enter')} onPress={() => setDialog('join')} />
         </Group>
       )}
-      {link && (link.account === 'deleted' ? <DeletedElsewhere /> : <SyncStatus link={link} onStep={setDialog} />)}
+      {link &&
+        (link.account === 'deleted' ? (
+          <DeletedCopy fromHere={!!link.deleting} />
+        ) : (
+          <SyncStatus link={link} onStep={setDialog} />
+        ))}
       {dialog && <AccountDialog mode={dialog} onClose={() => setDialog(null)} />}
     </>
   );

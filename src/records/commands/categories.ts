@@ -5,36 +5,47 @@ import { isDeparture } from '@/src/rules/exemptions';
 import type { CategoryValues } from '@/src/rules/forms';
 import { exceedsFreeTier } from '@/src/rules/limits';
 import { canBeTethered, enrol, schemeIn } from '@/src/rules/minimums';
-import type { Category } from '@/src/rules/records';
+import type { Category, Instant, Row } from '@/src/rules/records';
 import { NEVER } from '@/src/rules/stamps';
 import { firstYearOf } from '@/src/rules/tracking';
 
-import { keyOf } from '../documents';
+import { keyOf, rowKey } from '../documents';
 import type { Draft } from '../draft';
 import type { Command } from '../journal';
 import { Objection } from '../objection';
 import { plainCategory, type ShownCategory } from '../roster';
 import { hasPremium } from '../snapshot';
-import { monthsOfCategory } from '../usage';
 import { addAbsence } from './exemptions';
 import { findCategory, requireFarm } from './guards';
+import { followCategory, membersOf, restoreOutlived } from './members';
 import { closeStay } from './stays';
 
 /** Another tab or device may have changed, merged or deleted the category since the screen showed it. */
-export function latestCategory(draft: Draft, shown: ShownCategory): ShownCategory {
+function latestCategory(draft: Draft, shown: ShownCategory): ShownCategory {
   requireFarm(draft);
   const category = findCategory(draft, shown.id) ?? shown;
   return category.name ? category : { ...category, name: shown.name };
 }
 
-export function writeCategory(draft: Draft, category: ShownCategory, changes: Partial<Category>): void {
+/** Gives the record's new stamp. */
+function writeCategory(draft: Draft, category: ShownCategory, changes: Partial<Category>): Instant {
   const stored = draft.row(keyOf('category', category.id))?.record;
   // A recovered category shows the month of its first entry in place of its creation.
   const createdAt = stored && 'createdAt' in stored ? stored.createdAt : category.createdAt;
   const record = { ...plainCategory(category), createdAt, ...changes };
-  if (stored) draft.edit('category', record);
+  if (stored && stored.updatedAt !== NEVER) draft.edit('category', record);
   // A stand-in for a record that has not arrived must never replace it.
   else draft.put({ table: 'category', record: { ...record, updatedAt: NEVER } });
+  return draft.row(keyOf('category', category.id))?.record.updatedAt ?? NEVER;
+}
+
+/** Saving a category that has been deleted keeps it, with all that went with it. */
+async function keptCategory(draft: Draft, shown: ShownCategory): Promise<ShownCategory> {
+  if (findCategory(draft, shown.id)?.recovered ?? true) {
+    writeCategory(draft, latestCategory(draft, shown), {});
+    await restoreOutlived(draft);
+  }
+  return latestCategory(draft, shown);
 }
 
 /** Gives the id. */
@@ -91,8 +102,8 @@ function recordMove(draft: Draft, category: ShownCategory, archived: boolean, da
 
 export const archiveCategory =
   (shown: ShownCategory, archived: boolean, day: CalendarDate): Command<void> =>
-  (draft) => {
-    const category = latestCategory(draft, shown);
+  async (draft) => {
+    const category = await keptCategory(draft, shown);
     writeCategory(draft, category, { archived });
     recordMove(draft, category, archived, day);
   };
@@ -100,14 +111,13 @@ export const archiveCategory =
 /** Writes only what the user changed since the form showed the category. Gives the id. */
 export const changeCategory =
   (shown: ShownCategory, values: CategoryValues): Command<string> =>
-  (draft) => {
-    const category = latestCategory(draft, shown);
+  async (draft) => {
+    const category = await keptCategory(draft, shown);
     const year = yearOf(draft.today);
     const opened = categoryValuesOf(shown, year);
     const { scheme: _s, pastMinimums: _p, since: _d, movedOn: _m, ...fields } = changedFields(opened, values);
     const chosen = changedFields(chosenMinimums(opened, year), chosenMinimums(values, year)) as Category['minimums'];
-    const unchanged = Object.keys({ ...fields, ...chosen }).length === 0;
-    if (unchanged && !category.recovered) return category.id;
+    if (Object.keys({ ...fields, ...chosen }).length === 0) return category.id;
 
     const minimums =
       Object.keys(chosen).length > 0
@@ -124,15 +134,18 @@ export const changeCategory =
     return category.id;
   };
 
-/** Its entries, exemptions and stays go with it. */
+/** Takes those of its members that are still as the user saw them. Any others keep it, as archived. */
 export const deleteCategory =
-  (shown: ShownCategory): Command<void> =>
+  (shown: ShownCategory, seen?: readonly Row[]): Command<void> =>
   async (draft) => {
     const category = latestCategory(draft, shown);
-    for (const entry of await draft.entriesIn(monthsOfCategory(draft.snapshot, category.id)))
-      if (entry.categoryId === category.id) draft.edit('entry', { ...entry, deleted: true });
-    for (const exemption of category.exemptions)
-      if (!exemption.assumed) draft.edit('exemption', { ...exemption, deleted: true });
-    for (const stay of category.stays) draft.edit('stay', { ...stay, deleted: true });
-    writeCategory(draft, category, { deleted: true });
+    const stamps = new Map(
+      (seen ?? (await membersOf(shown.id)(draft))).map((row) => [rowKey(row), row.record.updatedAt]),
+    );
+    const members = await membersOf(category.id)(draft);
+    // Should it have been merged meanwhile, the other one stays.
+    const own = category.id === shown.id ? category : { ...shown, mergedInto: category.id };
+    const deletedWith = writeCategory(draft, own, { deleted: true });
+    for (const row of members.filter((one) => stamps.get(rowKey(one)) === one.record.updatedAt))
+      followCategory(draft, row, { deleted: true, deletedWith });
   };

@@ -1,7 +1,7 @@
 import { monthsOf } from '@/src/rules/calendar';
 import { changedFields } from '@/src/rules/changes';
 import { outingOf, planSpan, sameSlot, splitDuplicates } from '@/src/rules/outings';
-import { isLive, type Entry, type Outing } from '@/src/rules/records';
+import { isTombstone, type Entry, type Outing } from '@/src/rules/records';
 import { isStayEntry } from '@/src/rules/stays';
 
 import { keyOf } from '../documents';
@@ -56,7 +56,7 @@ export function rewriteEntry(draft: Draft, before: Entry, outing: Outing): void 
 async function latest(draft: Draft, shown: Entry): Promise<Entry> {
   requireFarm(draft);
   const [row] = await draft.find([keyOf('entry', shown.id)]);
-  return row?.table === 'entry' && isLive<Entry>(row.record) ? row.record : { ...shown, deleted: true };
+  return row?.table === 'entry' && !isTombstone(row.record) ? row.record : { ...shown, deleted: true };
 }
 
 // These go together, or half of each device's edit could make an outing that neither meant.

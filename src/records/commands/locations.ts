@@ -15,7 +15,7 @@ export function writeLocation(draft: Draft, shown: ShownLocation, changes: Parti
   requireFarm(draft);
   const location = findLocation(draft, shown.id) ?? shown;
   const record = { ...plainLocation(location), name: location.name || shown.name, ...changes };
-  if (draft.row(keyOf('location', record.id))) draft.edit('location', record);
+  if ((draft.row(keyOf('location', record.id))?.record.updatedAt ?? NEVER) !== NEVER) draft.edit('location', record);
   // A stand-in for a record that has not arrived must never replace it.
   else draft.put({ table: 'location', record: { ...record, updatedAt: NEVER } });
   return record.id;
@@ -36,7 +36,8 @@ export const changeLocation =
   (shown: ShownLocation, values: Partial<LocationValues>): Command<string> =>
   (draft) => {
     const changes = changedFields<Partial<LocationValues>>(shown, values);
-    return Object.keys(changes).length > 0 || shown.recovered ? writeLocation(draft, shown, changes) : shown.id;
+    const deleted = findLocation(draft, shown.id)?.recovered ?? true;
+    return Object.keys(changes).length > 0 || deleted ? writeLocation(draft, shown, changes) : shown.id;
   };
 
 export const deleteLocation =
@@ -45,7 +46,7 @@ export const deleteLocation =
     const { id } = findLocation(draft, shown.id) ?? shown;
     if (usageOf(draft.snapshot).byLocation.has(id)) return 'in_use';
     for (const stay of draft.roster.categories.flatMap(({ stays }) => stays))
-      if (stay.locationId === id) draft.edit('stay', { ...stay, deleted: true });
+      if (stay.locationId === id) draft.followUp('stay', { ...stay, deleted: true });
     writeLocation(draft, shown, { deleted: true });
     return 'deleted';
   };

@@ -1,5 +1,5 @@
 import { isDeleted, isTombstone } from '@/src/rules/records';
-import { purgeIsDue, tombstoneOf } from '@/src/rules/stamps';
+import { deletedAt, purgeIsDue, tombstoneOf } from '@/src/rules/stamps';
 import { rowOf } from '@/src/rules/tables';
 
 import { headRows } from '../documents';
@@ -15,7 +15,7 @@ export const purgeDeleted: Command<void> = async (draft) => {
   await draft.load(months);
   const rows = [...headRows(draft.head), ...months.flatMap((month) => bucketRows(draft.snapshot, month))];
   for (const { table, record } of rows) {
-    if (isDeleted(record) && !isTombstone(record) && purgeIsDue(record.updatedAt, now))
+    if (isDeleted(record) && !isTombstone(record) && purgeIsDue(deletedAt(record), now))
       draft.put(rowOf(table, tombstoneOf(record)));
   }
 };

@@ -13,5 +13,8 @@ export interface Database {
 /** Another tab wrote in between. */
 export class StaleRevision extends Error {}
 
+/** The device would not read or write. */
+export class StorageFailure extends Error {}
+
 /** The records come from a later release. They are left untouched. */
 export class NewerDatabase extends Error {}

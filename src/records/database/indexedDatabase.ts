@@ -20,14 +20,32 @@ const MIGRATIONS: readonly ((connection: IDBPDatabase<Layout>) => void)[] = [
   () => undefined,
 ];
 
-export async function openIndexedDatabase(name: string): Promise<Database> {
-  const connection: IDBPDatabase<Layout> = await openDB<Layout>(name, MIGRATIONS.length, {
+type Connection = IDBPDatabase<Layout>;
+
+async function connect(name: string): Promise<Connection> {
+  const connection: Connection = await openDB<Layout>(name, MIGRATIONS.length, {
     upgrade: (upgrading, version) => MIGRATIONS.slice(version).forEach((migrate) => migrate(upgrading)),
     // A later release in another tab cannot migrate while this one holds on.
     blocking: () => connection.close(),
   }).catch((error: unknown) => {
     throw error instanceof DOMException && error.name === 'VersionError' ? new NewerDatabase(error.message) : error;
   });
+  return connection;
+}
+
+export async function openIndexedDatabase(name: string): Promise<Database> {
+  let connection = await connect(name);
+
+  /** iOS closes the connection of a page in the background. Every command reads before it writes, so it is noticed here. */
+  async function reading<T>(read: () => Promise<T>): Promise<T> {
+    try {
+      return await read();
+    } catch {
+      connection.close();
+      connection = await connect(name);
+      return read();
+    }
+  }
 
   async function change(
     expected: number | null,
@@ -53,19 +71,20 @@ export async function openIndexedDatabase(name: string): Promise<Database> {
   }
 
   return {
-    revision: async () => (await connection.get('revision', 'value')) ?? 0,
-    async read(first, last) {
-      const transaction = connection.transaction(STORES);
-      const range = IDBKeyRange.bound(first, last);
-      const [revision = 0, keys, bodies] = await Promise.all([
-        transaction.objectStore('revision').get('value'),
-        transaction.objectStore('documents').getAllKeys(range),
-        transaction.objectStore('documents').getAll(range),
-        transaction.done,
-      ]);
-      return { revision, documents: new Map(keys.map((key, index) => [key, bodies[index]])) };
-    },
-    keys: (first, last) => connection.getAllKeys('documents', IDBKeyRange.bound(first, last)),
+    revision: () => reading(async () => (await connection.get('revision', 'value')) ?? 0),
+    read: (first, last) =>
+      reading(async () => {
+        const transaction = connection.transaction(STORES);
+        const range = IDBKeyRange.bound(first, last);
+        const [revision = 0, keys, bodies] = await Promise.all([
+          transaction.objectStore('revision').get('value'),
+          transaction.objectStore('documents').getAllKeys(range),
+          transaction.objectStore('documents').getAll(range),
+          transaction.done,
+        ]);
+        return { revision, documents: new Map(keys.map((key, index) => [key, bodies[index]])) };
+      }),
+    keys: (first, last) => reading(() => connection.getAllKeys('documents', IDBKeyRange.bound(first, last))),
     write: (revision, documents) =>
       change(revision, function* (transaction) {
         for (const [key, body] of documents) yield transaction.objectStore('documents').put(body, key);

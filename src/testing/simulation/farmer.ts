@@ -1,66 +1,119 @@
-import { addCategory, archiveCategory, deleteCategory } from '@/src/records/commands/categories';
+import { addCategory, archiveCategory, changeCategory, deleteCategory } from '@/src/records/commands/categories';
 import { changeEntry, deleteEntry, logOutings } from '@/src/records/commands/entries';
 import { addExemptions, changeExemption, deleteExemption } from '@/src/records/commands/exemptions';
 import { changeFarm } from '@/src/records/commands/farm';
 import { addLocation, deleteLocation } from '@/src/records/commands/locations';
+import { mendEntries } from '@/src/records/commands/manyEntries';
+import { membersOf } from '@/src/records/commands/members';
+import { mergeCategory, mergeLocation } from '@/src/records/commands/merge';
 import { purgeDeleted } from '@/src/records/commands/purge';
 import { beginStays, confirmStays, endStay } from '@/src/records/commands/stays';
 import { undoable, undoChange } from '@/src/records/commands/undo';
 import type { Undo } from '@/src/records/draft';
 import type { Command, Journal } from '@/src/records/journal';
+import { Objection } from '@/src/records/objection';
 import { rosterOf } from '@/src/records/roster';
-import { addDays, wallClock } from '@/src/rules/calendar';
+import { addDays, zurichDate } from '@/src/rules/calendar';
 import { categoryValuesOf } from '@/src/rules/categoryValues';
-import { quickOuting } from '@/src/rules/outings';
+import { namesTaken } from '@/src/rules/names';
+import { outingOf, quickOuting } from '@/src/rules/outings';
+import type { Row } from '@/src/rules/records';
 
 import { COWS, MEADOW, tracked } from '../fixtures';
 import type { Random } from '../random';
 import { allEntries } from '../testDevice';
 
-/** Does one thing to the records through the app's own commands. `undos` holds this device's last change. */
-export async function actAsFarmer(journal: Journal, random: Random, undos: Undo[]): Promise<unknown> {
+/** One thing that a user does, made from what the screen shows now. It may be saved later, as an open form is. */
+export interface Deed {
+  command: Command<unknown>;
+  /** For an edit of an entry: the only fields that it may change. */
+  touches?: { id: string; fields: string[] };
+  /** For a category's delete: what its dialog counted. */
+  saw?: Row[];
+}
+
+/** Few, so that two devices come to set up the same. */
+const NAMES = ['Calves', 'Heifers', 'Bulls', 'Oxen'];
+
+/** `undos` holds this device's last change. */
+export async function chooseDeed(journal: Journal, random: Random, undos: Undo[]): Promise<Deed> {
   const entries = await allEntries(journal);
   const { categories, locations } = rosterOf(journal.snapshot, 'Recovered');
-  const name = `Text ${random.below(1e9)}`;
-  const today = wallClock(journal.platform.now()).date;
+  const text = `Text ${random.below(1e9)}`;
+  const freeName = (records: { name: string }[]): string =>
+    [random.pick(NAMES)].find((name) => !namesTaken(records).includes(name)) ?? text;
+  const today = zurichDate(journal.platform.now());
   const { type, altitudeM, areaAres, note, archived } = MEADOW;
-  const newCategory = addCategory({ ...categoryValuesOf(tracked(COWS), 2016), name });
-  const newLocation = addLocation({ name, type, altitudeM, areaAres, note, archived });
-  if (categories.length === 0) return journal.run(newCategory);
-  if (locations.length === 0) return journal.run(newLocation);
+  const newCategory = addCategory({ ...categoryValuesOf(tracked(COWS), 2016), name: freeName(categories) });
+  const newLocation = addLocation({ name: freeName(locations), type, altitudeM, areaAres, note, archived });
+  if (categories.length === 0) return { command: newCategory };
+  if (locations.length === 0) return { command: newLocation };
 
   const category = random.pick(categories);
   const date = addDays('2027-05-01', random.below(78));
   const trip = { categoryId: category.id, locationId: random.pick(locations).id, kind: 'pasture' as const };
-  const outing = { ...quickOuting(trip, date), note: name };
+  const outing = { ...quickOuting(trip, date), note: text };
   const facts = {
     categoryId: category.id,
     first: date,
     last: addDays(date, 3),
     reason: 'sickness' as const,
-    note: name,
+    note: text,
   };
   const stays = categories.flatMap((one) => one.stays).filter(({ last }) => last === null);
   const exemptions = categories.flatMap((one) => one.exemptions).filter(({ assumed }) => !assumed);
-  const withUndo =
-    (command: Command<unknown>): Command<unknown> =>
-    async (draft) =>
-      undos.splice(0, 1, (await undoable(command)(draft)).undo);
-  const any = <R>(records: R[], command: (record: R) => Command<unknown>): Command<unknown> =>
+  const withUndo = (command: Command<unknown>): Deed => ({
+    command: async (draft) => undos.splice(0, 1, (await undoable(command)(draft)).undo),
+  });
+  const any = <R>(records: R[], command: (record: R) => Command<unknown>): Deed =>
     withUndo(records.length > 0 ? command(random.pick(records)) : logOutings([outing]));
+  const editEntry = (changes: Partial<typeof outing>): Deed => {
+    if (entries.length === 0) return withUndo(logOutings([outing]));
+    const entry = random.pick(entries);
+    const touches = { id: entry.id, fields: Object.keys(changes) };
+    return { ...withUndo(changeEntry(entry, { ...outingOf(entry), ...changes })), touches };
+  };
+  const merge = (records: { id: string; recovered: boolean }[], command: typeof mergeCategory): Deed => {
+    const whole = records.filter(({ recovered }) => !recovered);
+    return { command: whole.length > 1 ? command(random.pick(whole).id, random.pick(whole).id) : newCategory };
+  };
+  const remove = async (): Promise<Deed> => {
+    const saw = await journal.run(membersOf(category.id));
+    return { command: deleteCategory(category, saw), saw };
+  };
 
-  const choices: [weight: number, command: () => Command<unknown>][] = [
-    [3, () => newCategory],
-    [3, () => newLocation],
-    [3, () => deleteCategory(category)],
-    [2, () => archiveCategory(category, !category.archived, today)],
-    [3, () => deleteLocation(random.pick(locations))],
-    [3, () => changeFarm({ name })],
-    [12, () => purgeDeleted],
-    [12, () => undoChange(undos.pop() ?? [])],
+  const choices: [weight: number, deed: () => Deed | Promise<Deed>][] = [
+    [5, () => ({ command: newCategory })],
+    [3, () => ({ command: newLocation })],
+    [5, remove],
+    [
+      4,
+      () => ({
+        command: changeCategory(category, { ...categoryValuesOf(category, 2027), headCount: random.below(99) }),
+      }),
+    ],
+    [2, () => ({ command: archiveCategory(category, !category.archived, today) })],
+    [2, () => merge(categories, mergeCategory)],
+    [1, () => merge(locations, mergeLocation)],
+    [3, () => ({ command: deleteLocation(random.pick(locations)) })],
+    [2, () => ({ command: changeFarm({ name: text }) })],
+    [12, () => ({ command: purgeDeleted })],
+    [10, () => ({ command: (draft) => undoChange(undos.pop() ?? [])(draft) })],
     [18, () => withUndo(logOutings([outing]))],
-    [18, () => any(entries, (entry) => changeEntry(entry, outing))],
-    [14, () => any(entries, deleteEntry)],
+    [8, () => editEntry({ note: text })],
+    [6, () => editEntry({ date })],
+    [5, () => editEntry({ categoryId: category.id })],
+    [
+      3,
+      () =>
+        withUndo(
+          mendEntries(
+            entries.filter(() => random.chance(0.3)),
+            { categoryId: category.id },
+          ),
+        ),
+    ],
+    [10, () => any(entries, deleteEntry)],
     [4, () => withUndo(addExemptions([facts]))],
     [3, () => any(exemptions, (one) => changeExemption(one, facts))],
     [2, () => any(exemptions, deleteExemption)],
@@ -68,10 +121,13 @@ export async function actAsFarmer(journal: Journal, random: Random, undos: Undo[
     [8, () => any(stays, ({ id }) => confirmStays([id], today))],
     [3, () => any(stays, ({ id, first }) => endStay(id, addDays(first, 3), 'remove'))],
   ];
-  const [, command] = random.pick(choices.flatMap((choice) => Array<typeof choice>(choice[0]).fill(choice)));
-  return journal.run(command(), {
-    duplicate: 'save',
-    absent: 'move',
-    stay: random.pick(['day_only', 'ended'] as const),
+  return random.pick(choices.flatMap((choice) => Array<typeof choice>(choice[0]).fill(choice)))[1]();
+}
+
+export async function carryOut(journal: Journal, random: Random, { command }: Deed): Promise<void> {
+  const stay = random.pick(['day_only', 'ended'] as const);
+  await journal.run(command, { duplicate: 'save', absent: 'move', stay }).catch((error: unknown) => {
+    // What the form names may be gone by now, and the user is told so.
+    if (!(error instanceof Objection)) throw error;
   });
 }

@@ -8,6 +8,8 @@ import { memoryVault, testPlatform } from '../testDevice';
 
 export class Crash extends Error {}
 
+const SLOW_LINK = { msPerRecord: 2000, mostRecords: 8 };
+
 /** What the devices share. With `calm`, nothing goes wrong any more. */
 export interface World {
   random: Random;
@@ -27,6 +29,7 @@ export class SimulatedDevice {
   readonly disk: Journal;
   private readonly platform: Platform;
   private readonly vault = memoryVault();
+  slow = false;
 
   constructor(private readonly world: World) {
     const skew = world.random.pick([0, 0, 5, -3_600_000, 172_800_000, -172_800_000]);
@@ -59,14 +62,22 @@ export class SimulatedDevice {
       },
       openDatabase: () => openDatabase().then((database) => ({ ...database, write: fragile(database.write) })),
     });
-    const { session, push, pull, deleteFarm } = this.world.server;
-    const api = {
+    const { check, session, push, pull, deleteFarm } = this.world.server;
+    const api: SyncApi = {
+      check,
       session: this.lossy(session),
-      push: this.lossy(push),
-      pull: this.lossy(pull),
+      push: this.lossy(async (token, records, mark) => (this.carry(records.length), push(token, records, mark))),
+      pull: this.lossy((...call) => pull(...call).then((page) => (this.carry(page.records.length), page))),
       deleteFarm: this.lossy(deleteFarm),
     };
     this.client = new SyncClient(this.journal, { ...this.vault, write: fragile(this.vault.write) }, () => api);
+  }
+
+  /** A slow link takes time for each record, and breaks off before it has moved many. */
+  private carry(records: number): void {
+    if (!this.slow) return;
+    this.world.now += records * SLOW_LINK.msPerRecord;
+    if (records > SLOW_LINK.mostRecords) throw new SyncError('unreachable');
   }
 
   private unlucky(share: number): boolean {

@@ -1,8 +1,9 @@
 import type { Translate } from '@/src/i18n/translate';
 import { problemOf } from '@/src/sync/syncApi';
 
-/** What is not the server's or the user's doing is a write that the device refused. */
+import { failureText } from './failures';
+
 export function syncErrorText(t: Translate, error: unknown): string {
   const problem = problemOf(error);
-  return problem ? t(`syncProblem.${problem}`) : t('failure.storageRefused');
+  return problem ? t(`syncProblem.${problem}`) : failureText(t, error);
 }

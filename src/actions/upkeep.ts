@@ -1,0 +1,48 @@
+import { router } from 'expo-router';
+
+import { reportFailedWrite } from '@/src/feedback/failures';
+import { ask } from '@/src/feedback/questions';
+import { currentTranslator } from '@/src/i18n/language';
+import { monthList } from '@/src/i18n/phrases';
+import { purgeDeleted } from '@/src/records/commands/purge';
+import { acceptLoss, forgetReturned, settleRecords } from '@/src/records/commands/settle';
+import { journal } from '@/src/records/deviceJournal';
+import type { Month } from '@/src/rules/calendar';
+
+const BETWEEN_MONTHS_MS = 100;
+
+/** Finishes what a crash may have left, and purges what is due. */
+export async function tidyUp(): Promise<void> {
+  await journal.run(settleRecords).catch(reportFailedWrite);
+  await journal.run(purgeDeleted).catch(reportFailedWrite);
+}
+
+/** Looks at one month after another, so that damage is found while a copy still exists. Gives the way to stop. */
+export function inspectMonths(): () => void {
+  const months = [...journal.snapshot.tallies.keys()].sort();
+  const timer = setInterval(() => {
+    const month = months.pop();
+    if (month) journal.inspect(month).catch(console.warn);
+    else clearInterval(timer);
+  }, BETWEEN_MONTHS_MS);
+  return () => clearInterval(timer);
+}
+
+export async function explainDamage(months: readonly Month[]): Promise<void> {
+  const t = currentTranslator();
+  const answer = await ask<'mend' | 'accept'>({
+    title: t('notice.damaged', { months: monthList(t, months) }),
+    message: t('damage.about'),
+    answers: [
+      { value: 'mend', label: t('backup.import') },
+      { value: 'accept', label: t('damage.accept'), look: 'outline' },
+    ],
+  });
+  if (answer === 'mend') router.navigate('/settings');
+  if (answer === 'accept') await journal.run(acceptLoss(months));
+}
+
+export async function reviewReturned(): Promise<void> {
+  await journal.run(forgetReturned);
+  router.navigate('/categories');
+}

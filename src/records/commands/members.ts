@@ -1,0 +1,82 @@
+import { isDeleted, isLive, isTombstone } from '@/src/rules/records';
+import type { Category, Entry, Exemption, Follower, Instant, Row, Stay } from '@/src/rules/records';
+import { followUpStamp } from '@/src/rules/stamps';
+import { rowOf } from '@/src/rules/tables';
+
+import { headRows, keyOf, rowKey } from '../documents';
+import type { Draft } from '../draft';
+import type { Command } from '../journal';
+import { mergesOf, survivorOf } from '../merges';
+import { bucketRows } from '../snapshot';
+import { monthsOfCategory } from '../usage';
+
+// A category's records go with it by follow-ups, which lose to whatever another device did to them.
+// Where the category itself wins against its delete, they all come back.
+
+type Member = Entry | Exemption | Stay | Category;
+
+/** The category that a record would be deleted with. */
+function ownerOf(draft: Draft, { table, record }: Row): string | null {
+  if (isTombstone(record)) return null;
+  const id = 'categoryId' in record ? record.categoryId : table === 'category' ? record.id : null;
+  const owner = id && survivorOf(mergesOf(draft.head).category, id);
+  return table === 'category' && owner === id ? null : owner;
+}
+
+export const followCategory = (draft: Draft, { table, record }: Row, state: Follower & { deleted: boolean }): void =>
+  draft.followUp(table, { ...record, ...state });
+
+/** All that a delete would take now: entries, exemptions, stays, and the categories merged into it. */
+export const membersOf =
+  (id: string): Command<Row[]> =>
+  async (draft) => {
+    const months = monthsOfCategory(draft.snapshot, id);
+    await draft.load(months);
+    return [...headRows(draft.head), ...months.flatMap((month) => bucketRows(draft.snapshot, month))].filter(
+      (row) => !isDeleted(row.record) && ownerOf(draft, row) === id,
+    );
+  };
+
+/** Its category is there, and was changed after that delete. One that was deleted and then merged stays deleted. */
+function outlives(draft: Draft, { record }: Row, owner: string, deletedWith: Instant | undefined): boolean {
+  const ids = 'categoryId' in record ? [owner, record.categoryId] : [owner];
+  const categories = ids.map((id) => draft.row(keyOf('category', id))?.record);
+  return (
+    !!deletedWith &&
+    categories.every((category) => category && isLive(category)) &&
+    categories.some((category) => category && category.updatedAt >= deletedWith)
+  );
+}
+
+/** Restores what went with a delete that an edit of the category has since beaten. */
+export const restoreOutlived: Command<void> = async (draft) => {
+  const aliases = mergesOf(draft.head).category;
+  const live = new Set(draft.head.categories.filter(isLive).map(({ id }) => id));
+  const months = [...draft.snapshot.tallies]
+    .filter(([, { deletedWith }]) => deletedWith?.some((id) => live.has(survivorOf(aliases, id))))
+    .map(([month]) => month);
+  await draft.load(months);
+  const owners = new Set<string>();
+  for (const row of [...headRows(draft.head), ...months.flatMap((month) => bucketRows(draft.snapshot, month))]) {
+    const { deletedWith } = row.record as Follower;
+    const owner = deletedWith && isDeleted(row.record) ? ownerOf(draft, row) : null;
+    if (!owner || !outlives(draft, row, owner, deletedWith)) continue;
+    followCategory(draft, row, { deleted: false });
+    owners.add(owner);
+  }
+  draft.remember('returned', [...owners]);
+};
+
+/** Elsewhere the record was purged a month after such a delete, so only this device can restore it. True if it did. */
+export function restoreAgainstPurge(draft: Draft, incoming: Row): boolean {
+  const { record: tombstone } = incoming;
+  const local = isTombstone(tombstone) && tombstone.deletedWith ? draft.row(rowKey(incoming)) : undefined;
+  if (!local || local.record.updatedAt > tombstone.updatedAt) return false;
+  const { deletedWith, ...record } = local.record as Member;
+  const owner = ownerOf(draft, local);
+  if (!owner || (record.deleted && !deletedWith) || !outlives(draft, local, owner, (tombstone as Follower).deletedWith))
+    return false;
+  draft.put(rowOf(local.table, { ...record, deleted: false, updatedAt: followUpStamp(tombstone) }));
+  draft.remember('returned', [owner]);
+  return true;
+}
