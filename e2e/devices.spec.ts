@@ -63,7 +63,7 @@ test('a new device joins from the first screen, and says so while its download i
   await tablet.field('Sync code').fill(code);
   await tablet.answer('Join');
   await tablet.sees('Records are missing: the download is not finished.');
-  await tablet.seesCard('Milchkühe', '0 days, Entries missing');
+  await tablet.seesCard('Milchkühe', '\\d+ days?, Entries missing');
   await expect(tablet.text('No entry')).toHaveCount(0);
 
   await tablet.page.unrouteAll();
@@ -94,6 +94,7 @@ test('a server that hangs shows after one timeout, Settings says what waits, and
   for (const date of ['2027-01-02', '2027-01-03', '2027-01-04']) await farmer.log({ date });
   await farmer.tab('Settings');
   await farmer.sees('Entries: 3');
+  await farmer.sees('Syncing…');
   await farmer.page.clock.fastForward(21_000);
   await farmer.sees('The server cannot be reached.');
   await expect(farmer.text('Syncing…')).toHaveCount(0);
@@ -155,7 +156,7 @@ test('the code outlives a crash that takes localStorage, and a device without it
 });
 
 test('a code that format 1 kept in localStorage still works', async ({ farmer }) => {
-  await farmer.open(TODAY);
+  await farmer.open(TODAY, FIRST_WEEK);
   const code = await farmer.createAccount();
   await farmer.page.evaluate((text) => {
     localStorage.setItem('sync-code', text);

@@ -88,7 +88,16 @@ test("typed text is not lost without a question, also on the browser's Back", as
   await farmer.page.goBack();
   await farmer.answer('Keep editing');
   await expect(farmer.field('Name')).toHaveValue('Alp');
+  await expect(farmer.page).toHaveURL(/\/edit$/);
+  await farmer.page.clock.fastForward(2000);
   await farmer.tap('Back');
+  await farmer.answer('Discard');
+  await farmer.seesScreen('Locations');
+  await expect(farmer.page).toHaveURL(/\/locations$/);
+
+  await farmer.tap('Add location');
+  await farmer.field('Name').fill('Alp');
+  await farmer.page.goBack();
   await farmer.answer('Discard');
   await farmer.seesScreen('Locations');
   await expect(farmer.page).toHaveURL(/\/locations$/);

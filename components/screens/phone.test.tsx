@@ -199,7 +199,8 @@ test('a shared backup comes back through the picker after "Delete all data", and
 
 test('an account keeps its code in the secure store, and the queue is sent', async () => {
   const server = new MemoryServer();
-  jest.spyOn(http, 'request').mockImplementation(async ({ url, data, params, headers }) => {
+  jest.spyOn(http, 'request').mockImplementation(async ({ url, data: body, params, headers }) => {
+    const data = body && JSON.parse(body);
     const token = headers.Authorization?.split(' ')[1];
     if (url === '/auth/session') return { status: 200, data: { token: await server.session(data.mode, data.secret) } };
     return {

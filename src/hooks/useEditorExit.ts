@@ -23,8 +23,18 @@ export function useScreenExit(): Required<EditorExit> & { unsaved: boolean; isUn
   // Stable, or a form that was just saved would report itself unsaved again.
   const onUnsaved = useCallback((value: boolean): void => setUnsaved((atThisMoment.current = value)), []);
 
+  const leave = (): void => {
+    onUnsaved(false);
+    goBack();
+  };
   const leaveIfAgreed = async (action: NavigationAction): Promise<void> => {
-    if (!atThisMoment.current || (await mayDiscard())) navigation.dispatch(action);
+    if (!atThisMoment.current) return navigation.dispatch(action);
+    // The router would lose its place in the browser's history, and a later Back would leave the app.
+    const wentBack = host.justWentBack();
+    if (wentBack) host.goForward();
+    if (!(await mayDiscard())) return;
+    if (wentBack) leave();
+    else navigation.dispatch(action);
   };
   usePreventRemove(unsaved, ({ data }) => void leaveIfAgreed(data.action));
   useEffect(() =>
@@ -41,10 +51,7 @@ export function useScreenExit(): Required<EditorExit> & { unsaved: boolean; isUn
     isUnsaved: () => atThisMoment.current,
     onUnsaved,
     onBack: goBack,
-    onDone() {
-      onUnsaved(false);
-      goBack();
-    },
+    onDone: leave,
   };
 }
 

@@ -116,6 +116,8 @@ export function tallyOf(
 /** Names a record across tables, in the queue and on the wire. */
 export const keyOf = (table: Table, id: string): string => (isListTable(table) ? `${table}:${id}` : table);
 
+export const tableOf = (key: string): Table => key.split(':', 1)[0] as Table;
+
 export const rowKey = ({ table, record }: Row): string => keyOf(table, record.id);
 
 const HEAD_TABLES = ALL_TABLES.filter((table): table is HeadTable => table !== 'entry');

@@ -12,5 +12,6 @@ export const host: Host = {
   protectRecords: () => undefined,
   restart: (inPlace) => void inPlace(),
   justWentBack: () => false,
+  goForward: () => undefined,
   askBeforeClosing: () => () => undefined,
 };

@@ -29,6 +29,7 @@ export const host: Host = {
   },
   restart: () => window.location.reload(),
   justWentBack: () => wentBack,
+  goForward: () => window.history.forward(),
   askBeforeClosing() {
     const ask = (event: Event): void => event.preventDefault();
     window.addEventListener('beforeunload', ask);

@@ -24,6 +24,7 @@ export interface Host {
   restart(inPlace: () => Promise<void>): void;
   /** The browser's Back or Forward is the last thing that the user pressed. */
   justWentBack(): boolean;
+  goForward(): void;
   /** Until the returned function is called. */
   askBeforeClosing(): () => void;
 }

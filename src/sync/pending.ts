@@ -1,4 +1,4 @@
-import { headRows, type Bucket } from '@/src/records/documents';
+import { headRows, tableOf, type Bucket } from '@/src/records/documents';
 import type { EverythingMark, Queue } from '@/src/records/outbox';
 import type { Snapshot } from '@/src/records/snapshot';
 import type { Table } from '@/src/rules/records';
@@ -10,7 +10,7 @@ export const bucketsLeft = ({ tallies }: Snapshot, { sentThrough }: EverythingMa
 export function pendingByTable(snapshot: Snapshot, { keys, everything }: Queue): Map<Table, number> {
   const counts = new Map<Table, number>();
   const add = (table: Table, count = 1): void => void counts.set(table, (counts.get(table) ?? 0) + count);
-  for (const key of keys) add(key.split(':', 1)[0] as Table);
+  for (const key of keys) add(tableOf(key));
   if (everything?.sentThrough === null) for (const { table } of headRows(snapshot.head)) add(table);
   if (everything)
     for (const bucket of bucketsLeft(snapshot, everything)) add('entry', snapshot.tallies.get(bucket)?.size);

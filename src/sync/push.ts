@@ -1,9 +1,10 @@
 import { WIRE_LIMITS, wireSize, type SealedRecord } from '@/src/protocol/wire';
-import { headRows, rowKey, type Bucket } from '@/src/records/documents';
+import { headRows, rowKey, tableOf, type Bucket } from '@/src/records/documents';
 import type { Command } from '@/src/records/journal';
 import type { EverythingMark } from '@/src/records/outbox';
 import { bucketRows } from '@/src/records/snapshot';
 import type { Row } from '@/src/rules/records';
+import { ALL_TABLES } from '@/src/rules/tables';
 import { inSlices, pause } from '@/src/tasks/inSlices';
 
 import { startOver } from './linkCommands';
@@ -100,6 +101,9 @@ async function pushKeys(session: Session, keys: string[]): Promise<void> {
   });
 }
 
+const parentsFirst = (keys: string[]): string[] =>
+  ALL_TABLES.flatMap((table) => keys.filter((key) => tableOf(key) === table));
+
 export async function pushChanges(session: Session, onProgress: () => void): Promise<void> {
   for (;;) {
     const { keys, everything } = await session.run(async ({ outbox }, link) => {
@@ -107,7 +111,7 @@ export async function pushChanges(session: Session, onProgress: () => void): Pro
       return outbox.read();
     });
     if (everything) await pushEverything(session, everything, onProgress);
-    else if (keys.length > 0) await pushKeys(session, keys.slice(0, session.pushes.size));
+    else if (keys.length > 0) await pushKeys(session, parentsFirst(keys).slice(0, session.pushes.size));
     else return;
     onProgress();
   }

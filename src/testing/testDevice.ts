@@ -54,7 +54,10 @@ export async function journalWith(
     if (premium)
       draft.put({ table: 'premium', record: { id: 'premium', active: true, updatedAt: records.farm.updatedAt } });
   });
-  await journal.run(importBackup(records, false));
+  await journal.run(async (draft) => {
+    await importBackup(records, false)(draft);
+    draft.setLocal({ arrived: [] });
+  });
   return journal;
 }
 
