@@ -1,4 +1,5 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
+import dayjs from 'dayjs';
 import { useState, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 
@@ -16,11 +17,11 @@ import { controlClasses, Field } from './Field';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 
-// The picker works in UTC, so that no value passes through the device's zone.
+// A date is noon on the device, because Android reads the limits in its zone. A time is in UTC, which skips no hour.
 const asInstant = (mode: 'date' | 'time', value: string): Date =>
-  new Date(mode === 'date' ? `${value}T12:00:00Z` : `2000-01-01T${value}:00Z`);
+  mode === 'date' ? dayjs(value).hour(12).toDate() : new Date(`2000-01-01T${value}:00Z`);
 const asValue = (mode: 'date' | 'time', instant: Date): string =>
-  mode === 'date' ? instant.toISOString().slice(0, 10) : instant.toISOString().slice(11, 16);
+  mode === 'date' ? dayjs(instant).format('YYYY-MM-DD') : instant.toISOString().slice(11, 16);
 
 export function DateTimeField({ mode, value, onChange, min, max, optional, ...field }: DateTimeProps): ReactElement {
   const t = useTranslate();
@@ -34,7 +35,9 @@ export function DateTimeField({ mode, value, onChange, min, max, optional, ...fi
     minimumDate: min ? asInstant(mode, min) : undefined,
     maximumDate: max ? asInstant(mode, max) : undefined,
   };
-  const picker = picking ? { mode, value: asInstant(mode, picking), timeZoneName: 'UTC', ...limits } : null;
+  const picker = picking
+    ? { mode, value: asInstant(mode, picking), ...(mode === 'time' ? { timeZoneName: 'UTC' } : limits) }
+    : null;
 
   return (
     <Field {...field}>

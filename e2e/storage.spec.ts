@@ -94,7 +94,6 @@ test('an old damaged month is named, all else goes on, an export says so, and a 
   const lacking = await farmer.exportAll();
   expect([lacking.name, lacking.entries.length]).toEqual(['pasture-backup-2027-07-20-incomplete.zip', 2]);
   await farmer.sees('It lacks the entries that cannot be read: March 2025.');
-  await farmer.answer('Close');
   await farmer.pickBackup(backup.bytes);
   await farmer.answer('Import');
   await farmer.sees('14 records imported');

@@ -9,7 +9,7 @@ import { fingerprint, holds, run } from './run.mjs';
 const WEB = 'dist/web';
 const SCRIPT_PIECES = 4;
 const STAMP = 'dist/.source';
-const SOURCE = ['app', 'assets', 'components', 'constants', 'public', 'server', 'src', 'scripts/build.mjs'];
+const SOURCE = ['app', 'assets', 'components', 'constants', 'public', 'server', 'src', 'scripts'];
 const CONFIGURATION = [
   'app.json',
   'babel.config.js',

@@ -41,8 +41,6 @@ const FARM_MIGRATIONS = [
 
 const DELETED_MIGRATIONS = ['CREATE TABLE deleted (token_hash TEXT PRIMARY KEY) WITHOUT ROWID;'];
 
-export const isDiskFull = (error: unknown): boolean => (error as { code?: string }).code === 'SQLITE_FULL';
-
 function open(file: string, migrations: readonly string[]): Connection {
   mkdirSync(path.dirname(file), { recursive: true, mode: 0o700 });
   const connection = new Sqlite(file);
@@ -55,16 +53,12 @@ function open(file: string, migrations: readonly string[]): Connection {
   // A reply promises that the push survives a power cut.
   connection.pragma('synchronous = FULL');
   connection.pragma('secure_delete = ON');
-  try {
-    // Writes even when there is nothing to migrate, so that a read-only folder fails at start.
-    connection
-      .transaction(() =>
-        connection.exec(`${migrations.slice(version).join('\n')} PRAGMA user_version = ${migrations.length};`),
-      )
-      .immediate();
-  } catch (error) {
-    if (!isDiskFull(error) || version < migrations.length) throw error;
-  }
+  // Writes even when there is nothing to migrate, so that a read-only folder fails at start.
+  connection
+    .transaction(() =>
+      connection.exec(`${migrations.slice(version).join('\n')} PRAGMA user_version = ${migrations.length};`),
+    )
+    .immediate();
   return connection;
 }
 

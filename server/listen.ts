@@ -21,6 +21,8 @@ export async function listen(service: Service, { host, port }: Pick<Settings, 'h
   // A push on a weak signal may take long, so only silence ends a request.
   server.requestTimeout = 0;
   server.timeout = SILENCE_MS;
+  // A reply may still be on its way long after it was written.
+  server.keepAliveTimeout = SILENCE_MS;
   await once(server.listen(port, host), 'listening');
   return {
     url: `http://${host.includes(':') ? `[${host}]` : host}:${(server.address() as AddressInfo).port}`,

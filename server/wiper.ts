@@ -1,9 +1,11 @@
 import { setImmediate, setTimeout } from 'node:timers/promises';
 
-import { isDiskFull, type Connection } from './databases';
+import type { Connection } from './databases';
 
 const MOST_ROWS_PER_STEP = 200;
 const RETRY_MS = 250;
+
+const isDiskFull = (error: unknown): boolean => (error as { code?: string }).code === 'SQLITE_FULL';
 
 /** Moves the write-ahead log into the database and empties it. False while a backup is reading. */
 function emptyLog(farms: Connection): boolean {

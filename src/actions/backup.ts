@@ -21,7 +21,8 @@ import { files } from '@/src/shell/files';
 
 type OnProgress = (share: number) => void;
 
-async function exportSnapshot(snapshot: Snapshot, onProgress: OnProgress): Promise<void> {
+/** Each export gives what it lacks, in words. An iPhone shows no dialog beside the share sheet. */
+async function exportSnapshot(snapshot: Snapshot, onProgress: OnProgress): Promise<string> {
   const t = currentTranslator();
   const { notifyEnabled, notifyTime } = preferences.getState();
   const settings = { language: t.language, notifyEnabled, notifyTime };
@@ -30,7 +31,7 @@ async function exportSnapshot(snapshot: Snapshot, onProgress: OnProgress): Promi
     months.length > 0 && t('backup.lacks', { months: monthList(t, months) }),
     snapshot.local.link?.behind && t('notice.behind'),
   );
-  const parts = inImportableParts(backupOf(snapshot, settings, t('herd.recoveredName'), journal.platform.now()));
+  const parts = inImportableParts(await backupOf(snapshot, settings, t('herd.recoveredName'), journal.platform.now()));
   for (const [index, part] of parts.entries()) {
     const name = [
       'pasture-backup',
@@ -41,19 +42,19 @@ async function exportSnapshot(snapshot: Snapshot, onProgress: OnProgress): Promi
     const zip = await packBackup(t, part, (share) => onProgress((index + share) / parts.length));
     await files.shareZip(name.filter(Boolean).join('-'), zip);
   }
-  if (lacks) void ask({ title: t('backup.lacksTitle'), message: lacks });
+  return lacks && `${t('backup.lacksTitle')}. ${lacks}`;
 }
 
-export async function exportAllData(onProgress: OnProgress): Promise<void> {
+export async function exportAllData(onProgress: OnProgress): Promise<string> {
   onProgress(0);
-  await exportSnapshot(await journal.loadAll(), onProgress);
+  return exportSnapshot(await journal.loadAll(), onProgress);
 }
 
 /** For the error screen: it reads the database by itself. */
-export async function exportWhatIsReadable(onProgress: OnProgress): Promise<void> {
+export async function exportWhatIsReadable(onProgress: OnProgress): Promise<string> {
   onProgress(0);
   const database = await journal.platform.openDatabase();
-  await exportSnapshot(await rescuedSnapshot(database, currentTranslator()('herd.recoveredName')), onProgress);
+  return exportSnapshot(await rescuedSnapshot(database, currentTranslator()('herd.recoveredName')), onProgress);
 }
 
 export interface CheckedBackup {
@@ -70,6 +71,7 @@ export async function pickBackup(onProgress: OnProgress): Promise<CheckedBackup 
     if (file.size > LIMITS.backupBytes) refuse({ cause: 'tooLarge' });
     const content = await unpackBackup(await file.bytes(), (share) => onProgress(share / 2));
     const records = await checkBackup(content, (share) => onProgress((1 + share) / 2));
+    await journal.loadAll();
     return { records, preview: await journal.run(previewImport(records)) };
   } catch (error) {
     if (!(error instanceof BackupRefused)) throw error;

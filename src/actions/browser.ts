@@ -33,6 +33,10 @@ export async function offerProtection(): Promise<void> {
   const stayQuiet = (): Promise<void> => savePreferences({ evictionQuietUntil: addDays(readToday(), QUIET_DAYS) });
   if (answer === 'sync') router.navigate('/settings');
   if (answer === 'install') await ask({ title: t('eviction.install'), message: t('eviction.howToInstall') });
-  if (answer === 'export') await exportAllData(() => undefined).then(stayQuiet, reportFailedFile);
+  if (answer === 'export')
+    await exportAllData(() => undefined).then(
+      (lacks) => (lacks ? void ask({ title: lacks }) : stayQuiet()),
+      reportFailedFile,
+    );
   if (answer === 'later') await stayQuiet();
 }

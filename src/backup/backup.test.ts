@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 import fc from 'fast-check';
 import JSZip from 'jszip';
 import Papa from 'papaparse';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
 
 import { translator } from '@/src/i18n/translate';
 import { deleteEntry } from '@/src/records/commands/entries';
@@ -25,7 +25,7 @@ const bytes = (text) => new TextEncoder().encode(text);
 const read = async (file) =>
   checkBackup(await unpackBackup(typeof file === 'string' ? bytes(file) : file, quietly), quietly);
 const contentOf = async (journal) =>
-  backupOf(await journal.loadAll(), { language: 'de', notifyEnabled: true, notifyTime: '07:00' }, 'Recovered', 0);
+  await backupOf(await journal.loadAll(), { language: 'de', notifyEnabled: true, notifyTime: '07:00' }, 'Recovered', 0);
 const exported = async (journal, language = 'en') =>
   packBackup(translator(language), await contentOf(journal), quietly);
 const newFarm = () =>
@@ -264,7 +264,7 @@ describe('a refused file names its cause', () => {
 
 test('an export that is more than one import takes comes in parts, each of which imports', async () => {
   const source = await journalWith(generatedFarm({ seed: 2, entries: 1000, today: '2027-07-20' }));
-  const whole = backupOf(await source.loadAll(), { language: 'en' }, 'Recovered', 0);
+  const whole = await backupOf(await source.loadAll(), { language: 'en' }, 'Recovered', 0);
   const limits = { backupRecords: 400, backupBytes: 150_000 };
   const parts = inImportableParts(whole, limits);
   const target = await journalWith(farmWith({ categories: [], locations: [] }));
@@ -275,4 +275,20 @@ test('an export that is more than one import takes comes in parts, each of which
   }
   expect(await allEntries(target)).toHaveLength(1000);
   expect(inImportableParts({ ...whole, entries: Array(200_001).fill(whole.entries[0]) })).toHaveLength(1);
+});
+
+test('packing and unpacking let timers through where setImmediate is a microtask, as on a phone', async () => {
+  vi.stubGlobal('setImmediate', (task, ...given) => queueMicrotask(() => task(...given)));
+  // A clock on which every slice is over at once.
+  let ticks = 0;
+  vi.spyOn(performance, 'now').mockImplementation(() => (ticks += 100));
+  const turns = { now: 0, seen: new Set() };
+  const timer = setInterval(() => (turns.now += 1), 0);
+  onTestFinished(() => void (clearInterval(timer), vi.unstubAllGlobals(), vi.restoreAllMocks()));
+
+  const source = await journalWith(generatedFarm({ seed: 2, entries: 600, today: '2027-07-20' }));
+  const backup = await backupOf(await source.loadAll(), { language: 'en' }, 'Recovered', 0);
+  const zip = await packBackup(translator('en'), backup, (share) => share > 0.2 && turns.seen.add(turns.now));
+  expect(turns.seen.size).toBeGreaterThan(3);
+  expect(await unpackBackup(zip, quietly)).toEqual(backup);
 });

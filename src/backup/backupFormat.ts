@@ -7,6 +7,7 @@ import { LIMITS } from '@/src/rules/limits';
 import { byDateAndTime } from '@/src/rules/outings';
 import type { Farm, Instant, Language } from '@/src/rules/records';
 import { rowsOf, type Lists } from '@/src/rules/tables';
+import { inSlices } from '@/src/tasks/inSlices';
 
 export const BACKUP_NAME = 'backup.json';
 
@@ -30,10 +31,17 @@ export function withoutMerge<R extends { mergedInto?: string }>(record: R): R {
  * The live records of a snapshot with every month read. Of a merge it holds only the result,
  * and recovered records go out as archived, so that every export imports.
  */
-export function backupOf(snapshot: Snapshot, settings: DeviceSettings, unnamed: string, now: number): Backup {
+export async function backupOf(
+  snapshot: Snapshot,
+  settings: DeviceSettings,
+  unnamed: string,
+  now: number,
+): Promise<Backup> {
   const { farm } = snapshot.head;
   if (!farm) throw new Error('There is no farm to export');
   const { categories, locations } = rosterOf(snapshot, unnamed);
+  const inOrder = (month: string): Backup['entries'] => liveEntries(snapshot, [month]).sort(byDateAndTime);
+  const months = await inSlices(monthsInUse(usageOf(snapshot)), inOrder, { step: 1 });
   return {
     schemaVersion: FORMAT,
     exportedAt: new Date(now).toISOString(),
@@ -42,7 +50,7 @@ export function backupOf(snapshot: Snapshot, settings: DeviceSettings, unnamed: 
     locations: locations.map(plainLocation).map(withoutMerge),
     exemptions: categories.flatMap(({ exemptions }) => exemptions.filter(({ assumed }) => !assumed)),
     stays: categories.flatMap(({ stays }) => stays),
-    entries: monthsInUse(usageOf(snapshot)).flatMap((month) => liveEntries(snapshot, [month]).sort(byDateAndTime)),
+    entries: months.flat(),
   };
 }
 

@@ -45,18 +45,24 @@ async function checkList(
   onPause: (done: number) => void,
 ): Promise<Records[ListTable][]> {
   const { list } = TABLES[table];
-  const references = Object.entries(TABLES[table].references) as [keyof Records[ListTable], ListTable][];
+  const references = (Object.entries(TABLES[table].references) as [keyof Records[ListTable], ListTable][]).map(
+    ([field, parent]) => ({ field, parents: liveIds.get(parent) }),
+  );
   const ids = new Set<string>();
-  const check = (record: unknown, index: number): Records[ListTable] => {
+  const ownLiveIds = new Set<string>();
+  const live: Records[ListTable][] = [];
+  const check = (record: unknown, index: number): void => {
     const valid = checkRecord<Records[ListTable]>(SCHEMAS[table], list, record, index);
     if (ids.has(valid.id)) refuseRecord('repeated', list, index, record);
     ids.add(valid.id);
-    const dangling = references.find(([field, parent]) => !liveIds.get(parent)?.has(valid[field] as string));
-    if (dangling && !valid.deleted) refuseRecord('dangling', list, index, record, dangling[0]);
-    return upgraded(rowOf(table, 'mergedInto' in valid ? withoutMerge(valid) : valid)).record as Records[ListTable];
+    if (valid.deleted) return;
+    for (const { field, parents } of references)
+      if (!parents?.has(valid[field] as string)) refuseRecord('dangling', list, index, record, field);
+    ownLiveIds.add(valid.id);
+    live.push(upgraded(rowOf(table, 'mergedInto' in valid ? withoutMerge(valid) : valid)).record as Records[ListTable]);
   };
-  const live = (await inSlices(records, check, onPause)).filter(({ deleted }) => !deleted);
-  liveIds.set(table, new Set(live.map(({ id }) => id)));
+  await inSlices(records, check, { onPause });
+  liveIds.set(table, ownLiveIds);
   return live;
 }
 

@@ -5,6 +5,7 @@ import { namesakesAmong } from '@/src/rules/namesakes';
 import { isDeleted } from '@/src/rules/records';
 import type { Category, Farm, Location, Region, Row, Table } from '@/src/rules/records';
 import { rowsOf } from '@/src/rules/tables';
+import { inSlices } from '@/src/tasks/inSlices';
 
 import type { FarmRecords } from './backupFormat';
 
@@ -17,10 +18,10 @@ interface ImportCounts {
 
 async function compare(draft: Draft, file: FarmRecords): Promise<Record<keyof ImportCounts, Row[]>> {
   const rows = rowsOf(file);
-  const locals = await draft.find(rows.map(rowKey));
+  await draft.whole();
   const sorted: Record<keyof ImportCounts, Row[]> = { added: [], updated: [], deletedHere: [] };
-  rows.forEach((row, index) => {
-    const local = locals[index]?.record;
+  await inSlices(rows, (row) => {
+    const local = draft.row(rowKey(row))?.record;
     if (!local) sorted.added.push(row);
     else if (isDeleted(local)) sorted.deletedHere.push(row);
     else if (row.record.updatedAt > local.updatedAt) sorted.updated.push(row);
@@ -79,7 +80,7 @@ export const importBackup =
   async (draft) => {
     takeFarm(draft, file, keepRegion);
     const { added, updated, deletedHere } = await compare(draft, file);
-    for (const row of added.concat(updated)) draft.merge(row, 'backup');
-    if (bringBack) for (const { table, record } of deletedHere) draft.edit(table, record);
+    await inSlices(added.concat(updated), (row) => draft.merge(row, 'backup'));
+    if (bringBack) await inSlices(deletedHere, ({ table, record }) => draft.edit(table, record));
     return added.length + updated.length + (bringBack ? deletedHere.length : 0);
   };

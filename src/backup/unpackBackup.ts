@@ -2,9 +2,11 @@ import { buf as crc32 } from 'crc-32';
 import JSZip from 'jszip';
 
 import { LIMITS } from '@/src/rules/limits';
+import { inSlices, pause, piecesOf } from '@/src/tasks/inSlices';
 
 import { BACKUP_NAME } from './backupFormat';
-import { refuse } from './refusal';
+import { BackupRefused, refuse } from './refusal';
+import { drain, joined } from './zipStream';
 
 // Both are missing from JSZip's types. Its own checksum test would unpack every file whole, whatever its size.
 type ZipEntry = JSZip.JSZipObject & {
@@ -12,6 +14,9 @@ type ZipEntry = JSZip.JSZipObject & {
   internalStream(type: 'uint8array'): JSZip.JSZipStreamHelper<Uint8Array>;
 };
 
+type OnProgress = (share: number) => void;
+
+const BYTES_PER_PIECE = 65_536;
 const ZIP_START = [0x50, 0x4b];
 const OLD_EXCEL_START = [0xd0, 0xcf, 0x11, 0xe0];
 const MAC_LITTER = /(^|\/)(__MACOSX\/|\._)/;
@@ -31,40 +36,33 @@ function findBackup(zip: JSZip): ZipEntry {
 }
 
 /** Counts as it unpacks, because the size that a zip states may be a lie. */
-function unpack(entry: ZipEntry, onProgress: (share: number) => void): Promise<Uint8Array | 'tooLarge' | 'damaged'> {
+async function unpack(entry: ZipEntry, onProgress: OnProgress): Promise<Uint8Array> {
   const chunks: Uint8Array[] = [];
-  let size = 0;
-  const stream = entry.internalStream('uint8array');
-  return new Promise((resolve) => {
-    stream.on('data', (chunk, { percent }) => {
-      size += chunk.length;
-      if (size > LIMITS.backupBytes) {
-        stream.pause();
-        return resolve('tooLarge');
-      }
-      chunks.push(chunk);
-      onProgress(percent / 100);
-    });
-    stream.on('error', () => resolve('damaged'));
-    stream.on('end', () => resolve(joined(chunks, size)));
-    stream.resume();
-  });
+  let [size, checksum] = [0, 0];
+  await drain(entry.internalStream('uint8array'), (chunk, share) => {
+    size += chunk.length;
+    if (size > LIMITS.backupBytes) refuse({ cause: 'tooLarge' });
+    checksum = crc32(chunk, checksum);
+    chunks.push(chunk);
+    onProgress(share / 2);
+  }).catch((error: unknown) => (error instanceof BackupRefused ? refuse(error.why) : refuse({ cause: 'damaged' })));
+  return checksum === entry._data.crc32 ? joined(chunks) : refuse({ cause: 'damaged' });
 }
 
-function joined(chunks: Uint8Array[], size: number): Uint8Array {
-  const whole = new Uint8Array(size);
-  let at = 0;
-  for (const chunk of chunks) {
-    whole.set(chunk, at);
-    at += chunk.length;
-  }
-  return whole;
+async function textOf(bytes: Uint8Array, onProgress: OnProgress): Promise<string> {
+  const decoder = new TextDecoder('utf-8', { fatal: true });
+  const pieces = piecesOf(bytes, BYTES_PER_PIECE);
+  const onPause = (done: number): void => onProgress((1 + done / pieces.length) / 2);
+  const texts = await inSlices(pieces, (piece) => decoder.decode(piece, { stream: true }), { onPause, step: 1 });
+  const text = texts.join('') + decoder.decode();
+  if (pieces.length > 1) await pause();
+  return text;
 }
 
-function parse(bytes: Uint8Array): unknown {
+async function parse(bytes: Uint8Array, onProgress: OnProgress): Promise<unknown> {
   if (startsWith(bytes, OLD_EXCEL_START)) refuse({ cause: 'spreadsheet' });
   try {
-    return JSON.parse(new TextDecoder('utf-8', { fatal: true }).decode(bytes));
+    return JSON.parse(await textOf(bytes, onProgress));
   } catch (error) {
     // Only to name the cause: how does the file begin?
     const beginning = String.fromCharCode(
@@ -76,12 +74,9 @@ function parse(bytes: Uint8Array): unknown {
 }
 
 /** The JSON inside a zip, or the bare JSON, told apart by content. */
-export async function unpackBackup(bytes: Uint8Array, onProgress: (share: number) => void): Promise<unknown> {
+export async function unpackBackup(bytes: Uint8Array, onProgress: OnProgress): Promise<unknown> {
   if (bytes.length > LIMITS.backupBytes) refuse({ cause: 'tooLarge' });
-  if (!startsWith(bytes, ZIP_START)) return parse(bytes);
+  if (!startsWith(bytes, ZIP_START)) return parse(bytes, onProgress);
   const zip = await JSZip.loadAsync(bytes).catch(() => refuse({ cause: 'damaged' }));
-  const entry = findBackup(zip);
-  const unpacked = await unpack(entry, onProgress);
-  if (typeof unpacked === 'string') return refuse({ cause: unpacked });
-  return crc32(unpacked) === entry._data.crc32 ? parse(unpacked) : refuse({ cause: 'damaged' });
+  return parse(await unpack(findBackup(zip), onProgress), onProgress);
 }

@@ -472,7 +472,7 @@ export const de: Catalogue = {
   'farm.numberHint': 'Freiwillig. Die offizielle Nummer, für den Bericht.',
   'reminder.group': 'Erinnerungen',
   'reminder.switch': 'Warnmeldungen',
-  'reminder.about': 'Einmal am Tag, wenn ein Minimum gefährdet ist.',
+  'reminder.about': 'Einmal am Tag ab {time}, wenn ein Minimum gefährdet ist.',
   'reminder.time': 'Uhrzeit der Erinnerung',
   'reminder.title': 'Auslauf nötig',
   'reminder.needsPhone': 'Erinnerungen gibt es nur in der Handy-App. Hier warnt Sie die Übersicht.',

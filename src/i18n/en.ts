@@ -466,7 +466,7 @@ export const en = {
   'farm.numberHint': 'Optional. The official number, for the report.',
   'reminder.group': 'Reminders',
   'reminder.switch': 'Warning notifications',
-  'reminder.about': 'Once a day, when a minimum is at risk.',
+  'reminder.about': 'Once a day from {time}, when a minimum is at risk.',
   'reminder.time': 'Reminder time',
   'reminder.title': 'Outings needed',
   'reminder.needsPhone': 'Reminders need the phone app. Here, the Dashboard warns you.',

@@ -480,7 +480,7 @@ export const fr: Catalogue = {
   'farm.numberHint': 'Facultatif. Le numéro officiel, pour le rapport.',
   'reminder.group': 'Rappels',
   'reminder.switch': 'Notifications d’alerte',
-  'reminder.about': 'Une fois par jour, quand un minimum est menacé.',
+  'reminder.about': 'Une fois par jour dès {time}, quand un minimum est menacé.',
   'reminder.time': 'Heure du rappel',
   'reminder.title': 'Sorties nécessaires',
   'reminder.needsPhone': 'Les rappels nécessitent l’application mobile. Ici, le tableau de bord vous avertit.',

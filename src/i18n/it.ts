@@ -477,7 +477,7 @@ export const it: Catalogue = {
   'farm.numberHint': 'Facoltativo. Il numero ufficiale, per il rapporto.',
   'reminder.group': 'Promemoria',
   'reminder.switch': 'Notifiche di avviso',
-  'reminder.about': 'Una volta al giorno, se un minimo è a rischio.',
+  'reminder.about': 'Una volta al giorno dalle {time}, quando un minimo è a rischio.',
   'reminder.time': 'Ora del promemoria',
   'reminder.title': 'Servono uscite',
   'reminder.needsPhone': 'I promemoria richiedono l’app per telefono. Qui la avvisa la panoramica.',

@@ -471,7 +471,7 @@ export const rm: Catalogue = {
   'farm.numberHint': 'Facultativ. Il numer uffizial, per il rapport.',
   'reminder.group': 'Promemorias',
   'reminder.switch': 'Avertiments',
-  'reminder.about': 'Ina giada per di, sch’in minimum è periclità.',
+  'reminder.about': 'Ina giada per di a partir da las {time}, sch’in minimum è periclità.',
   'reminder.time': 'Ura da la promemoria',
   'reminder.title': 'I dovra sortidas',
   'reminder.needsPhone': 'Promemorias dovran l’app per il telefonin. Qua As avertescha la survista.',

@@ -3,12 +3,13 @@ import { isDeleted, isLive, isTombstone } from '@/src/rules/records';
 import type { Entry, Instant, Records, Row, Stamped, Table, Tables } from '@/src/rules/records';
 import { editStamp, followUpStamp } from '@/src/rules/stamps';
 import { rowOf, settled } from '@/src/rules/tables';
+import { inSlices } from '@/src/tasks/inSlices';
 
 import { bucketOf, headWith, keyOf, rowKey, tallyOf, type Bucket, type Head, type Local } from './documents';
 import { Objection, type Answers, type Doubt } from './objection';
 import type { Outbox } from './outbox';
 import type { Platform } from './platform';
-import type { Changes, RecordCache } from './recordCache';
+import type { BucketChange, Changes, RecordCache } from './recordCache';
 import { rosterOf, type Roster } from './roster';
 import { liveEntries, type Snapshot } from './snapshot';
 
@@ -229,27 +230,28 @@ export class Draft {
   }
 
   private async changedBuckets(revision: number): Promise<Changes['buckets']> {
-    const entries = new Map<string, Tables['entry']>();
-    const touched = new Set<Bucket>(this.found.keys());
-    for (const [key, row] of this.changed) {
-      if (row.table !== 'entry') continue;
-      entries.set(row.record.id, row.record);
-      touched.add(bucketOf(row.record));
-      const before = this.cache.row(key);
-      if (before?.table === 'entry') touched.add(bucketOf(before.record));
-    }
-    await this.load(touched);
-    const kept = (bucket: Bucket): Tables['entry'][] =>
-      (this.snapshot.buckets.get(bucket) ?? []).filter(({ id }) => !entries.has(id));
-    const buckets = new Map([...touched].map((bucket) => [bucket, kept(bucket)]));
-    for (const entry of entries.values()) buckets.get(bucketOf(entry))?.push(entry);
-    return new Map(
-      [...buckets].map(([bucket, all]) => {
-        const { copy, lost = 0 } = this.snapshot.tallies.get(bucket) ?? {};
-        const tally = tallyOf(all, revision, { copy, lost: lost - (this.found.get(bucket) ?? 0) });
-        return [bucket, { entries: all, tally }];
-      }),
-    );
+    const written = new Map<Bucket, Tables['entry'][]>([...this.found.keys()].map((bucket) => [bucket, []]));
+    const ids = new Set<string>();
+    const listOf = (entry: Tables['entry']): Tables['entry'][] => {
+      const bucket = bucketOf(entry);
+      if (!written.has(bucket)) written.set(bucket, []);
+      return written.get(bucket) ?? [];
+    };
+    await inSlices([...this.changed.keys()], (key) => {
+      const [row, before] = [this.changed.get(key), this.cache.row(key)];
+      if (row?.table !== 'entry') return;
+      ids.add(row.record.id);
+      listOf(row.record).push(row.record);
+      if (before?.table === 'entry') listOf(before.record);
+    });
+    await this.load(written.keys());
+    const rebuild = ([bucket, fresh]: [Bucket, Tables['entry'][]]): [Bucket, BucketChange] => {
+      const entries = (this.snapshot.buckets.get(bucket) ?? []).filter(({ id }) => !ids.has(id)).concat(fresh);
+      const { copy, lost = 0 } = this.snapshot.tallies.get(bucket) ?? {};
+      const tally = tallyOf(entries, revision, { copy, lost: lost - (this.found.get(bucket) ?? 0) });
+      return [bucket, { entries, tally }];
+    };
+    return new Map(await inSlices([...written], rebuild, { step: 1 }));
   }
 }
 

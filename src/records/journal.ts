@@ -15,7 +15,7 @@ import { UNREAD, type Snapshot } from './snapshot';
 /** One thing that the user does to the records. */
 export type Command<T> = (draft: Draft) => T | Promise<T>;
 
-const BUCKETS_AT_ONCE = 12;
+const BUCKETS_AT_ONCE = 6;
 
 /** The farm's records on this device, and the one path by which they change. */
 export class Journal {

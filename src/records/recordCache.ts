@@ -1,4 +1,5 @@
 import type { Row, Tables } from '@/src/rules/records';
+import { inSlices } from '@/src/tasks/inSlices';
 
 import { StaleRevision, type Database } from './database/database';
 import { entriesKey, HEAD, headRows, headWith, INDEX, keyOf, LOCAL, rowKey, TALLY } from './documents';
@@ -9,11 +10,16 @@ import { upgradeOf } from './upgrade';
 
 type Entries = readonly Tables['entry'][];
 
+export interface BucketChange {
+  entries: Entries;
+  tally: Tally;
+}
+
 /** What one write changes. */
 export interface Changes {
   head?: Head;
   local?: Local;
-  buckets: ReadonlyMap<Bucket, { entries: Entries; tally: Tally }>;
+  buckets: ReadonlyMap<Bucket, BucketChange>;
   rows: ReadonlyMap<string, Row>;
 }
 
@@ -61,10 +67,11 @@ export class RecordCache {
     const bodies = new Map<string, string>();
     if (head) index.set(HEAD, headText(head));
     if (local) index.set(LOCAL, JSON.stringify(local));
-    for (const [bucket, { entries, tally }] of buckets) {
+    const toText = ([bucket, { entries, tally }]: [Bucket, BucketChange]): void => {
       index.set(TALLY + bucket, JSON.stringify(tally));
       bodies.set(entriesKey(bucket, tally), JSON.stringify(entries));
-    }
+    };
+    await inSlices([...buckets], toText, { step: 1 });
     const before = this.snapshot;
     await this.database.write(before.revision, new Map([...index, ...bodies]));
 

@@ -35,7 +35,7 @@ async function expectWholeFarm(journal, version, { withDeleted = true } = {}) {
   // In version 1 the sheep did not count, which now reads as no minimum.
   if (version === 1) lists.categories[1].minimums = { 2026: 'none' };
   await journal.load([]);
-  const backup = backupOf(await journal.loadAll(), farm, '', 0);
+  const backup = await backupOf(await journal.loadAll(), farm, '', 0);
   expect(backup).toMatchObject({ exemptions: [], stays: [], ...lists });
   const { name, region, number } = farm;
   expect(backup.farm).toMatchObject(withDeleted ? farm : { name, region, ...(number && { number }) });

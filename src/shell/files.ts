@@ -1,7 +1,8 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
-import { shareAsync } from 'expo-sharing';
+import { shareAsync, type SharingOptions } from 'expo-sharing';
+import { Platform } from 'react-native';
 
 import type { Files } from './filesApi';
 
@@ -19,6 +20,15 @@ function outgoing(name: string): File {
   return file;
 }
 
+const SHEET_OPENS_WITHIN_MS = 500;
+
+/** On iOS the call never settles after Print or Mail was cancelled, so only a failure to open is waited for. */
+async function share({ uri }: File, options: SharingOptions): Promise<void> {
+  const shared = shareAsync(uri, options);
+  if (Platform.OS !== 'ios') return shared;
+  await Promise.race([shared, new Promise((opened) => setTimeout(opened, SHEET_OPENS_WITHIN_MS))]);
+}
+
 export const files: Files = {
   async pick() {
     const result = await getDocumentAsync({ copyToCacheDirectory: true });
@@ -29,14 +39,14 @@ export const files: Files = {
     const file = outgoing(`${name}.zip`);
     file.create();
     file.write(bytes);
-    await shareAsync(file.uri, { mimeType: 'application/zip', UTI: 'public.zip-archive' });
+    await share(file, { mimeType: 'application/zip', UTI: 'public.zip-archive' });
   },
 
   async sharePdf(name, html) {
     const { uri } = await printToFileAsync({ html, ...A4 });
     const file = outgoing(`${name}.pdf`);
     new File(uri).move(file);
-    await shareAsync(file.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
+    await share(file, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
   },
 
   forgetCopies() {

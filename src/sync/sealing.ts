@@ -1,8 +1,7 @@
 import { xchacha20poly1305 } from '@noble/ciphers/chacha.js';
-import { toByteArray } from 'base64-js';
 
 import type { SealedRecord } from '@/src/protocol/wire';
-import { rowKey } from '@/src/records/documents';
+import { rowKey, tableOf } from '@/src/records/documents';
 import { isDeleted, type Row } from '@/src/rules/records';
 import { SCHEMAS, tombstoneSchema } from '@/src/rules/schemas';
 import { isListTable, isTable, rowOf, upgraded } from '@/src/rules/tables';
@@ -12,6 +11,16 @@ const TAG_BYTES = 16;
 
 const encoder = new TextEncoder();
 const decoder = new TextDecoder();
+
+// The engines' own codec: on Hermes a library's takes three to ten times as long.
+const toBase64 = (bytes: Uint8Array): string => btoa(Reflect.apply(String.fromCharCode, null, bytes) as string);
+
+function fromBase64(text: string): Uint8Array {
+  const letters = atob(text);
+  const bytes = new Uint8Array(letters.length);
+  for (let at = 0; at < bytes.length; at += 1) bytes[at] = letters.charCodeAt(at);
+  return bytes;
+}
 
 /** Ties the ciphertext to what the server can see, so that it cannot swap, backdate or delete a record. */
 const associatedData = ({ id, updatedAt, deleted }: SealedRecord): Uint8Array =>
@@ -33,7 +42,7 @@ export function seal(row: Row, key: Uint8Array, nonce: Uint8Array): SealedRecord
   const payload = new Uint8Array(NONCE_BYTES + plain.length + TAG_BYTES);
   payload.set(nonce);
   xchacha20poly1305(key, nonce, associatedData(sealed)).encrypt(plain, payload.subarray(NONCE_BYTES));
-  sealed.payload = btoa(Reflect.apply(String.fromCharCode, null, payload) as string);
+  sealed.payload = toBase64(payload);
   return sealed;
 }
 
@@ -41,7 +50,7 @@ export function seal(row: Row, key: Uint8Array, nonce: Uint8Array): SealedRecord
 export function unseal(sealed: SealedRecord, key: Uint8Array): Row | null {
   let content: object;
   try {
-    const payload = toByteArray(sealed.payload);
+    const payload = fromBase64(sealed.payload);
     const cipher = xchacha20poly1305(key, payload.subarray(0, NONCE_BYTES), associatedData(sealed));
     content = Object.assign(JSON.parse(decoder.decode(cipher.decrypt(payload.subarray(NONCE_BYTES)))) as object, {
       updatedAt: sealed.updatedAt,
@@ -50,7 +59,7 @@ export function unseal(sealed: SealedRecord, key: Uint8Array): Row | null {
   } catch {
     return null;
   }
-  const [table] = sealed.id.split(':', 1);
+  const table = tableOf(sealed.id);
   if (!isTable(table)) return null;
   const schema = 'purged' in content && isListTable(table) ? tombstoneSchema : SCHEMAS[table];
   const record = schema.safeParse(content).data;

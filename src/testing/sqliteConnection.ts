@@ -8,15 +8,5 @@ export function asExpoConnection(sqlite: Sqlite.Database): SqliteConnection {
     execAsync: async (sql) => void sqlite.exec(sql),
     runAsync: async (sql, params) => sqlite.prepare(sql).run(params),
     getAllAsync: async <R>(sql: string, params: unknown[]) => sqlite.prepare(sql).all(params) as R[],
-    async withTransactionAsync(task) {
-      sqlite.exec('BEGIN');
-      try {
-        await task();
-        sqlite.exec('COMMIT');
-      } catch (error) {
-        if (sqlite.inTransaction) sqlite.exec('ROLLBACK');
-        throw error;
-      }
-    },
   };
 }

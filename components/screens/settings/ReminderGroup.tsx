@@ -21,7 +21,12 @@ export function ReminderGroup(): ReactElement {
   const mend = (): void => void (state === 'refused' ? Linking.openSettings() : replanReminders(scheduler, true));
   return (
     <Group>
-      <SwitchRow label={t('reminder.switch')} hint={t('reminder.about')} value={enabled} onChange={setEnabled} />
+      <SwitchRow
+        label={t('reminder.switch')}
+        hint={t('reminder.about', { time })}
+        value={enabled}
+        onChange={setEnabled}
+      />
       {enabled && <DateTimeField mode="time" label={t('reminder.time')} value={time} onChange={setTime} />}
       {enabled && state !== null && state !== 'granted' && (
         <Notice problem text={t(state === 'failed' ? 'reminder.failed' : 'reminder.notAllowed')}>

@@ -7,7 +7,6 @@ export interface SqliteConnection {
   execAsync(sql: string): Promise<void>;
   runAsync(sql: string, params: Value[]): Promise<{ changes: number }>;
   getAllAsync<R>(sql: string, params: Value[]): Promise<R[]>;
-  withTransactionAsync(task: () => Promise<void>): Promise<void>;
 }
 
 /** Step n takes the schema from version n to n + 1. Released steps never change. */
@@ -19,12 +18,24 @@ const MIGRATIONS: readonly string[] = [
   '',
 ];
 
+/** Not expo-sqlite's own: on a full disk SQLite has rolled back already, and its second rollback hides the cause. */
+async function inTransaction(connection: SqliteConnection, task: () => Promise<void>): Promise<void> {
+  await connection.execAsync('BEGIN');
+  try {
+    await task();
+    await connection.execAsync('COMMIT');
+  } catch (error) {
+    await connection.execAsync('ROLLBACK').catch(() => undefined);
+    throw error;
+  }
+}
+
 export async function openSqliteDatabase(connection: SqliteConnection): Promise<Database> {
   const [{ user_version: version }] = await connection.getAllAsync<{ user_version: number }>('PRAGMA user_version', []);
   if (version > MIGRATIONS.length) throw new NewerDatabase(`Schema version ${version}`);
   await connection.execAsync('PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA secure_delete = ON;');
   if (version < MIGRATIONS.length) {
-    await connection.withTransactionAsync(() =>
+    await inTransaction(connection, () =>
       connection.execAsync(`${MIGRATIONS.slice(version).join('\n')} PRAGMA user_version = ${MIGRATIONS.length};`),
     );
   }
@@ -46,7 +57,7 @@ export async function openSqliteDatabase(connection: SqliteConnection): Promise<
       return (await connection.getAllAsync<{ key: string }>(sql, [first, last])).map(({ key }) => key);
     },
     write: (expected, documents) =>
-      connection.withTransactionAsync(async () => {
+      inTransaction(connection, async () => {
         const { changes } = await connection.runAsync('UPDATE revision SET value = value + 1 WHERE value = ?', [
           expected,
         ]);
@@ -55,7 +66,7 @@ export async function openSqliteDatabase(connection: SqliteConnection): Promise<
           await connection.runAsync('REPLACE INTO documents (key, body) VALUES (?, ?)', document);
       }),
     async erase() {
-      await connection.withTransactionAsync(() =>
+      await inTransaction(connection, () =>
         connection.execAsync('DELETE FROM documents; UPDATE revision SET value = value + 1;'),
       );
       // The write-ahead log would still hold the old pages.

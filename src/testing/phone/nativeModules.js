@@ -1,6 +1,6 @@
 /* global jest */
 
-// Stand-ins for what needs a phone, written from each library's documentation. The database is a real SQLite.
+// Stand-ins for what needs a phone, written from each library's source. The database is a real SQLite.
 
 jest.mock('expo-sqlite', () => {
   const sqlite = new (require('better-sqlite3'))(':memory:');
@@ -59,7 +59,10 @@ jest.mock('expo-notifications', () => {
 
 jest.mock('expo-file-system', () => require('./fileSystem'));
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
-jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => undefined) }));
+// On iOS it never settles if Print or Mail is cancelled.
+jest.mock('expo-sharing', () => ({
+  shareAsync: jest.fn(() => new Promise((shared) => require('react-native').Platform.OS === 'android' && shared())),
+}));
 jest.mock('expo-print', () => ({
   printToFileAsync: jest.fn(async ({ html }) => {
     const { File, Paths } = require('./fileSystem');
