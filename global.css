@@ -21,6 +21,16 @@
     white-space: pre-wrap;
     overflow-wrap: break-word;
   }
+  /* A screen behind the front one. Safari before 18 knows no content-visibility. */
+  [data-behind] {
+    z-index: -1;
+    content-visibility: hidden;
+  }
+  @supports not (content-visibility: hidden) {
+    [data-behind] {
+      visibility: hidden;
+    }
+  }
   /* Laid out and painted only near the screen. */
   .on-demand {
     content-visibility: auto;

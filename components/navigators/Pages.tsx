@@ -28,7 +28,7 @@ function Layers({ prepared }: Props): ReactElement {
         <div
           key={key}
           data-behind={key !== front || undefined}
-          className="box absolute inset-0 bg-page data-[behind]:-z-10 data-[behind]:[content-visibility:hidden]"
+          className="box absolute inset-0 bg-page"
         >
           {descriptors[key].render()}
         </div>

@@ -122,7 +122,8 @@ function GridRow({ width, ...row }: MonthRow & { width: number }): ReactElement 
 /** The whole month at any width, with each name above its row. */
 export function MonthGrid({ month, rows, width }: Props): ReactElement {
   return (
-    <Box className="relative">
+    // Of its own width, or a scroll bar would shift the targets against the marks.
+    <Box className="relative" style={{ width }}>
       <Weekends month={month} width={width} />
       {rows.map((row) => (
         <GridRow key={row.category.id} {...row} width={width} />
