@@ -25,11 +25,7 @@ function Layers({ prepared }: Props): ReactElement {
   return (
     <div className="box relative isolate flex-1">
       {kept.map((key) => (
-        <div
-          key={key}
-          data-behind={key !== front || undefined}
-          className="box absolute inset-0 bg-page"
-        >
+        <div key={key} data-behind={key !== front || undefined} className="box absolute inset-0 bg-page">
           {descriptors[key].render()}
         </div>
       ))}

@@ -93,7 +93,7 @@ export async function chooseDeed(journal: Journal, random: Random, undos: Undo[]
       }),
     ],
     [2, () => ({ command: archiveCategory(category, !category.archived, today) })],
-    [2, () => merge(categories, mergeCategory)],
+    [4, () => merge(categories, mergeCategory)],
     [1, () => merge(locations, mergeLocation)],
     [3, () => ({ command: deleteLocation(random.pick(locations)) })],
     [2, () => ({ command: changeFarm({ name: text }) })],

@@ -31,6 +31,9 @@ export class Judge {
   private readonly seenAtDelete = new Map<string, { stamp: string; categoryId: string }[]>();
   /** Only an earlier version of these may be left to come back. */
   private readonly purged = new Set<string>();
+  private readonly merges: [table: string, from: string, into: string][] = [];
+  /** For each version of a category, the outings that its editor had. */
+  private readonly heldAtEdit = new Map<string, string[]>();
   private readonly edited = new Set<string>();
 
   note(deed: Deed | null, before: Rows, after: Rows): void {
@@ -38,7 +41,9 @@ export class Judge {
       const old = before.get(key)?.record;
       if (isTombstone(row.record)) this.purged.add(row.record.id);
       if (isTombstone(row.record) || JSON.stringify(old) === JSON.stringify(row.record)) continue;
-      if (row.table === 'category') this.noteCategory(row.record, old);
+      if (row.table === 'category') this.noteCategory(row.record, old, after);
+      if ('mergedInto' in row.record && row.record.mergedInto)
+        this.merges.push([row.table, row.record.id, row.record.mergedInto]);
       if (row.table !== 'entry') continue;
       const entry = row.record as Entry;
       if (deed?.saw) this.noteTaken(deed.saw, key, old as Entry);
@@ -74,13 +79,18 @@ export class Judge {
         const gone = (rows.get(`entry:${id}`)?.record ?? {}) as Entry;
         const own = rows.get(`category:${live[0].categoryId}`)?.record;
         const isBack = own && !isDeleted(own) && !aliases.has(own.id) && own.updatedAt >= (gone.deletedWith ?? '');
-        assert(!isBack || isTombstone(gone), `outing ${id} did not come back with its category`);
+        const wasHeld = isBack && this.heldAtEdit.get(own.id + own.updatedAt)?.includes(id);
+        assert(!isBack || (isTombstone(gone) && !wasHeld), `outing ${id} did not come back with its category`);
       }
       if (shown && deletes.length > 0 && live.length === 1)
         assert(
           deletes.some(({ categoryId }) => this.edited.has(categoryId) || aliases.size > 0),
           `outing ${id} outlived its category's delete`,
         );
+    }
+    for (const [table, from, into] of this.merges.filter((ids) => !ids.some((id) => this.purged.has(id)))) {
+      const listed = byId<{ id: string }>(table === 'category' ? categories : locations);
+      assert(!listed.has(from) || !listed.has(into), `${from} and ${into} were split again`);
     }
     const split = [categories, locations].flatMap((records) =>
       namesakesAmong<(typeof records)[number]>(
@@ -90,8 +100,15 @@ export class Judge {
     assert.deepEqual(split, [], 'namesakes are split');
   }
 
-  private noteCategory(category: Row['record'], old: Row['record'] | undefined): void {
-    if (old && !isDeleted(category)) this.edited.add(category.id);
+  private noteCategory(category: Row['record'], old: Row['record'] | undefined, rows: Rows): void {
+    if (!old || isDeleted(category)) return;
+    this.edited.add(category.id);
+    const held = [...rows.values()].map(({ record }) => record as Entry);
+    const own = held.filter(({ categoryId, deleted }) => categoryId === category.id && !deleted);
+    this.heldAtEdit.set(
+      category.id + category.updatedAt,
+      own.map(({ id }) => id),
+    );
   }
 
   private noteEdit(entry: Entry): void {

@@ -78,7 +78,11 @@ class Simulation {
     this.backUpServer();
     for (const device of this.devices) {
       this.undos.set(device, []);
-      device.meanwhile = () => this.edit(this.world.random.chance(0.7) ? device : this.world.random.pick(this.devices));
+      device.meanwhile = async () => {
+        const { random } = this.world;
+        if (this.copied && random.chance(0.15)) this.copyFolder('back');
+        else await this.edit(random.chance(0.7) ? device : random.pick(this.devices));
+      };
       await device.journal.run((draft) => {
         draft.put({ table: 'farm', record: FARM });
         draft.put({ table: 'premium', record: { id: 'premium', active: true, updatedAt: FARM.updatedAt } });
