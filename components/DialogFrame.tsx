@@ -15,6 +15,8 @@ import { TokenScope } from './TokenScope';
 interface Props {
   title: string;
   onClose: () => void;
+  /** Stays in view while the rest scrolls. */
+  footer?: ReactNode;
   children: ReactNode;
 }
 
@@ -67,6 +69,7 @@ export function DialogHost(): ReactElement | null {
                   </AppText>
                   {dialog.children}
                 </Scroller>
+                {!!dialog.footer && <Box className="gap-2 border-t border-rule px-5 py-3">{dialog.footer}</Box>}
               </Box>
             ))}
           </Box>

@@ -29,7 +29,7 @@ export async function offerToMerge(record: Mergeable): Promise<boolean> {
   const targets = mergeTargets(record, currentRoster());
   const chosen = await ask({
     title: t('merge.into'),
-    message: record.label,
+    message: t('merge.which', { name: record.label }),
     answers: targets.map(({ id, label, archived }) => ({
       value: id,
       label,

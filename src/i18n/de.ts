@@ -378,6 +378,7 @@ export const de: Catalogue = {
   'merge.about.location': 'Einträge und Aufenthalte gehen mit. Das lässt sich nicht rückgängig machen.',
   'merge.confirm': 'Zusammenführen',
   'merge.done': '{from} gehört jetzt zu {into}',
+  'merge.which': 'Wählen Sie, wozu {name} künftig gehört.',
 
   'herd.active': 'Aktiv',
   'herd.archive': 'Archiv',

@@ -372,6 +372,7 @@ export const en = {
   'merge.about.location': 'Its entries and stays go along. This cannot be undone.',
   'merge.confirm': 'Merge',
   'merge.done': '{from} is now part of {into}',
+  'merge.which': 'Choose the one that {name} becomes part of.',
 
   'herd.active': 'Active',
   'herd.archive': 'Archive',

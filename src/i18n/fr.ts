@@ -385,6 +385,7 @@ export const fr: Catalogue = {
   'merge.about.location': 'Ses sorties et séjours suivent. C’est irréversible.',
   'merge.confirm': 'Fusionner',
   'merge.done': '{from} fait maintenant partie de {into}',
+  'merge.which': 'Choisissez à quoi rattacher {name}.',
 
   'herd.active': 'Actif',
   'herd.archive': 'Archive',

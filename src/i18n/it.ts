@@ -382,6 +382,7 @@ export const it: Catalogue = {
   'merge.about.location': 'Uscite e soggiorni lo seguono. Non si può annullare.',
   'merge.confirm': 'Unisci',
   'merge.done': '{from} ora fa parte di {into}',
+  'merge.which': 'Scelga a che cosa unire {name}.',
 
   'herd.active': 'Attivo',
   'herd.archive': 'Archivio',

@@ -377,6 +377,7 @@ export const rm: Catalogue = {
   'merge.about.location': 'Endataziuns e dimoras suondan. Quai na sa lascha betg revocar.',
   'merge.confirm': 'Unir',
   'merge.done': '{from} tutga ussa tar {into}',
+  'merge.which': 'Tscherni tar tge che {name} duai tutgar.',
 
   'herd.active': 'Activ',
   'herd.archive': 'Archiv',

@@ -22,6 +22,7 @@ import { RecordNotices } from './RecordNotices';
 import { TodayPanel } from './TodayPanel';
 import { afterPaint, whileInView } from '../frame/later';
 
+const BrowserNotices = afterPaint('BrowserNotices');
 const SeasonCharts = whileInView(afterPaint('SeasonCharts'));
 
 export function DashboardScreen(): ReactElement {
@@ -52,6 +53,7 @@ export function DashboardScreen(): ReactElement {
         <TodayPanel anyActive={active.length > 0} />
         <RecordNotices />
         <OutingNotices />
+        <BrowserNotices />
       </Box>
       {active.length > 0 ? (
         <TileFlow>{read && active.map((category) => <CategoryCard key={category.id} category={category} />)}</TileFlow>

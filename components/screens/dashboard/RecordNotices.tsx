@@ -14,7 +14,6 @@ import { usageOf } from '@/src/records/usage';
 import { freeEntriesLeft } from '@/src/rules/limits';
 
 import { syncTrouble } from './syncTrouble';
-import { afterPaint } from '../frame/later';
 
 function FreeTierNotice(): ReactElement | null {
   const t = useTranslate();
@@ -65,8 +64,6 @@ function SyncNotice(): ReactElement | null {
   return text ? <NoticeLine problem text={text} onPress={() => router.navigate('/settings')} /> : null;
 }
 
-const BrowserNotices = afterPaint('BrowserNotices');
-
 /** What the user must know of the records themselves. */
 export function RecordNotices(): ReactElement {
   return (
@@ -76,7 +73,6 @@ export function RecordNotices(): ReactElement {
       <FreeTierNotice />
       <RecoveredNotice />
       <ReturnedNotice />
-      <BrowserNotices />
     </>
   );
 }
