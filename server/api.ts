@@ -4,6 +4,7 @@ import { bodyLimit } from 'hono/body-limit';
 import { cors } from 'hono/cors';
 import type * as z from 'zod/mini';
 
+import { compiled } from '@/src/protocol/compiled';
 import { FORMAT, FORMAT_HEADER } from '@/src/protocol/format';
 import {
   ERROR_STATUS,
@@ -102,7 +103,7 @@ export function createApi({ accounts, records, countSignUp, proxies, hasRoom }: 
     const body = (await readJson(context)) as { records?: unknown } | null;
     // Before the schema, which would go through every one of a million empty records.
     if (Array.isArray(body?.records) && body.records.length > WIRE_LIMITS.recordsPerCall) refuse('too_large');
-    const pushed = checked(pushRequest, body).records;
+    const pushed = checked(compiled(pushRequest), body).records;
     if (pushed.some(({ payload }) => payload.length > WIRE_LIMITS.payloadLength)) refuse('too_large');
     return marked(context, records.push(callerOf(context), pushed));
   });

@@ -1,5 +1,6 @@
 import type * as z from 'zod/mini';
 
+import { compiled } from '@/src/protocol/compiled';
 import { FORMAT } from '@/src/protocol/format';
 import { LIMITS } from '@/src/rules/limits';
 import type { ListTable, Records } from '@/src/rules/records';
@@ -48,11 +49,12 @@ async function checkList(
   const references = (Object.entries(TABLES[table].references) as [keyof Records[ListTable], ListTable][]).map(
     ([field, parent]) => ({ field, parents: liveIds.get(parent) }),
   );
+  const schema = compiled<z.ZodMiniType<Records[ListTable]>>(SCHEMAS[table]);
   const ids = new Set<string>();
   const ownLiveIds = new Set<string>();
   const live: Records[ListTable][] = [];
   const check = (record: unknown, index: number): void => {
-    const valid = checkRecord<Records[ListTable]>(SCHEMAS[table], list, record, index);
+    const valid = checkRecord(schema, list, record, index);
     if (ids.has(valid.id)) refuseRecord('repeated', list, index, record);
     ids.add(valid.id);
     if (valid.deleted) return;

@@ -1,6 +1,7 @@
 import axios, { type AxiosRequestConfig, type AxiosResponse } from 'axios';
 import type * as z from 'zod/mini';
 
+import { compiled } from '@/src/protocol/compiled';
 import { FORMAT, FORMAT_HEADER } from '@/src/protocol/format';
 import { MARK_HEADER, pullReply, pushReply, sessionReply, WENT_BACK_HEADER, type Marked } from '@/src/protocol/wire';
 
@@ -69,7 +70,7 @@ export function httpApi(baseURL: string): SyncApi {
     push: async (token, records, mark) => marked(await post(as(token, mark), '/sync/push', { records }), pushReply),
     async pull(token, since, limit, mark) {
       const response = await send({ ...as(token, mark), url: '/sync/pull', params: { since, limit } }, 200);
-      const page = marked(response, pullReply);
+      const page = marked(response, compiled(pullReply));
       // Every sync pulls first, so nothing is pushed to such a server.
       if (!confirmsGuard(response)) throw new SyncError('server_outdated');
       return page;

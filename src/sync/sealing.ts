@@ -1,5 +1,6 @@
 import { xchacha20poly1305 } from '@noble/ciphers/chacha.js';
 
+import { compiled } from '@/src/protocol/compiled';
 import type { SealedRecord } from '@/src/protocol/wire';
 import { rowKey, tableOf } from '@/src/records/documents';
 import { isDeleted, type Row } from '@/src/rules/records';
@@ -62,7 +63,7 @@ export function unseal(sealed: SealedRecord, key: Uint8Array): Row | null {
   const table = tableOf(sealed.id);
   if (!isTable(table)) return null;
   const schema = 'purged' in content && isListTable(table) ? tombstoneSchema : SCHEMAS[table];
-  const record = schema.safeParse(content).data;
+  const record = compiled(schema).safeParse(content).data;
   const row = record && rowOf(table, record);
   return row && rowKey(row) === sealed.id ? upgraded(row) : null;
 }
