@@ -13,32 +13,28 @@ export function joined(chunks: readonly Uint8Array[]): Uint8Array {
 }
 
 /**
- * Runs a stream in slices: JSZip yields by `setImmediate`, which lets no frame through on a phone.
- * What `onChunk` throws ends it.
+ * Runs a stream in slices. JSZip steps by `setImmediate`, which lets no frame through on a phone, and it may pack
+ * for long without giving a chunk. So the clock is read between its steps. What `onChunk` throws ends it.
  */
-export function drain(
+export async function drain(
   stream: JSZip.JSZipStreamHelper<Uint8Array>,
   onChunk: (chunk: Uint8Array, share: number) => void,
 ): Promise<void> {
-  return new Promise((resolve, reject) => {
-    let isOver = startSlice();
-    let failed = false;
-    const resume = (): void => {
-      isOver = startSlice();
-      if (!failed) stream.resume();
-    };
-    stream.on('data', (chunk, { percent }) => {
-      try {
-        if (!failed) onChunk(chunk, percent / 100);
-      } catch (error) {
-        failed = true;
-        reject(error as Error);
-      }
-      if (!failed && !isOver()) return;
-      isOver = () => false;
-      stream.pause();
-      void pause().then(resume);
-    });
-    stream.on('error', reject).on('end', resolve).resume();
-  });
+  const arrived: [Uint8Array, number][] = [];
+  const outcome: { ended?: boolean; error?: Error } = {};
+  stream
+    .on('data', (chunk, { percent }) => arrived.push([chunk, percent / 100]))
+    .on('error', (error) => (outcome.error = error))
+    .on('end', () => (outcome.ended = true));
+  for (;;) {
+    const isOver = startSlice();
+    stream.resume();
+    do await new Promise((stepped) => setImmediate(stepped));
+    while (!outcome.ended && !outcome.error && !isOver());
+    stream.pause();
+    for (const [chunk, share] of arrived.splice(0)) onChunk(chunk, share);
+    if (outcome.error) throw outcome.error;
+    if (outcome.ended) return;
+    await pause();
+  }
 }
