@@ -1,7 +1,7 @@
 import { monthOf, zurichDate, type CalendarDate, type Month } from '@/src/rules/calendar';
 import { isDeleted, isLive, isTombstone } from '@/src/rules/records';
 import type { Entry, Instant, Records, Row, Stamped, Table, Tables } from '@/src/rules/records';
-import { editStamp, followUpStamp } from '@/src/rules/stamps';
+import { editStamp, followUpStamp, stampAt } from '@/src/rules/stamps';
 import { rowOf, settled } from '@/src/rules/tables';
 import { inSlices } from '@/src/tasks/inSlices';
 
@@ -48,7 +48,7 @@ export class Draft {
     private readonly platform: Pick<Platform, 'now' | 'randomBytes'>,
     private readonly answers: Answers,
   ) {
-    this.now = new Date(platform.now()).toISOString();
+    this.now = stampAt(platform.now());
   }
 
   get snapshot(): Snapshot {

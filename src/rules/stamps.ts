@@ -2,7 +2,7 @@ import type { Follower, Instant, Tombstone } from './records';
 
 const KEEP_DELETED_MS = 30 * 24 * 60 * 60 * 1000;
 
-/** Leaves room below every edit for a follow-up and a purge of the version that it replaces. */
+/** Edits fall on whole steps. The milliseconds between are for follow-ups and purges, which so never reach a later edit. */
 const EDIT_STEP_MS = 10;
 
 interface Version extends Follower {
@@ -15,9 +15,14 @@ const asInstant = (epochMs: number): Instant => new Date(epochMs).toISOString();
 /** Older than anything that a user has written. */
 export const NEVER = asInstant(0);
 
+/** The stamp of what a user does at this time. */
+export const stampAt = (now: number): Instant => asInstant(now - (now % EDIT_STEP_MS));
+
+const wholeStepFrom = (epochMs: number): number => Math.ceil(epochMs / EDIT_STEP_MS) * EDIT_STEP_MS;
+
 /** An edit is always newer than the version it replaces, also on a device whose clock is behind. */
 export const editStamp = (now: number, previous: Version | undefined, step = EDIT_STEP_MS): Instant =>
-  asInstant(previous ? Math.max(now, Date.parse(previous.updatedAt) + step) : now);
+  asInstant(previous ? Math.max(now, wholeStepFrom(Date.parse(previous.updatedAt) + step)) : now);
 
 /**
  * For a change that replaces this very version and must lose to any edit made elsewhere.

@@ -111,6 +111,18 @@ test("an undo made offline beats another device's purge, also on a clock that is
   expect([await phone.ids(), await tablet.ids()]).toEqual([[A.id], [A.id]]);
 });
 
+test("an edit made 1 ms after another device's delete beats that delete's purge", async () => {
+  const { phone, tablet, both } = await pair(farmWith({ entries: [A] }));
+  phone.clock.now += 9;
+  tablet.clock.now += 10;
+  await phone.journal.run(deleteEntry(A));
+  await tablet.journal.run(changeEntry(A, { ...outingOf(A), note: 'Fence' }));
+  phone.clock.now += 40 * 86_400_000;
+  await phone.journal.run(purgeDeleted);
+  await both();
+  expect([await phone.ids(), await tablet.ids()]).toEqual([[A.id], [A.id]]);
+});
+
 test.each([
   ['timeout', 'unreachable', 'available'],
   [500, 'server_error', 'available'],

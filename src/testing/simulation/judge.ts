@@ -88,7 +88,11 @@ export class Judge {
           `outing ${id} outlived its category's delete`,
         );
     }
-    for (const [table, from, into] of this.merges.filter((ids) => !ids.some((id) => this.purged.has(id)))) {
+    // Of two merges of one record into different ones, either may stand.
+    const contested = (from: string, into: string): boolean =>
+      this.merges.some((other) => other[1] === from && other[2] !== into);
+    for (const [table, from, into] of this.merges) {
+      if (this.purged.has(from) || this.purged.has(into) || contested(from, into)) continue;
       const listed = byId<{ id: string }>(table === 'category' ? categories : locations);
       assert(!listed.has(from) || !listed.has(into), `${from} and ${into} were split again`);
     }

@@ -98,7 +98,7 @@ class Simulation {
 
   private async step(device: SimulatedDevice): Promise<void> {
     const { random } = this.world;
-    this.world.now += random.pick([0, 0, 1, 60_000, 3_600_000]);
+    this.world.now += random.pick([0, 1, 10, 60_000, 3_600_000]);
     const roll = random.below(100);
     if (roll < 48) await this.edit(device);
     else if (roll < 86) await this.sync(device);
