@@ -9,7 +9,8 @@ import { acceptLoss, forgetReturned, settleRecords } from '@/src/records/command
 import { journal } from '@/src/records/deviceJournal';
 import type { Month } from '@/src/rules/calendar';
 
-const BETWEEN_MONTHS_MS = 100;
+const NEWEST = { months: 12, pauseMs: 100 };
+const OLDER_PAUSE_MS = 2000;
 
 /** Finishes what a crash may have left, and purges what is due. */
 export async function tidyUp(): Promise<void> {
@@ -17,15 +18,21 @@ export async function tidyUp(): Promise<void> {
   await journal.run(purgeDeleted).catch(reportFailedWrite);
 }
 
-/** Looks at one month after another, so that damage is found while a copy still exists. Gives the way to stop. */
+/**
+ * Looks at one month after another, so that damage is found while a copy still exists. Gives the way to stop.
+ * Older months go slowly, to stay out of a tap's way, and by lot, so that short visits reach them all in time.
+ */
 export function inspectMonths(): () => void {
-  const months = [...journal.snapshot.tallies.keys()].sort();
-  const timer = setInterval(() => {
-    const month = months.pop();
-    if (month) journal.inspect(month).catch(console.warn);
-    else clearInterval(timer);
-  }, BETWEEN_MONTHS_MS);
-  return () => clearInterval(timer);
+  const older = [...journal.snapshot.tallies.keys()].sort();
+  const newest = older.splice(-NEWEST.months);
+  let timer = setTimeout(inspectNext, NEWEST.pauseMs);
+  function inspectNext(): void {
+    const month = newest.pop() ?? older.splice(Math.floor(Math.random() * older.length), 1).at(0);
+    if (!month) return;
+    journal.inspect(month).catch(console.warn);
+    timer = setTimeout(inspectNext, newest.length > 0 ? NEWEST.pauseMs : OLDER_PAUSE_MS);
+  }
+  return () => clearTimeout(timer);
 }
 
 export async function explainDamage(months: readonly Month[]): Promise<void> {
