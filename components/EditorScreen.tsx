@@ -35,7 +35,7 @@ export function EditorScreen<Input extends FieldValues, Values>({
   children,
 }: Props<Input, Values>): ReactElement {
   const t = useTranslate();
-  const { isDirty, errors } = useFormState({ control: form.control });
+  const { isDirty } = useFormState({ control: form.control });
   useUnsavedReport(form, exit, !!cover);
 
   async function submit(changes: Partial<Values> = {}): Promise<string | null> {
@@ -57,7 +57,7 @@ export function EditorScreen<Input extends FieldValues, Values>({
         title={title}
         context={context}
         onBack={() => exit.onBack(isDirty)}
-        footer={<SaveFooter invalid={Object.keys(errors).length > 0} onSave={save} />}
+        footer={<SaveFooter control={form.control} onSave={save} />}
       >
         {children}
         {remove && (

@@ -1,4 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
+import { useFormState, type Control, type FieldValues } from 'react-hook-form';
 
 import { useTranslate } from '@/src/hooks/useTranslate';
 
@@ -6,19 +7,24 @@ import { AppText } from './AppText';
 import { Box } from './base/Box';
 import { Button } from './Button';
 
-interface Props {
-  invalid: boolean;
+interface Props<Input extends FieldValues, Values> {
+  control: Control<Input, unknown, Values>;
   onSave: () => void;
   /** A lesser button beside Save. */
   children?: ReactNode;
 }
 
 /** The field with the error may be scrolled out of view, so a refused save says so here too. */
-export function SaveFooter({ invalid, onSave, children }: Props): ReactElement {
+export function SaveFooter<Input extends FieldValues, Values>({
+  control,
+  onSave,
+  children,
+}: Props<Input, Values>): ReactElement {
   const t = useTranslate();
+  const { errors } = useFormState({ control });
   return (
     <>
-      {invalid && (
+      {Object.keys(errors).length > 0 && (
         <AppText tone="danger" className="text-center">
           {t('form.checkFields')}
         </AppText>

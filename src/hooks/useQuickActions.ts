@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { weakMapMemoize } from 'reselect';
 
@@ -11,7 +10,7 @@ import { predict, recentMonths, type Suggestion } from '@/src/rules/predictions'
 import type { Entry } from '@/src/rules/records';
 import { readToday } from '@/src/shell/clock';
 
-import { useAfterPaint } from './useAfterPaint';
+import { useInFront } from './useInFront';
 import { useEntries, useFarm, useRoster, useUsage } from './useRecords';
 import { useToday } from './useToday';
 import { useTranslate } from './useTranslate';
@@ -27,8 +26,7 @@ const predicted = weakMapMemoize(
 
 /** While the Dashboard shows, the row keeps its order: the next tap must find what the eye chose. */
 function useSteadyOrder(today: CalendarDate, roster: Roster, predictNow: () => Trip[]): Trip[] {
-  const inFront = useIsFocused();
-  const focused = useAfterPaint(inFront, true) || inFront;
+  const focused = useInFront();
   const offered = [today, ...[...roster.categories, ...roster.locations].map((one) => one.id + one.updatedAt)].join();
   const [held, hold] = useState<{ offered: string; trips: Trip[] } | null>(null);
   if (focused && held?.offered === offered) return held.trips;

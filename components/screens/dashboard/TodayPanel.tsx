@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { router } from 'expo-router';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
@@ -12,6 +11,7 @@ import { IconButton } from '@/components/IconButton';
 import { LAYOUT } from '@/constants/theme';
 import { confirmThroughToday } from '@/src/actions/stays';
 import { useAction } from '@/src/hooks/useAction';
+import { useInFront } from '@/src/hooks/useInFront';
 import { useFarm, useRoster } from '@/src/hooks/useRecords';
 import { useToday } from '@/src/hooks/useToday';
 import { useTranslate } from '@/src/hooks/useTranslate';
@@ -79,7 +79,7 @@ export function TodayPanel({ anyActive }: { anyActive: boolean }): ReactElement 
   const t = useTranslate();
   const day = useUsualDay();
   const confirm = useAction(() => confirmThroughToday(day.stays.map(({ stay }) => stay)));
-  const focused = useIsFocused();
+  const focused = useInFront();
   const today = useToday();
   const { width } = useWindowDimensions();
   const visit = focused ? today : null;

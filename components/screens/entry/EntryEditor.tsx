@@ -1,5 +1,4 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { useFormState } from 'react-hook-form';
 
 import { Button } from '@/components/Button';
 import { SaveFooter } from '@/components/SaveFooter';
@@ -36,7 +35,6 @@ export function EntryEditor({ values, entry, onUnsaved, onDone, onBack, lead, as
   const today = useToday();
   const state = useEntryForm(values, entry, onDone);
   const { form, plan } = state;
-  const { errors } = useFormState({ control: form.control });
   // Another form opens in this screen's place, so that this one keeps what was typed.
   const [adding, setAdding] = useState<'category' | 'location' | 'exemption' | null>(null);
   useUnsavedReport(form, { onUnsaved }, adding !== null);
@@ -66,7 +64,7 @@ export function EntryEditor({ values, entry, onUnsaved, onDone, onBack, lead, as
       onBack={onBack}
       aside={aside?.(state, entry)}
       footer={
-        <SaveFooter invalid={Object.keys(errors).length > 0} onSave={state.save}>
+        <SaveFooter control={form.control} onSave={state.save}>
           {entry && <Button look="caution" label={t('entry.delete')} onPress={state.remove} />}
         </SaveFooter>
       }

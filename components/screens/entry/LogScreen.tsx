@@ -51,9 +51,9 @@ export function LogScreen(): ReactElement | null {
   const wasFocused = useAfterPaint(focused, true);
   const [visit, setVisit] = useState({ focused, serial: 0, visits: 0, leftOn: today, draft: false, stale: false });
   if (focused && !visit.focused) {
-    const draft = { draft: unsaved, stale: unsaved && visit.leftOn !== today };
+    const kept = { draft: unsaved, stale: unsaved && visit.leftOn !== today };
     // The form lingers until the next screen is drawn. Coming back before that must not find the saved one.
-    setVisit({ ...visit, ...draft, focused, serial: visit.serial + Number(!unsaved), visits: visit.visits + 1 });
+    setVisit({ ...visit, ...kept, focused, serial: visit.serial + Number(!unsaved), visits: visit.visits + 1 });
   } else if (!focused && visit.focused) setVisit({ ...visit, focused, leftOn: today });
 
   const discard = (): void => setVisit((last) => ({ ...last, serial: last.serial + 1, draft: false }));
@@ -65,14 +65,15 @@ export function LogScreen(): ReactElement | null {
       void mayDiscard().then((agreed) => (agreed ? discard() : router.navigate('/log')));
     }),
   );
-  return focused || wasFocused || unsaved ? (
+  // Apart from the condition, so that the compiler keeps the form as it is while the screen is left.
+  const { serial, visits, draft, stale } = visit;
+  const editor = (
     <BlankEditor
-      key={visit.serial}
+      key={serial}
       onUnsaved={onUnsaved}
       onDone={() => onDone(null)}
-      lead={({ form }) =>
-        visit.draft && <DraftNotice key={visit.visits} form={form} stale={visit.stale} onDiscard={discard} />
-      }
+      lead={({ form }) => draft && <DraftNotice key={visits} form={form} stale={stale} onDiscard={discard} />}
     />
-  ) : null;
+  );
+  return focused || wasFocused || unsaved ? editor : null;
 }

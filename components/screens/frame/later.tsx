@@ -1,10 +1,10 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useEffect, type ComponentType, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { createStore } from 'zustand/vanilla';
 
 import { Button } from '@/components/Button';
 import { CentredPage } from '@/components/CentredPage';
+import { useInFront } from '@/src/hooks/useInFront';
 import { InView } from '@/src/hooks/useRecords';
 import { useTranslate } from '@/src/hooks/useTranslate';
 import { host } from '@/src/shell/host';
@@ -51,7 +51,7 @@ function NotLoaded(): ReactElement {
 export function whileInView(Part: ComponentType): ComponentType {
   return function PartInView(): ReactElement {
     return (
-      <InView value={useIsFocused()}>
+      <InView value={useInFront()}>
         <Part />
       </InView>
     );
