@@ -113,7 +113,7 @@ function cutOffWords() {
       const slack = text.height / range.getClientRects().length / 4;
       const scrolls = { x: false, y: false };
       for (let box = node.parentElement; box && text.width > 0; box = box.parentElement) {
-        const { overflowX, overflowY, display } = getComputedStyle(box);
+        const { overflowX, overflowY, display, position } = getComputedStyle(box);
         scrolls.x ||= overflowX === 'auto';
         scrolls.y ||= overflowY === 'auto';
         const { left, right, top, bottom } = box.getBoundingClientRect();
@@ -123,6 +123,8 @@ function cutOffWords() {
           (sideways || (!scrolls.y && (text.top < top - slack || text.bottom > bottom + slack)))
         )
           cut.add(word);
+        // A dialog is bounded by the screen, not by the place where it was put into the page.
+        if (position === 'fixed') break;
       }
     }
   }
