@@ -29,12 +29,16 @@ export async function drain(
   for (;;) {
     const isOver = startSlice();
     stream.resume();
-    do await new Promise((stepped) => setImmediate(stepped));
-    while (!outcome.ended && !outcome.error && !isOver());
-    stream.pause();
-    for (const [chunk, share] of arrived.splice(0)) onChunk(chunk, share);
-    if (outcome.error) throw outcome.error;
-    if (outcome.ended) return;
+    try {
+      do {
+        await new Promise((stepped) => setImmediate(stepped));
+        for (const [chunk, share] of arrived.splice(0)) onChunk(chunk, share);
+        if (outcome.error) throw outcome.error;
+        if (outcome.ended) return;
+      } while (!isOver());
+    } finally {
+      stream.pause();
+    }
     await pause();
   }
 }
