@@ -43,7 +43,7 @@ export function SelectionBar({ selection, days }: { selection: Selection; days: 
 
   return (
     // With large text the bar scrolls, so that it leaves room for the days.
-    <ScrollView style={{ maxHeight: height / 4 }} contentContainerStyle={{ gap: 8 }}>
+    <ScrollView style={{ maxHeight: height * 0.28 }} contentContainerStyle={{ gap: 8 }}>
       <Box className="flex-row flex-wrap items-center gap-1.5">
         <PickingFields />
         <Chip label={t('select.more')} onPress={() => setOpen({ step: 'range' })} />
