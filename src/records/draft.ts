@@ -1,17 +1,18 @@
 import { monthOf, zurichDate, type CalendarDate, type Month } from '@/src/rules/calendar';
 import { isDeleted, isLive, isTombstone } from '@/src/rules/records';
 import type { Entry, Instant, Records, Row, Stamped, Table, Tables } from '@/src/rules/records';
-import { editStamp, followUpStamp, stampAt } from '@/src/rules/stamps';
+import { editStamp, followUpStamp, NEVER, stampAt } from '@/src/rules/stamps';
 import { rowOf, settled } from '@/src/rules/tables';
 import { inSlices } from '@/src/tasks/inSlices';
 
-import { bucketOf, headWith, keyOf, rowKey, tallyOf, type Bucket, type Head, type Local } from './documents';
+import { bucketOf, headRows, headWith, keyOf, rowKey, tallyOf } from './documents';
+import type { Bucket, Head, Local } from './documents';
 import { Objection, type Answers, type Doubt } from './objection';
 import type { Outbox } from './outbox';
 import type { Platform } from './platform';
 import type { BucketChange, Changes, RecordCache } from './recordCache';
 import { rosterOf, type Roster } from './roster';
-import { liveEntries, type Snapshot } from './snapshot';
+import { bucketRows, liveEntries, type Snapshot } from './snapshot';
 
 const ID_LETTERS = 'abcdefghijklmnopqrstuvwxyz234567';
 const ID_LENGTH = 20;
@@ -118,6 +119,12 @@ export class Draft {
     return [...stored.filter(({ id }) => !this.changed.has(keyOf('entry', id))), ...written];
   }
 
+  /** The head's records with this change, and these months' as they are stored. Deleted ones are among them. */
+  async rowsWith(months: readonly Bucket[]): Promise<Row[]> {
+    await this.load(months);
+    return [...headRows(this.head), ...months.flatMap((month) => bucketRows(this.snapshot, month))];
+  }
+
   /** Looks among the records read so far. */
   row(key: string): Row | undefined {
     return this.changed.get(key) ?? this.cache.row(key);
@@ -133,6 +140,12 @@ export class Draft {
   /** A change that the user made on this device. An existing entry must have been read first. */
   edit<T extends Table>(table: T, values: Values<T>, step?: number): void {
     this.write(table, withoutCause(values), false, (previous) => editStamp(Date.parse(this.now), previous, step));
+  }
+
+  /** The same, but a stand-in for a record that has not arrived must never replace it. */
+  editOrStandIn<T extends 'category' | 'location'>(table: T, values: Values<T>): void {
+    if ((this.row(keyOf(table, values.id))?.record.updatedAt ?? NEVER) !== NEVER) this.edit(table, values);
+    else this.put(rowOf(table, { ...values, updatedAt: NEVER } as Records[T]));
   }
 
   /** A change that follows from another, and loses to whatever a user did to the record on another device. */

@@ -32,10 +32,7 @@ function writeCategory(draft: Draft, category: ShownCategory, changes: Partial<C
   const stored = draft.row(keyOf('category', category.id))?.record;
   // A recovered category shows the month of its first entry in place of its creation.
   const createdAt = stored && 'createdAt' in stored ? stored.createdAt : category.createdAt;
-  const record = { ...plainCategory(category), createdAt, ...changes };
-  if (stored && stored.updatedAt !== NEVER) draft.edit('category', record);
-  // A stand-in for a record that has not arrived must never replace it.
-  else draft.put({ table: 'category', record: { ...record, updatedAt: NEVER } });
+  draft.editOrStandIn('category', { ...plainCategory(category), createdAt, ...changes });
   return draft.row(keyOf('category', category.id))?.record.updatedAt ?? NEVER;
 }
 

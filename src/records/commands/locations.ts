@@ -1,9 +1,7 @@
 import { changedFields } from '@/src/rules/changes';
 import type { LocationValues } from '@/src/rules/forms';
 import type { Location } from '@/src/rules/records';
-import { NEVER } from '@/src/rules/stamps';
 
-import { keyOf } from '../documents';
 import type { Draft } from '../draft';
 import type { Command } from '../journal';
 import { plainLocation, type ShownLocation } from '../roster';
@@ -15,9 +13,7 @@ export function writeLocation(draft: Draft, shown: ShownLocation, changes: Parti
   requireFarm(draft);
   const location = findLocation(draft, shown.id) ?? shown;
   const record = { ...plainLocation(location), name: location.name || shown.name, ...changes };
-  if ((draft.row(keyOf('location', record.id))?.record.updatedAt ?? NEVER) !== NEVER) draft.edit('location', record);
-  // A stand-in for a record that has not arrived must never replace it.
-  else draft.put({ table: 'location', record: { ...record, updatedAt: NEVER } });
+  draft.editOrStandIn('location', record);
   return record.id;
 }
 

@@ -3,11 +3,10 @@ import type { Category, Entry, Exemption, Follower, Instant, Row, Stay } from '@
 import { followUpStamp } from '@/src/rules/stamps';
 import { rowOf } from '@/src/rules/tables';
 
-import { headRows, keyOf, rowKey } from '../documents';
+import { keyOf, rowKey } from '../documents';
 import type { Draft } from '../draft';
 import type { Command } from '../journal';
 import { mergesOf, survivorOf } from '../merges';
-import { bucketRows } from '../snapshot';
 import { monthsOfCategory } from '../usage';
 
 // A category's records go with it by follow-ups, which lose to whatever another device did to them.
@@ -30,11 +29,8 @@ export const followCategory = (draft: Draft, { table, record }: Row, state: Foll
 export const membersOf =
   (id: string): Command<Row[]> =>
   async (draft) => {
-    const months = monthsOfCategory(draft.snapshot, id);
-    await draft.load(months);
-    return [...headRows(draft.head), ...months.flatMap((month) => bucketRows(draft.snapshot, month))].filter(
-      (row) => !isDeleted(row.record) && ownerOf(draft, row) === id,
-    );
+    const rows = await draft.rowsWith(monthsOfCategory(draft.snapshot, id));
+    return rows.filter((row) => !isDeleted(row.record) && ownerOf(draft, row) === id);
   };
 
 /** Its category is there, and was changed after that delete. One that was deleted and then merged stays deleted. */
@@ -55,9 +51,8 @@ export const restoreOutlived: Command<void> = async (draft) => {
   const months = [...draft.snapshot.tallies]
     .filter(([, { deletedWith }]) => deletedWith?.some((id) => live.has(survivorOf(aliases, id))))
     .map(([month]) => month);
-  await draft.load(months);
   const owners = new Set<string>();
-  for (const row of [...headRows(draft.head), ...months.flatMap((month) => bucketRows(draft.snapshot, month))]) {
+  for (const row of await draft.rowsWith(months)) {
     const { deletedWith } = row.record as Follower;
     const owner = deletedWith && isDeleted(row.record) ? ownerOf(draft, row) : null;
     if (!owner || !outlives(draft, row, owner, deletedWith)) continue;

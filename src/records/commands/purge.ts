@@ -2,9 +2,7 @@ import { isDeleted, isTombstone } from '@/src/rules/records';
 import { deletedAt, purgeIsDue, tombstoneOf } from '@/src/rules/stamps';
 import { rowOf } from '@/src/rules/tables';
 
-import { headRows } from '../documents';
 import type { Command } from '../journal';
-import { bucketRows } from '../snapshot';
 
 /** Takes the content out of records that were deleted more than 30 days ago. */
 export const purgeDeleted: Command<void> = async (draft) => {
@@ -12,9 +10,7 @@ export const purgeDeleted: Command<void> = async (draft) => {
   const months = [...draft.snapshot.tallies]
     .filter(([, { oldestDelete }]) => oldestDelete && purgeIsDue(oldestDelete, now))
     .map(([month]) => month);
-  await draft.load(months);
-  const rows = [...headRows(draft.head), ...months.flatMap((month) => bucketRows(draft.snapshot, month))];
-  for (const { table, record } of rows) {
+  for (const { table, record } of await draft.rowsWith(months)) {
     if (isDeleted(record) && !isTombstone(record) && purgeIsDue(deletedAt(record), now))
       draft.put(rowOf(table, tombstoneOf(record)));
   }
