@@ -1,7 +1,7 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 
 import { useTranslate } from '@/src/hooks/useTranslate';
-import { nameKey } from '@/src/rules/names';
+import { nameKey } from '@/src/rules/herd/names';
 
 import { AppText } from './AppText';
 import { Box } from './base/Box';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { usePalette } from '@/src/hooks/usePalette';
-import type { DayMark } from '@/src/rules/monthStatus';
+import type { DayMark } from '@/src/rules/law/monthStatus';
 
 import { Drawing } from './base/Drawing';
 

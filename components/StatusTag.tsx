@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { useTranslate } from '@/src/hooks/useTranslate';
-import { isRated, type Status, type Unrated } from '@/src/rules/monthStatus';
+import { isRated, type Status, type Unrated } from '@/src/rules/law/monthStatus';
 
 import { AppText } from './AppText';
 import { Box } from './base/Box';

@@ -6,7 +6,7 @@ import { LAYOUT } from '@/constants/theme';
 import { useAtRisk } from '@/src/hooks/useFigures';
 import { useToday } from '@/src/hooks/useToday';
 import { useTranslate } from '@/src/hooks/useTranslate';
-import { monthsAtStake } from '@/src/rules/monthStatus';
+import { monthsAtStake } from '@/src/rules/law/monthStatus';
 
 import { Box } from './base/Box';
 import { Tappable } from './base/Tappable';

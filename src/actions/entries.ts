@@ -3,7 +3,7 @@ import { currentTranslator } from '@/src/i18n/language';
 import { deleteEntry } from '@/src/records/commands/entries';
 import type { Command } from '@/src/records/journal';
 import type { ShownLocation } from '@/src/records/roster';
-import { contradicts } from '@/src/rules/outings';
+import { contradicts } from '@/src/rules/herd/outings';
 import type { Entry, Kind } from '@/src/rules/records';
 
 import { change } from './change';

@@ -1,14 +1,10 @@
 import { ask } from '@/src/feedback/questions';
 import { currentTranslator } from '@/src/i18n/language';
-import {
-  addExemptions,
-  changeExemption,
-  deleteExemption,
-  type ExemptionFacts,
-} from '@/src/records/commands/exemptions';
+import { addExemptions, changeExemption, deleteExemption } from '@/src/records/commands/exemptions';
+import type { ExemptionFacts } from '@/src/records/commands/exemptions';
 import { byId } from '@/src/records/roster';
-import { lawfulDaysExceeded } from '@/src/rules/exemptions';
-import type { TrackedExemption } from '@/src/rules/tracking';
+import type { TrackedExemption } from '@/src/rules/herd/tracking';
+import { lawfulDaysExceeded } from '@/src/rules/law/exemptions';
 
 import { change, currentRoster } from './change';
 

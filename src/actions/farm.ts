@@ -1,7 +1,7 @@
 import { changeFarm, createFarm } from '@/src/records/commands/farm';
 import { journal } from '@/src/records/deviceJournal';
-import { changedFields } from '@/src/rules/changes';
-import type { FarmValues } from '@/src/rules/forms';
+import { changedFields } from '@/src/rules/forms/changes';
+import type { FarmValues } from '@/src/rules/forms/forms';
 
 export const setUpFarm = (values: FarmValues): Promise<void> => journal.run(createFarm(values));
 

@@ -8,7 +8,7 @@ import { journal } from '@/src/records/deviceJournal';
 import type { ShownCategory, ShownLocation } from '@/src/records/roster';
 import { lastEntryOf, usageOf } from '@/src/records/usage';
 import { shortDate, type CalendarDate } from '@/src/rules/calendar';
-import type { CategoryValues, LocationValues } from '@/src/rules/forms';
+import type { CategoryValues, LocationValues } from '@/src/rules/forms/forms';
 import { earliestDate } from '@/src/rules/limits';
 import { readToday } from '@/src/shell/clock';
 

@@ -3,7 +3,7 @@ import { currentTranslator } from '@/src/i18n/language';
 import { labelList, spanText } from '@/src/i18n/phrases';
 import { deleteEntries, mendEntries } from '@/src/records/commands/manyEntries';
 import { earlier, later } from '@/src/rules/calendar';
-import type { Mend } from '@/src/rules/mending';
+import type { Mend } from '@/src/rules/forms/mending';
 import type { Entry } from '@/src/rules/records';
 
 import { change, currentRoster } from './change';

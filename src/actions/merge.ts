@@ -6,7 +6,7 @@ import { mergeCategory, mergeLocation } from '@/src/records/commands/merge';
 import { journal } from '@/src/records/deviceJournal';
 import type { Roster, ShownCategory, ShownLocation } from '@/src/records/roster';
 import { usageOf } from '@/src/records/usage';
-import { sameName } from '@/src/rules/names';
+import { sameName } from '@/src/rules/herd/names';
 
 import { attempt, currentRoster } from './change';
 

@@ -7,8 +7,8 @@ import { journal } from '@/src/records/deviceJournal';
 import { entriesOfCategory } from '@/src/records/figures';
 import { byId, type ShownCategory } from '@/src/records/roster';
 import { monthOf, shortDate, type CalendarDate } from '@/src/rules/calendar';
-import { covers, isAbsence } from '@/src/rules/exemptions';
-import { byDateAndTime } from '@/src/rules/outings';
+import { byDateAndTime } from '@/src/rules/herd/outings';
+import { covers, isAbsence } from '@/src/rules/law/exemptions';
 import type { Entry } from '@/src/rules/records';
 import { readToday } from '@/src/shell/clock';
 

@@ -5,7 +5,7 @@ import { labelList } from '@/src/i18n/phrases';
 import { journal } from '@/src/records/deviceJournal';
 import { reportOn } from '@/src/reports/report';
 import { reportHtml } from '@/src/reports/reportHtml';
-import { monthsOfPeriod, type Period } from '@/src/rules/periods';
+import { monthsOfPeriod, type Period } from '@/src/rules/law/periods';
 import type { Stay } from '@/src/rules/records';
 import { readToday } from '@/src/shell/clock';
 import { files } from '@/src/shell/files';

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { createStore } from 'zustand/vanilla';
 
 import type { Month } from '@/src/rules/calendar';
-import type { Selection } from '@/src/rules/selection';
+import type { Selection } from '@/src/rules/forms/selection';
 
 export interface TimelineView {
   /** Null follows today. */

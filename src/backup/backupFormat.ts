@@ -1,12 +1,12 @@
 import type { Preferences } from '@/src/preferences/preferences';
 import { FORMAT } from '@/src/protocol/format';
+import { rowsOf, type Lists } from '@/src/records/format/tables';
 import { plainCategory, plainLocation, rosterOf } from '@/src/records/roster';
 import { hasPremium, liveEntries, type Snapshot } from '@/src/records/snapshot';
 import { monthsInUse, usageOf } from '@/src/records/usage';
+import { byDateAndTime } from '@/src/rules/herd/outings';
 import { LIMITS } from '@/src/rules/limits';
-import { byDateAndTime } from '@/src/rules/outings';
 import type { Farm, Instant, Language } from '@/src/rules/records';
-import { rowsOf, type Lists } from '@/src/rules/tables';
 import { inSlices } from '@/src/tasks/inSlices';
 
 export const BACKUP_NAME = 'backup.json';

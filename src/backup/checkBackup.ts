@@ -2,10 +2,10 @@ import type * as z from 'zod/mini';
 
 import { compiled } from '@/src/protocol/compiled';
 import { FORMAT } from '@/src/protocol/format';
+import { SCHEMAS } from '@/src/records/format/schemas';
+import { LIST_TABLES, rowOf, TABLES, upgraded, type Lists } from '@/src/records/format/tables';
 import { LIMITS } from '@/src/rules/limits';
 import type { ListTable, Records } from '@/src/rules/records';
-import { SCHEMAS } from '@/src/rules/schemas';
-import { LIST_TABLES, rowOf, TABLES, upgraded, type Lists } from '@/src/rules/tables';
 import { inSlices } from '@/src/tasks/inSlices';
 
 import { withoutMerge, type FarmRecords } from './backupFormat';

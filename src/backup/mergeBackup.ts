@@ -1,10 +1,10 @@
 import { rowKey } from '@/src/records/documents';
 import type { Draft } from '@/src/records/draft';
+import { rowsOf } from '@/src/records/format/tables';
 import type { Command } from '@/src/records/journal';
-import { namesakesAmong } from '@/src/rules/namesakes';
+import { namesakesAmong } from '@/src/rules/herd/namesakes';
 import { isDeleted } from '@/src/rules/records';
 import type { Category, Farm, Location, Region, Row, Table } from '@/src/rules/records';
-import { rowsOf } from '@/src/rules/tables';
 import { inSlices } from '@/src/tasks/inSlices';
 
 import type { FarmRecords } from './backupFormat';

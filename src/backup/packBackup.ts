@@ -1,8 +1,8 @@
 import JSZip from 'jszip';
 
 import type { Translate } from '@/src/i18n/translate';
+import { LIST_TABLES, TABLES } from '@/src/records/format/tables';
 import type { ListTable, Records } from '@/src/rules/records';
-import { LIST_TABLES, TABLES } from '@/src/rules/tables';
 import { inSlices, piecesOf } from '@/src/tasks/inSlices';
 
 import { BACKUP_NAME, type Backup } from './backupFormat';

@@ -1,4 +1,4 @@
-import type { ListName } from '@/src/rules/tables';
+import type { ListName } from '@/src/records/format/tables';
 
 export type RecordList = 'farm' | ListName;
 

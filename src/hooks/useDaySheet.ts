@@ -5,7 +5,8 @@ import { logDay } from '@/src/records/commands/day';
 import type { ShownCategory } from '@/src/records/roster';
 import { lastMonthsOut } from '@/src/records/usage';
 import { addMonths, monthOf, type CalendarDate } from '@/src/rules/calendar';
-import { dayPlanMonths, dayRows, legKey, outingsOf, type DayRow, type Fill, type Leg } from '@/src/rules/dayPlan';
+import { dayPlanMonths, dayRows, legKey, outingsOf } from '@/src/rules/planning/dayPlan';
+import type { DayRow, Fill, Leg } from '@/src/rules/planning/dayPlan';
 
 import { useEntries, useFarm, useRoster, useSnapshot } from './useRecords';
 import { useWaitingStays } from './useStays';

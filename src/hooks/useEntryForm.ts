@@ -6,9 +6,9 @@ import { changeEntry, logOutings, logSpan } from '@/src/records/commands/entries
 import { beginStays } from '@/src/records/commands/stays';
 import type { ShownCategory } from '@/src/records/roster';
 import { monthOf } from '@/src/rules/calendar';
-import { entryForm, planEntry } from '@/src/rules/entryForm';
-import type { EntryInput, EntryPlan, EntryValues, Surroundings } from '@/src/rules/entryForm';
-import { expandPlan, planSpan, type SpanPlan } from '@/src/rules/outings';
+import { entryForm, planEntry } from '@/src/rules/forms/entryForm';
+import type { EntryInput, EntryPlan, EntryValues, Surroundings } from '@/src/rules/forms/entryForm';
+import { expandPlan, planSpan, type SpanPlan } from '@/src/rules/herd/outings';
 import type { Entry } from '@/src/rules/records';
 import { readToday } from '@/src/shell/clock';
 

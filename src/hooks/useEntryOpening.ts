@@ -2,8 +2,8 @@ import { useState } from 'react';
 
 import { monthsInUse } from '@/src/records/usage';
 import { monthOf } from '@/src/rules/calendar';
-import { blankEntry, filledEntry, prefillMonths, type Prefill } from '@/src/rules/entryDefaults';
-import type { EntryInput } from '@/src/rules/entryForm';
+import { blankEntry, filledEntry, prefillMonths, type Prefill } from '@/src/rules/forms/entryDefaults';
+import type { EntryInput } from '@/src/rules/forms/entryForm';
 import type { Entry } from '@/src/rules/records';
 
 import { useEntries, useRoster, useUsage } from './useRecords';

@@ -5,8 +5,8 @@ import type { ShownCategory } from '@/src/records/roster';
 import { holdsMonths, liveEntries } from '@/src/records/snapshot';
 import { lastEntryOf, usageOf } from '@/src/records/usage';
 import type { CalendarDate, Month } from '@/src/rules/calendar';
-import type { MonthStatus } from '@/src/rules/monthStatus';
-import { tetherDeadline, tetherMonths } from '@/src/rules/tether';
+import type { MonthStatus } from '@/src/rules/law/monthStatus';
+import { tetherDeadline, tetherMonths } from '@/src/rules/law/tether';
 
 import { useMonthsRead, useRoster, useSnapshot } from './useRecords';
 import { useToday } from './useToday';

@@ -1,13 +1,7 @@
-import {
-  useController,
-  type Control,
-  type FieldPath,
-  type FieldPathValue,
-  type FieldValues,
-  type RefCallBack,
-} from 'react-hook-form';
+import { useController } from 'react-hook-form';
+import type { Control, FieldPath, FieldPathValue, FieldValues, RefCallBack } from 'react-hook-form';
 
-import type { FieldProblem } from '@/src/rules/formFields';
+import type { FieldProblem } from '@/src/rules/forms/formFields';
 
 import { useTranslate } from './useTranslate';
 

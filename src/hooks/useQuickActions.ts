@@ -5,8 +5,8 @@ import { change } from '@/src/actions/change';
 import { logOutings } from '@/src/records/commands/entries';
 import type { Roster, ShownCategory, ShownLocation } from '@/src/records/roster';
 import { monthOf, type CalendarDate } from '@/src/rules/calendar';
-import { countsOn, quickOuting, tripKey } from '@/src/rules/outings';
-import { predict, recentMonths, type Suggestion } from '@/src/rules/predictions';
+import { countsOn, quickOuting, tripKey } from '@/src/rules/herd/outings';
+import { predict, recentMonths, type Suggestion } from '@/src/rules/planning/predictions';
 import type { Entry } from '@/src/rules/records';
 import { readToday } from '@/src/shell/clock';
 

@@ -4,7 +4,7 @@ import { printReport } from '@/src/actions/print';
 import { entriesOfCategory } from '@/src/records/figures';
 import { reportOn, type Report } from '@/src/reports/report';
 import { monthOf } from '@/src/rules/calendar';
-import { latestPeriod, monthsOfPeriod, type Period } from '@/src/rules/periods';
+import { latestPeriod, monthsOfPeriod, type Period } from '@/src/rules/law/periods';
 
 import { useAction } from './useAction';
 import { useRoster, useSnapshotWith } from './useRecords';

@@ -1,7 +1,7 @@
 import type { ShownCategory } from '@/src/records/roster';
 import type { CalendarDate } from '@/src/rules/calendar';
+import { overshootMonths, overshotStays, unconfirmedDays, unconfirmedMonths } from '@/src/rules/herd/stays';
 import type { Stay } from '@/src/rules/records';
-import { overshootMonths, overshotStays, unconfirmedDays, unconfirmedMonths } from '@/src/rules/stays';
 
 import { useAfterPaint } from './useAfterPaint';
 import { useEntries, useRoster } from './useRecords';

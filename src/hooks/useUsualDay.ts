@@ -4,9 +4,9 @@ import { saveEntries } from '@/src/actions/entries';
 import { logDay } from '@/src/records/commands/day';
 import type { Roster, ShownCategory } from '@/src/records/roster';
 import type { CalendarDate } from '@/src/rules/calendar';
-import { dayRows, outingsOf, repeatOf, type Repeat } from '@/src/rules/dayPlan';
-import { reasonOn } from '@/src/rules/outings';
-import { recentMonths } from '@/src/rules/predictions';
+import { reasonOn } from '@/src/rules/herd/outings';
+import { dayRows, outingsOf, repeatOf, type Repeat } from '@/src/rules/planning/dayPlan';
+import { recentMonths } from '@/src/rules/planning/predictions';
 import type { Entry, Region } from '@/src/rules/records';
 import { readToday } from '@/src/shell/clock';
 

@@ -1,18 +1,11 @@
 import { monthOf, shortDate, type CalendarDate, type Month } from '@/src/rules/calendar';
-import { owesEveryDay, seasonOf } from '@/src/rules/minimums';
-import { hasMinimum, type DayMark, type MonthStatus } from '@/src/rules/monthStatus';
-import type { SpanPlan } from '@/src/rules/outings';
-import { monthsOfPeriod, periodYears, type Period } from '@/src/rules/periods';
-import {
-  REASONS,
-  type Category,
-  type Entry,
-  type OpenSpan,
-  type Region,
-  type Scheme,
-  type Species,
-} from '@/src/rules/records';
-import type { TrackedExemption } from '@/src/rules/tracking';
+import type { SpanPlan } from '@/src/rules/herd/outings';
+import type { TrackedExemption } from '@/src/rules/herd/tracking';
+import { owesEveryDay, seasonOf } from '@/src/rules/law/minimums';
+import { hasMinimum, type DayMark, type MonthStatus } from '@/src/rules/law/monthStatus';
+import { monthsOfPeriod, periodYears, type Period } from '@/src/rules/law/periods';
+import { REASONS } from '@/src/rules/records';
+import type { Category, Entry, OpenSpan, Region, Scheme, Species } from '@/src/rules/records';
 
 import { monthsTitle, monthTitle } from './dates';
 import type { Translate } from './translate';

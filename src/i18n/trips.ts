@@ -1,5 +1,5 @@
-import type { Leg } from '@/src/rules/dayPlan';
-import { contradicts } from '@/src/rules/outings';
+import { contradicts } from '@/src/rules/herd/outings';
+import type { Leg } from '@/src/rules/planning/dayPlan';
 import { KINDS, type Kind, type Location, type Reason } from '@/src/rules/records';
 
 import { joinFacts } from './phrases';

@@ -1,7 +1,8 @@
 import { dayNumber, monthOf, type Month } from '@/src/rules/calendar';
 import { isTombstone, type Instant, type ListTable, type Row, type Table, type Tables } from '@/src/rules/records';
-import { deletedAt } from '@/src/rules/stamps';
-import { ALL_TABLES, isListTable, rowOf, TABLES, type ListName } from '@/src/rules/tables';
+
+import { ALL_TABLES, isListTable, rowOf, TABLES, type ListName } from './format/tables';
+import { deletedAt } from './stamps';
 
 // The stored format. Documents under `index/` are small and read at start; those under `entries/` when needed.
 

@@ -1,18 +1,17 @@
 import { monthOf, zurichDate, type CalendarDate, type Month } from '@/src/rules/calendar';
-import { isDeleted, isLive, isTombstone } from '@/src/rules/records';
+import { isDeleted, isLive, isTombstone, NEVER } from '@/src/rules/records';
 import type { Entry, Instant, Records, Row, Stamped, Table, Tables } from '@/src/rules/records';
-import { editStamp, followUpStamp, NEVER, stampAt } from '@/src/rules/stamps';
-import { rowOf, settled } from '@/src/rules/tables';
 import { inSlices } from '@/src/tasks/inSlices';
 
-import { bucketOf, headRows, headWith, keyOf, rowKey, tallyOf } from './documents';
-import type { Bucket, Head, Local } from './documents';
+import { bucketOf, headRows, headWith, keyOf, rowKey, tallyOf, type Bucket, type Head, type Local } from './documents';
+import { rowOf, settled } from './format/tables';
 import { Objection, type Answers, type Doubt } from './objection';
 import type { Outbox } from './outbox';
 import type { Platform } from './platform';
 import type { BucketChange, Changes, RecordCache } from './recordCache';
 import { rosterOf, type Roster } from './roster';
 import { bucketRows, liveEntries, type Snapshot } from './snapshot';
+import { editStamp, followUpStamp, stampAt } from './stamps';
 
 const ID_LETTERS = 'abcdefghijklmnopqrstuvwxyz234567';
 const ID_LENGTH = 20;

@@ -1,10 +1,10 @@
 import { weakMapMemoize } from 'reselect';
 
 import type { CalendarDate, Month } from '@/src/rules/calendar';
-import { monthStatus, type MonthStatus } from '@/src/rules/monthStatus';
-import { groupedByCategory } from '@/src/rules/outings';
+import { groupedByCategory } from '@/src/rules/herd/outings';
+import type { TrackedCategory } from '@/src/rules/herd/tracking';
+import { monthStatus, type MonthStatus } from '@/src/rules/law/monthStatus';
 import type { Entry, Region } from '@/src/rules/records';
-import type { TrackedCategory } from '@/src/rules/tracking';
 
 import { liveEntriesOf, type Snapshot } from './snapshot';
 

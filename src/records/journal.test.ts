@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 
 import { addDays } from '@/src/rules/calendar';
-import { outingOf, quickOuting } from '@/src/rules/outings';
+import { outingOf, quickOuting } from '@/src/rules/herd/outings';
 import { COWS, entry, everyDay, exemption, farmWith, HEIFERS, IN_YARD, MEADOW } from '@/src/testing/fixtures';
 import { generatedFarm } from '@/src/testing/generatedFarm';
 import { allEntries, allRows, journalWith, testPlatform } from '@/src/testing/testDevice';

@@ -1,10 +1,10 @@
 import { weakMapMemoize } from 'reselect';
 
-import { aliasesOf, type Aliases } from '@/src/rules/merges';
+import { aliasesOf, type Aliases } from '@/src/rules/herd/merges';
 import type { Records } from '@/src/rules/records';
-import { TABLES } from '@/src/rules/tables';
 
 import type { Head } from './documents';
+import { TABLES } from './format/tables';
 
 // A merge rewrites nothing that points to the merged record. Readers follow it, so what arrives later follows too.
 

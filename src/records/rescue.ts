@@ -1,9 +1,8 @@
-import type { Farm } from '@/src/rules/records';
-import { NEVER } from '@/src/rules/stamps';
-import { upgraded } from '@/src/rules/tables';
+import { NEVER, type Farm } from '@/src/rules/records';
 
 import type { Database } from './database/database';
 import { ENTRIES, entriesKey, HEAD, headRows, headWith, TALLY } from './documents';
+import { upgraded } from './format/tables';
 import { UNREAD, type Snapshot } from './snapshot';
 import { parseOrNull, readBucket, readTally, type StoredHead } from './storedText';
 import { copiesAmong } from './upgrade';

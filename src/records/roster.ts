@@ -1,13 +1,12 @@
 import { weakMapMemoize } from 'reselect';
 
 import type { CalendarDate, Month } from '@/src/rules/calendar';
-import { assumedDeparture, isDeparture } from '@/src/rules/exemptions';
-import type { Aliases } from '@/src/rules/merges';
-import { compareNames, compareText, withLabels } from '@/src/rules/names';
-import { isLive, isTombstone } from '@/src/rules/records';
+import type { Aliases } from '@/src/rules/herd/merges';
+import { compareNames, compareText, withLabels } from '@/src/rules/herd/names';
+import type { TrackedCategory } from '@/src/rules/herd/tracking';
+import { assumedDeparture, isDeparture } from '@/src/rules/law/exemptions';
+import { isLive, isTombstone, NEVER } from '@/src/rules/records';
 import type { Category, Exemption, Location, OpenSpan, Stay, Tombstone } from '@/src/rules/records';
-import { NEVER } from '@/src/rules/stamps';
-import type { TrackedCategory } from '@/src/rules/tracking';
 
 import type { Head } from './documents';
 import { followMerges, mergesOf } from './merges';

@@ -1,10 +1,10 @@
 import { FORMAT } from '@/src/protocol/format';
 import { isTombstone } from '@/src/rules/records';
-import { TABLES, upgraded } from '@/src/rules/tables';
 
 import type { Database } from './database/database';
 import { ENTRIES, entriesKey, HEAD, headRows, headWith, LOCAL, TALLY, tallyOf } from './documents';
 import type { Bucket, Local } from './documents';
+import { TABLES, upgraded } from './format/tables';
 import { headText, readBucket, readTally, type StoredHead } from './storedText';
 
 type Documents = ReadonlyMap<string, string>;

@@ -7,7 +7,7 @@ import { rosterOf, type ShownCategory } from '@/src/records/roster';
 import { liveEntries } from '@/src/records/snapshot';
 import { lastEntryOf, usageOf } from '@/src/records/usage';
 import { zurichDate, type CalendarDate, type Month } from '@/src/rules/calendar';
-import { monthsPlanned, planReminders, type Reminder } from '@/src/rules/reminderPlan';
+import { monthsPlanned, planReminders, type Reminder } from '@/src/rules/planning/reminderPlan';
 import { inTurn } from '@/src/tasks/inTurn';
 
 import type { Notifier } from './notifierApi';

@@ -15,20 +15,12 @@ import { placeText } from '@/src/i18n/trips';
 import { entriesOfCategory, figuresIn } from '@/src/records/figures';
 import { byId, rosterOf, type ShownCategory, type ShownLocation } from '@/src/records/roster';
 import type { Snapshot } from '@/src/records/snapshot';
-import {
-  dateIn,
-  dayNumber,
-  lastDayOf,
-  runsOf,
-  shortDate,
-  yearOf,
-  type CalendarDate,
-  type Month,
-} from '@/src/rules/calendar';
-import { overlaps } from '@/src/rules/exemptions';
-import type { DayMark, MonthStatus } from '@/src/rules/monthStatus';
-import { byDateAndTime } from '@/src/rules/outings';
-import { monthsOfPeriod, type Period } from '@/src/rules/periods';
+import { dateIn, dayNumber, lastDayOf, runsOf, shortDate, yearOf } from '@/src/rules/calendar';
+import type { CalendarDate, Month } from '@/src/rules/calendar';
+import { byDateAndTime } from '@/src/rules/herd/outings';
+import { overlaps } from '@/src/rules/law/exemptions';
+import type { DayMark, MonthStatus } from '@/src/rules/law/monthStatus';
+import { monthsOfPeriod, type Period } from '@/src/rules/law/periods';
 import type { Entry } from '@/src/rules/records';
 
 // The journal in words. The preview and the PDF both draw this, so they cannot differ.

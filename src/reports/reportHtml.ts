@@ -2,7 +2,7 @@ import escapeHtml from 'escape-html';
 
 import { joinFacts } from '@/src/i18n/phrases';
 import type { Translate } from '@/src/i18n/translate';
-import { hasMinimum } from '@/src/rules/monthStatus';
+import { hasMinimum } from '@/src/rules/law/monthStatus';
 
 import type { CategoryReport, Report } from './report';
 

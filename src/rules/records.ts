@@ -32,6 +32,9 @@ export type Ground = (typeof GROUNDS)[number];
 /** An instant as `Date.toISOString` writes it, so that text order is time order. */
 export type Instant = string;
 
+/** Older than anything that a user has written. */
+export const NEVER: Instant = new Date(0).toISOString();
+
 export interface Stamped {
   id: string;
   updatedAt: Instant;

@@ -2,7 +2,7 @@ import { createStore } from 'zustand/vanilla';
 
 import { loadPreferences } from '@/src/preferences/preferences';
 import { journal } from '@/src/records/deviceJournal';
-import { catchUpMonths } from '@/src/rules/catchUp';
+import { catchUpMonths } from '@/src/rules/planning/catchUp';
 
 import { readToday } from './clock';
 import { loadFonts } from './fonts';

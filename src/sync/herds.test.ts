@@ -9,8 +9,8 @@ import { mergeCategory } from '@/src/records/commands/merge';
 import { purgeDeleted } from '@/src/records/commands/purge';
 import { settleRecords } from '@/src/records/commands/settle';
 import { figuresIn } from '@/src/records/figures';
-import { categoryValuesOf } from '@/src/rules/categoryValues';
-import { outingOf } from '@/src/rules/outings';
+import { categoryValuesOf } from '@/src/rules/forms/categoryValues';
+import { outingOf } from '@/src/rules/herd/outings';
 import {
   category,
   COWS,

@@ -5,8 +5,7 @@ import type { Draft } from '@/src/records/draft';
 import type { Command } from '@/src/records/journal';
 import { MOST_LISTED } from '@/src/records/outbox';
 import { everyRow } from '@/src/records/snapshot';
-import type { Instant } from '@/src/rules/records';
-import { NEVER } from '@/src/rules/stamps';
+import { NEVER, type Instant } from '@/src/rules/records';
 
 /** Ties the device to an account, and queues all that it holds. */
 export const linkDevice =

@@ -1,10 +1,10 @@
 import { WIRE_LIMITS, wireSize, type SealedRecord } from '@/src/protocol/wire';
 import { headRows, rowKey, tableOf, type Bucket } from '@/src/records/documents';
+import { ALL_TABLES } from '@/src/records/format/tables';
 import type { Command } from '@/src/records/journal';
 import type { EverythingMark } from '@/src/records/outbox';
 import { bucketRows } from '@/src/records/snapshot';
 import type { Row } from '@/src/rules/records';
-import { ALL_TABLES } from '@/src/rules/tables';
 import { inSlices, pause } from '@/src/tasks/inSlices';
 
 import { startOver } from './linkCommands';

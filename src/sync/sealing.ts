@@ -3,9 +3,9 @@ import { xchacha20poly1305 } from '@noble/ciphers/chacha.js';
 import { compiled } from '@/src/protocol/compiled';
 import type { SealedRecord } from '@/src/protocol/wire';
 import { rowKey, tableOf } from '@/src/records/documents';
+import { SCHEMAS, tombstoneSchema } from '@/src/records/format/schemas';
+import { isListTable, isTable, rowOf, upgraded } from '@/src/records/format/tables';
 import { isDeleted, type Row } from '@/src/rules/records';
-import { SCHEMAS, tombstoneSchema } from '@/src/rules/schemas';
-import { isListTable, isTable, rowOf, upgraded } from '@/src/rules/tables';
 
 export const NONCE_BYTES = 24;
 const TAG_BYTES = 16;

@@ -6,7 +6,7 @@ import { changeFarm } from '@/src/records/commands/farm';
 import { purgeDeleted } from '@/src/records/commands/purge';
 import { undoable, undoChange } from '@/src/records/commands/undo';
 import { hasPremium } from '@/src/records/snapshot';
-import { outingOf } from '@/src/rules/outings';
+import { outingOf } from '@/src/rules/herd/outings';
 import { COWS, entry, FARM, farmWith, HEIFERS } from '@/src/testing/fixtures';
 import { generatedFarm } from '@/src/testing/generatedFarm';
 import { localServer } from '@/src/testing/localServer';

@@ -8,7 +8,7 @@ import { backUp, restore } from '@/server/backups';
 import { FORMAT, FORMAT_HEADER } from '@/src/protocol/format';
 import { changeCategory } from '@/src/records/commands/categories';
 import { changeFarm } from '@/src/records/commands/farm';
-import { categoryValuesOf } from '@/src/rules/categoryValues';
+import { categoryValuesOf } from '@/src/rules/forms/categoryValues';
 import { COWS, entry, FARM, farmWith } from '@/src/testing/fixtures';
 import { localServer } from '@/src/testing/localServer';
 import { devicesOn } from '@/src/testing/syncedDevices';

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 
 import { addDays, type CalendarDate } from '@/src/rules/calendar';
+import type { TrackedCategory } from '@/src/rules/herd/tracking';
 import { GROUNDS, KINDS, REASONS, SCHEMES, SPECIES, type Entry } from '@/src/rules/records';
-import type { TrackedCategory } from '@/src/rules/tracking';
 
 import { COWS, entry, exemption, HEIFERS, MEADOW, tracked, YARD } from './fixtures';
 

@@ -1,7 +1,7 @@
 import type { FarmRecords } from '@/src/backup/backupFormat';
 import { datesFrom, type CalendarDate } from '@/src/rules/calendar';
+import type { TrackedCategory } from '@/src/rules/herd/tracking';
 import type { Category, Entry, Exemption, Farm, Ground, Location, Stay } from '@/src/rules/records';
-import type { TrackedCategory } from '@/src/rules/tracking';
 
 const LONG_AGO = '2016-01-01T06:00:00.000Z';
 

@@ -1,7 +1,7 @@
 import { CATEGORY_COLOURS } from '@/constants/theme';
 import type { FarmRecords } from '@/src/backup/backupFormat';
 import { addDays, daysBetween, monthOf, type CalendarDate } from '@/src/rules/calendar';
-import { seasonOf } from '@/src/rules/minimums';
+import { seasonOf } from '@/src/rules/law/minimums';
 import type { Entry } from '@/src/rules/records';
 
 import { category, entry, exemption, FARM, location } from './fixtures';

@@ -19,9 +19,9 @@ import { useTranslate } from '@/src/hooks/useTranslate';
 import { countText, joinFacts, loweredText, programmeText, verdictText } from '@/src/i18n/phrases';
 import type { ShownCategory } from '@/src/records/roster';
 import { monthOf, shortDate } from '@/src/rules/calendar';
-import { hasMinimum } from '@/src/rules/monthStatus';
-import { nextStep } from '@/src/rules/nextStep';
-import { openStayOf } from '@/src/rules/stays';
+import { openStayOf } from '@/src/rules/herd/stays';
+import { hasMinimum } from '@/src/rules/law/monthStatus';
+import { nextStep } from '@/src/rules/planning/nextStep';
 
 import { stepText, todayState } from './cardTexts';
 

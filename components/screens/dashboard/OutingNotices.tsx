@@ -16,8 +16,8 @@ import { labelList, riskText, tetherText } from '@/src/i18n/phrases';
 import { isIncomplete } from '@/src/records/figures';
 import type { ShownCategory } from '@/src/records/roster';
 import { earlier, lastDayOf, type CalendarDate, type Month } from '@/src/rules/calendar';
-import { catchUpMonths, stayedInKey, stillAsked, unrecordedDays } from '@/src/rules/catchUp';
-import { monthsAtStake } from '@/src/rules/monthStatus';
+import { monthsAtStake } from '@/src/rules/law/monthStatus';
+import { catchUpMonths, stayedInKey, stillAsked, unrecordedDays } from '@/src/rules/planning/catchUp';
 
 const openSheet = (date: CalendarDate, only?: readonly ShownCategory[]): void =>
   router.push({ pathname: '/day', params: { date, ...(only && { only: only.map(({ id }) => id).join() }) } });

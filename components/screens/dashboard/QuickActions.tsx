@@ -9,7 +9,7 @@ import { useQuickActions, type Offer } from '@/src/hooks/useQuickActions';
 import { useTranslate } from '@/src/hooks/useTranslate';
 import { joinFacts } from '@/src/i18n/phrases';
 import { placeText } from '@/src/i18n/trips';
-import { tripKey } from '@/src/rules/outings';
+import { tripKey } from '@/src/rules/herd/outings';
 
 function QuickAction({ offer, onLog }: { offer: Offer; onLog: (offer: Offer) => Promise<unknown> }): ReactElement {
   const t = useTranslate();

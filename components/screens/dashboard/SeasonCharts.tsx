@@ -17,8 +17,8 @@ import type { Translate } from '@/src/i18n/translate';
 import { figuresIn } from '@/src/records/figures';
 import { rosterOf, type ShownCategory } from '@/src/records/roster';
 import { holdsMonths, type Snapshot } from '@/src/records/snapshot';
-import { hasMinimum, type MonthStatus } from '@/src/rules/monthStatus';
-import { chartMonths, isCharted, seasonChart, type SeasonChart } from '@/src/rules/seasonChart';
+import { hasMinimum, type MonthStatus } from '@/src/rules/law/monthStatus';
+import { chartMonths, isCharted, seasonChart, type SeasonChart } from '@/src/rules/law/seasonChart';
 
 // In the drawing's own units: a month is 10 wide, and a day 1 high.
 const PITCH = 10;

@@ -1,7 +1,7 @@
 import type { Translate } from '@/src/i18n/translate';
 import { dayNumber, type CalendarDate } from '@/src/rules/calendar';
-import type { MonthStatus } from '@/src/rules/monthStatus';
-import type { NextStep } from '@/src/rules/nextStep';
+import type { MonthStatus } from '@/src/rules/law/monthStatus';
+import type { NextStep } from '@/src/rules/planning/nextStep';
 
 export function stepText(t: Translate, step: NextStep, { openToday }: MonthStatus): string {
   if (step.advice === 'daily') return step.lacking > 0 ? t('card.lacking', { count: step.lacking }) : '';

@@ -5,7 +5,7 @@ import type { Translate } from '@/src/i18n/translate';
 import { legText } from '@/src/i18n/trips';
 import { byId, type ShownCategory, type ShownLocation } from '@/src/records/roster';
 import { daysBetween, shortDate, type CalendarDate } from '@/src/rules/calendar';
-import { countsOn } from '@/src/rules/outings';
+import { countsOn } from '@/src/rules/herd/outings';
 import type { Region } from '@/src/rules/records';
 
 export function usualDayTitle(t: Translate, { repeat }: UsualDay, today: CalendarDate): string {

@@ -17,8 +17,8 @@ import { useToday } from '@/src/hooks/useToday';
 import { useTranslate } from '@/src/hooks/useTranslate';
 import { dayTitle } from '@/src/i18n/dates';
 import { dateOrNothing, monthOf, type CalendarDate } from '@/src/rules/calendar';
+import { seasonOf } from '@/src/rules/law/minimums';
 import { earliestDate } from '@/src/rules/limits';
-import { seasonOf } from '@/src/rules/minimums';
 
 import { SheetRowView } from './SheetRowView';
 

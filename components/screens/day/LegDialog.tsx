@@ -8,9 +8,9 @@ import { useTranslate } from '@/src/hooks/useTranslate';
 import { reasonOptions } from '@/src/i18n/trips';
 import type { ShownCategory } from '@/src/records/roster';
 import { monthOf, type CalendarDate } from '@/src/rules/calendar';
-import type { Leg } from '@/src/rules/dayPlan';
-import { seasonOf } from '@/src/rules/minimums';
-import { countsOn, kindAt, reasonOn, reasonsOffered } from '@/src/rules/outings';
+import { countsOn, kindAt, reasonOn, reasonsOffered } from '@/src/rules/herd/outings';
+import { seasonOf } from '@/src/rules/law/minimums';
+import type { Leg } from '@/src/rules/planning/dayPlan';
 
 interface Props {
   category: ShownCategory;

@@ -11,8 +11,8 @@ import { joinFacts } from '@/src/i18n/phrases';
 import { effectText, legText, placeText } from '@/src/i18n/trips';
 import { byId } from '@/src/records/roster';
 import type { CalendarDate } from '@/src/rules/calendar';
-import { legKey, type Leg } from '@/src/rules/dayPlan';
-import { countsOn } from '@/src/rules/outings';
+import { countsOn } from '@/src/rules/herd/outings';
+import { legKey, type Leg } from '@/src/rules/planning/dayPlan';
 
 import { LegDialog } from './LegDialog';
 

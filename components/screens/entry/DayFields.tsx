@@ -13,9 +13,9 @@ import { useTranslate } from '@/src/hooks/useTranslate';
 import { weekdayOptions } from '@/src/i18n/dates';
 import { forecastText } from '@/src/i18n/phrases';
 import { isCalendarDate } from '@/src/rules/calendar';
-import { gapEnd, gapMonths } from '@/src/rules/entryDefaults';
+import { gapEnd, gapMonths } from '@/src/rules/forms/entryDefaults';
+import { owesEveryDay } from '@/src/rules/law/minimums';
 import { earliestDate } from '@/src/rules/limits';
-import { owesEveryDay } from '@/src/rules/minimums';
 
 interface Props {
   state: EntryFormState;

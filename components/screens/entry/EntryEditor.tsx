@@ -9,7 +9,7 @@ import { useToday } from '@/src/hooks/useToday';
 import { useTranslate } from '@/src/hooks/useTranslate';
 import { dayTitle } from '@/src/i18n/dates';
 import { spanText } from '@/src/i18n/phrases';
-import type { EntryInput } from '@/src/rules/entryForm';
+import type { EntryInput } from '@/src/rules/forms/entryForm';
 import type { Entry } from '@/src/rules/records';
 
 import { DayFields } from './DayFields';

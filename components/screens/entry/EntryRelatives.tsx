@@ -8,8 +8,8 @@ import { useTranslate } from '@/src/hooks/useTranslate';
 import { placeText } from '@/src/i18n/trips';
 import { byId } from '@/src/records/roster';
 import { monthOf } from '@/src/rules/calendar';
+import { saveMonths } from '@/src/rules/forms/selection';
 import type { Entry } from '@/src/rules/records';
-import { saveMonths } from '@/src/rules/selection';
 
 interface Props {
   entry: Entry;

@@ -11,8 +11,8 @@ import { useEntryOpening } from '@/src/hooks/useEntryOpening';
 import { useMonthsRead } from '@/src/hooks/useRecords';
 import { useToday } from '@/src/hooks/useToday';
 import { addDays, dateOrNothing, monthOf, type CalendarDate } from '@/src/rules/calendar';
+import { selectionOfSave } from '@/src/rules/forms/selection';
 import type { Entry } from '@/src/rules/records';
-import { selectionOfSave } from '@/src/rules/selection';
 
 import { EntryEditor } from './EntryEditor';
 import { EntryRelatives } from './EntryRelatives';

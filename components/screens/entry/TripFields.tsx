@@ -7,8 +7,8 @@ import { useFormField } from '@/src/hooks/useFormField';
 import { useRoster } from '@/src/hooks/useRecords';
 import { useTranslate } from '@/src/hooks/useTranslate';
 import { kindOptions, reasonOptions } from '@/src/i18n/trips';
-import type { EntryInput } from '@/src/rules/entryForm';
-import { reasonsOffered } from '@/src/rules/outings';
+import type { EntryInput } from '@/src/rules/forms/entryForm';
+import { reasonsOffered } from '@/src/rules/herd/outings';
 
 interface Props {
   state: EntryFormState;

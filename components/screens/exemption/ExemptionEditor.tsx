@@ -14,10 +14,11 @@ import { useRoster } from '@/src/hooks/useRecords';
 import { useToday } from '@/src/hooks/useToday';
 import { useTranslate } from '@/src/hooks/useTranslate';
 import type { CalendarDate, DateSpan } from '@/src/rules/calendar';
-import { exemptionForm, latestExemptDate, type ExemptionInput, type ExemptionValues } from '@/src/rules/exemptionForm';
-import { groundsOffered } from '@/src/rules/exemptions';
+import { exemptionForm, latestExemptDate } from '@/src/rules/forms/exemptionForm';
+import type { ExemptionInput, ExemptionValues } from '@/src/rules/forms/exemptionForm';
+import type { TrackedExemption } from '@/src/rules/herd/tracking';
+import { groundsOffered } from '@/src/rules/law/exemptions';
 import { earliestDate } from '@/src/rules/limits';
-import type { TrackedExemption } from '@/src/rules/tracking';
 import { readToday } from '@/src/shell/clock';
 
 /** An exemption to edit, or what is known of a new one. */

@@ -7,7 +7,7 @@ import { ListRow } from '@/components/ListRow';
 import { useRoster } from '@/src/hooks/useRecords';
 import { useTranslate } from '@/src/hooks/useTranslate';
 import { exemptionDays, joinFacts } from '@/src/i18n/phrases';
-import type { TrackedExemption } from '@/src/rules/tracking';
+import type { TrackedExemption } from '@/src/rules/herd/tracking';
 
 import type { ExemptionOpening } from './ExemptionEditor';
 

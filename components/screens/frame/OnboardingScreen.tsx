@@ -15,7 +15,7 @@ import { useSnapshot } from '@/src/hooks/useRecords';
 import { useSyncStatus } from '@/src/hooks/useSync';
 import { useTranslate } from '@/src/hooks/useTranslate';
 import { groupedNumber } from '@/src/i18n/phrases';
-import { farmForm } from '@/src/rules/forms';
+import { farmForm } from '@/src/rules/forms/forms';
 
 import { AccountDialog } from '../settings/AccountDialog';
 import { FarmFields } from '../settings/FarmFields';

@@ -15,11 +15,11 @@ import { useToday } from '@/src/hooks/useToday';
 import { useTranslate } from '@/src/hooks/useTranslate';
 import type { ShownCategory } from '@/src/records/roster';
 import { yearOf } from '@/src/rules/calendar';
-import { categoryValuesOf } from '@/src/rules/categoryValues';
-import { categoryForm, type CategoryInput } from '@/src/rules/forms';
+import { categoryValuesOf } from '@/src/rules/forms/categoryValues';
+import { categoryForm, type CategoryInput } from '@/src/rules/forms/forms';
+import { namesTaken } from '@/src/rules/herd/names';
+import { canBeTethered, schemesOffered } from '@/src/rules/law/minimums';
 import { earliestDate } from '@/src/rules/limits';
-import { canBeTethered, schemesOffered } from '@/src/rules/minimums';
-import { namesTaken } from '@/src/rules/names';
 import { SPECIES, type Category, type Scheme, type Species } from '@/src/rules/records';
 import { readToday } from '@/src/shell/clock';
 

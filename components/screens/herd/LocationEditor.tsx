@@ -12,8 +12,8 @@ import { useFormField } from '@/src/hooks/useFormField';
 import { useRoster } from '@/src/hooks/useRecords';
 import { useTranslate } from '@/src/hooks/useTranslate';
 import type { ShownLocation } from '@/src/records/roster';
-import { locationForm, type LocationInput } from '@/src/rules/forms';
-import { namesTaken } from '@/src/rules/names';
+import { locationForm, type LocationInput } from '@/src/rules/forms/forms';
+import { namesTaken } from '@/src/rules/herd/names';
 import { LOCATION_TYPES, type Location } from '@/src/rules/records';
 
 import { MergeButton } from './MergeButton';

@@ -12,8 +12,8 @@ import { useToday } from '@/src/hooks/useToday';
 import { useTranslate } from '@/src/hooks/useTranslate';
 import { joinPhrases, schemeText } from '@/src/i18n/phrases';
 import { yearOf } from '@/src/rules/calendar';
-import type { CategoryInput, CategoryValues } from '@/src/rules/forms';
-import { schemesOffered } from '@/src/rules/minimums';
+import type { CategoryInput, CategoryValues } from '@/src/rules/forms/forms';
+import { schemesOffered } from '@/src/rules/law/minimums';
 import type { Scheme, Species } from '@/src/rules/records';
 
 interface Props {

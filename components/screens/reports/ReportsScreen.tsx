@@ -15,7 +15,7 @@ import { useReport } from '@/src/hooks/useReport';
 import { useToday } from '@/src/hooks/useToday';
 import { useTranslate } from '@/src/hooks/useTranslate';
 import { periodTitle } from '@/src/i18n/phrases';
-import { latestPeriod, PERIODS, periodYears } from '@/src/rules/periods';
+import { latestPeriod, PERIODS, periodYears } from '@/src/rules/law/periods';
 
 import { Paywall } from './PaywallScreen';
 import { ReportPreview } from './ReportPreview';

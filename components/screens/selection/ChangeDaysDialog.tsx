@@ -8,8 +8,8 @@ import { useTranslate } from '@/src/hooks/useTranslate';
 import { joinPhrases } from '@/src/i18n/phrases';
 import { kindOptions, reasonOptions } from '@/src/i18n/trips';
 import { byId } from '@/src/records/roster';
-import { planMend, type Mend } from '@/src/rules/mending';
-import { contradicts, reasonFits } from '@/src/rules/outings';
+import { planMend, type Mend } from '@/src/rules/forms/mending';
+import { contradicts, reasonFits } from '@/src/rules/herd/outings';
 import { REASONS, type Entry } from '@/src/rules/records';
 
 import { DaysDialog, type DaysDialogProps } from './DaysDialog';

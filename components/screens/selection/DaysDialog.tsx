@@ -7,7 +7,7 @@ import { DialogFrame } from '@/components/DialogFrame';
 import { extentText } from '@/src/actions/manyDays';
 import { useAction } from '@/src/hooks/useAction';
 import { useTranslate } from '@/src/hooks/useTranslate';
-import type { Cell } from '@/src/rules/selection';
+import type { Cell } from '@/src/rules/forms/selection';
 
 export interface DaysDialogProps {
   onClose: (saved: boolean) => void;

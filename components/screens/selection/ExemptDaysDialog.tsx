@@ -6,10 +6,10 @@ import { saveExemptions } from '@/src/actions/exemptions';
 import { useRoster } from '@/src/hooks/useRecords';
 import { useTranslate } from '@/src/hooks/useTranslate';
 import { runsOf } from '@/src/rules/calendar';
-import { groundFits, groundsOffered } from '@/src/rules/exemptions';
-import { note as noteField } from '@/src/rules/formFields';
+import { note as noteField } from '@/src/rules/forms/formFields';
+import type { Cell } from '@/src/rules/forms/selection';
+import { groundFits, groundsOffered } from '@/src/rules/law/exemptions';
 import type { Ground } from '@/src/rules/records';
-import type { Cell } from '@/src/rules/selection';
 
 import { DaysDialog, type DaysDialogProps } from './DaysDialog';
 

@@ -8,10 +8,10 @@ import { forecastText } from '@/src/i18n/phrases';
 import { kindOptions, reasonOptions } from '@/src/i18n/trips';
 import { logSpan } from '@/src/records/commands/entries';
 import { earlier, later, monthsOf } from '@/src/rules/calendar';
-import { kindFor } from '@/src/rules/entryForm';
-import { countsOn, expandPlan, planSpan, reasonFits, reasonsOffered } from '@/src/rules/outings';
+import { kindFor } from '@/src/rules/forms/entryForm';
+import type { Cell } from '@/src/rules/forms/selection';
+import { countsOn, expandPlan, planSpan, reasonFits, reasonsOffered } from '@/src/rules/herd/outings';
 import type { Kind, Reason } from '@/src/rules/records';
-import type { Cell } from '@/src/rules/selection';
 
 import { DaysDialog, type DaysDialogProps } from './DaysDialog';
 

@@ -14,10 +14,10 @@ import { useToday } from '@/src/hooks/useToday';
 import { useTranslate } from '@/src/hooks/useTranslate';
 import { weekdayOptions } from '@/src/i18n/dates';
 import { daysBetween, isCalendarDate, type DateSpan } from '@/src/rules/calendar';
-import { latestExemptDate } from '@/src/rules/exemptionForm';
-import type { FieldProblem } from '@/src/rules/formFields';
+import { latestExemptDate } from '@/src/rules/forms/exemptionForm';
+import type { FieldProblem } from '@/src/rules/forms/formFields';
+import type { Selection } from '@/src/rules/forms/selection';
 import { LIMITS } from '@/src/rules/limits';
-import type { Selection } from '@/src/rules/selection';
 
 export function PickingFields(): ReactElement {
   const t = useTranslate();

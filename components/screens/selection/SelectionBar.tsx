@@ -13,9 +13,9 @@ import { useToday } from '@/src/hooks/useToday';
 import { useTranslate } from '@/src/hooks/useTranslate';
 import { joinFacts } from '@/src/i18n/phrases';
 import { monthsOf } from '@/src/rules/calendar';
+import { cellsOf, selectedEntries, type Cell, type SelectedDays, type Selection } from '@/src/rules/forms/selection';
 import { earliestDate } from '@/src/rules/limits';
 import type { Entry } from '@/src/rules/records';
-import { cellsOf, selectedEntries, type Cell, type SelectedDays, type Selection } from '@/src/rules/selection';
 
 import { ChangeDaysDialog } from './ChangeDaysDialog';
 import { ExemptDaysDialog } from './ExemptDaysDialog';

@@ -10,7 +10,7 @@ import { useProgress } from '@/src/hooks/useProgress';
 import { useFarm, useSnapshot } from '@/src/hooks/useRecords';
 import { useTranslate } from '@/src/hooks/useTranslate';
 import { joinPhrases } from '@/src/i18n/phrases';
-import { sameName } from '@/src/rules/names';
+import { sameName } from '@/src/rules/herd/names';
 
 import { TaskRow } from './TaskRow';
 

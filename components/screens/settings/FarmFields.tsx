@@ -6,7 +6,7 @@ import { TextField } from '@/components/TextField';
 import { useFormField } from '@/src/hooks/useFormField';
 import { useTranslate } from '@/src/hooks/useTranslate';
 import { joinPhrases } from '@/src/i18n/phrases';
-import type { FarmValues } from '@/src/rules/forms';
+import type { FarmValues } from '@/src/rules/forms/forms';
 import { REGIONS } from '@/src/rules/records';
 
 export function FarmFields({

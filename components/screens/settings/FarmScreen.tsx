@@ -8,7 +8,7 @@ import { useScreenExit } from '@/src/hooks/useEditorExit';
 import { useFormField } from '@/src/hooks/useFormField';
 import { useFarm } from '@/src/hooks/useRecords';
 import { useTranslate } from '@/src/hooks/useTranslate';
-import { farmForm } from '@/src/rules/forms';
+import { farmForm } from '@/src/rules/forms/forms';
 
 import { FarmFields } from './FarmFields';
 

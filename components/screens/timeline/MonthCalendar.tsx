@@ -10,8 +10,8 @@ import { useToday } from '@/src/hooks/useToday';
 import { useTranslate } from '@/src/hooks/useTranslate';
 import { dayTitle, weekdayNames } from '@/src/i18n/dates';
 import { dateIn, datesOfMonth, lastDayOf, weekdayOf } from '@/src/rules/calendar';
-import { overlaps } from '@/src/rules/exemptions';
-import { byDateAndTime } from '@/src/rules/outings';
+import { byDateAndTime } from '@/src/rules/herd/outings';
+import { overlaps } from '@/src/rules/law/exemptions';
 import type { Entry } from '@/src/rules/records';
 
 import { cellsOfRow, pressCell, type MonthRow } from './cells';

@@ -11,7 +11,7 @@ import { useTranslate } from '@/src/hooks/useTranslate';
 import { weekdayNames } from '@/src/i18n/dates';
 import { countText, joinFacts, loweredText, programmeText } from '@/src/i18n/phrases';
 import { dateIn, datesOfMonth, daysInMonth, shortDate, weekdayOf, type Month } from '@/src/rules/calendar';
-import { hasMinimum } from '@/src/rules/monthStatus';
+import { hasMinimum } from '@/src/rules/law/monthStatus';
 
 import { cellsOfRow, pressCell, pressHeading, type MonthRow } from './cells';
 import { DayCells } from './DayCells';

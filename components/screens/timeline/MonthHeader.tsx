@@ -14,7 +14,7 @@ import { useToday } from '@/src/hooks/useToday';
 import { useTranslate } from '@/src/hooks/useTranslate';
 import { monthName, monthTitle } from '@/src/i18n/dates';
 import { monthOf, yearOf, type Month } from '@/src/rules/calendar';
-import { monthsOfPeriod } from '@/src/rules/periods';
+import { monthsOfPeriod } from '@/src/rules/law/periods';
 
 import { monthSwipe, unlessSwiping } from './swipe';
 

@@ -21,8 +21,8 @@ import { markText, seasonText } from '@/src/i18n/phrases';
 import { entriesOfCategory, figuresIn } from '@/src/records/figures';
 import type { Snapshot } from '@/src/records/snapshot';
 import { addMonths, type CalendarDate, type Month } from '@/src/rules/calendar';
-import { hasMinimum, type DayMark } from '@/src/rules/monthStatus';
-import { NOTHING_SELECTED, selectedDays } from '@/src/rules/selection';
+import { NOTHING_SELECTED, selectedDays } from '@/src/rules/forms/selection';
+import { hasMinimum, type DayMark } from '@/src/rules/law/monthStatus';
 
 import { CategoryFilter } from './CategoryFilter';
 import type { MonthRow } from './cells';

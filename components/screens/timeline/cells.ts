@@ -6,8 +6,8 @@ import { markText } from '@/src/i18n/phrases';
 import type { Translate } from '@/src/i18n/translate';
 import type { ShownCategory } from '@/src/records/roster';
 import { datesOfMonth, shortDate, type CalendarDate } from '@/src/rules/calendar';
-import type { DayMark, MonthStatus } from '@/src/rules/monthStatus';
-import { flip, reachTo } from '@/src/rules/selection';
+import { flip, reachTo } from '@/src/rules/forms/selection';
+import type { DayMark, MonthStatus } from '@/src/rules/law/monthStatus';
 
 import type { DayCell } from './dayCellsProps';
 import { isSwiping } from './swipe';

@@ -1,8 +1,8 @@
 import { describe, expect, test } from 'vitest';
 
 import { monthsFrom } from '@/src/rules/calendar';
-import { categoryValuesOf } from '@/src/rules/categoryValues';
-import { outingOf } from '@/src/rules/outings';
+import { categoryValuesOf } from '@/src/rules/forms/categoryValues';
+import { outingOf } from '@/src/rules/herd/outings';
 import { COWS, entry, everyDay, exemption, farmWith, tracked } from '@/src/testing/fixtures';
 import { allEntries, journalWith, testPlatform } from '@/src/testing/testDevice';
 

@@ -1,13 +1,12 @@
 import { addDays, earlier, yearOf, type CalendarDate } from '@/src/rules/calendar';
-import { categoryValuesOf, chosenMinimums } from '@/src/rules/categoryValues';
-import { changedFields } from '@/src/rules/changes';
-import { isDeparture } from '@/src/rules/exemptions';
-import type { CategoryValues } from '@/src/rules/forms';
+import { categoryValuesOf, chosenMinimums } from '@/src/rules/forms/categoryValues';
+import { changedFields } from '@/src/rules/forms/changes';
+import type { CategoryValues } from '@/src/rules/forms/forms';
+import { firstYearOf } from '@/src/rules/herd/tracking';
+import { isDeparture } from '@/src/rules/law/exemptions';
+import { canBeTethered, enrol, schemeIn } from '@/src/rules/law/minimums';
 import { exceedsFreeTier } from '@/src/rules/limits';
-import { canBeTethered, enrol, schemeIn } from '@/src/rules/minimums';
-import type { Category, Instant, Row } from '@/src/rules/records';
-import { NEVER } from '@/src/rules/stamps';
-import { firstYearOf } from '@/src/rules/tracking';
+import { NEVER, type Category, type Instant, type Row } from '@/src/rules/records';
 
 import { keyOf, rowKey } from '../documents';
 import type { Draft } from '../draft';

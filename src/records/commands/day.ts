@@ -1,6 +1,6 @@
 import { monthOf, type CalendarDate } from '@/src/rules/calendar';
+import { belongsTo } from '@/src/rules/herd/stays';
 import type { Outing, Stay } from '@/src/rules/records';
-import { belongsTo } from '@/src/rules/stays';
 
 import type { Command } from '../journal';
 import { addEntries } from './entries';

@@ -1,8 +1,8 @@
 import { monthsOf } from '@/src/rules/calendar';
-import { changedFields } from '@/src/rules/changes';
-import { outingOf, planSpan, sameSlot, splitDuplicates } from '@/src/rules/outings';
+import { changedFields } from '@/src/rules/forms/changes';
+import { outingOf, planSpan, sameSlot, splitDuplicates } from '@/src/rules/herd/outings';
+import { isStayEntry } from '@/src/rules/herd/stays';
 import { isTombstone, type Entry, type Outing } from '@/src/rules/records';
-import { isStayEntry } from '@/src/rules/stays';
 
 import { keyOf } from '../documents';
 import type { Draft } from '../draft';

@@ -1,7 +1,7 @@
-import { changedFields } from '@/src/rules/changes';
-import { absenceWithout, covers, isAbsence } from '@/src/rules/exemptions';
+import { changedFields } from '@/src/rules/forms/changes';
+import type { TrackedExemption } from '@/src/rules/herd/tracking';
+import { absenceWithout, covers, isAbsence } from '@/src/rules/law/exemptions';
 import { isLive, type Exemption, type OpenSpan, type Outing } from '@/src/rules/records';
-import type { TrackedExemption } from '@/src/rules/tracking';
 
 import type { Draft } from '../draft';
 import type { Command } from '../journal';

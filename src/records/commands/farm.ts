@@ -1,4 +1,4 @@
-import type { FarmValues } from '@/src/rules/forms';
+import type { FarmValues } from '@/src/rules/forms/forms';
 
 import type { Command } from '../journal';
 import { requireFarm } from './guards';

@@ -1,5 +1,5 @@
-import { changedFields } from '@/src/rules/changes';
-import type { LocationValues } from '@/src/rules/forms';
+import { changedFields } from '@/src/rules/forms/changes';
+import type { LocationValues } from '@/src/rules/forms/forms';
 import type { Location } from '@/src/rules/records';
 
 import type { Draft } from '../draft';

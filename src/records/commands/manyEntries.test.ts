@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
 import { addDays } from '@/src/rules/calendar';
-import { outingOf } from '@/src/rules/outings';
+import { outingOf } from '@/src/rules/herd/outings';
 import { COWS, entry, everyDay, farmWith, HEIFERS, IN_YARD, location, MEADOW, YARD } from '@/src/testing/fixtures';
 import { MemoryServer } from '@/src/testing/memoryServer';
 import { devicesOn } from '@/src/testing/syncedDevices';

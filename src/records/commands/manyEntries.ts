@@ -1,5 +1,5 @@
 import { monthsOf } from '@/src/rules/calendar';
-import { planMend, type Mend } from '@/src/rules/mending';
+import { planMend, type Mend } from '@/src/rules/forms/mending';
 import type { Entry } from '@/src/rules/records';
 
 import type { Draft } from '../draft';

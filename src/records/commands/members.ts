@@ -1,12 +1,12 @@
 import { isDeleted, isLive, isTombstone } from '@/src/rules/records';
 import type { Category, Entry, Exemption, Follower, Instant, Row, Stay } from '@/src/rules/records';
-import { followUpStamp } from '@/src/rules/stamps';
-import { rowOf } from '@/src/rules/tables';
 
 import { keyOf, rowKey } from '../documents';
 import type { Draft } from '../draft';
+import { rowOf } from '../format/tables';
 import type { Command } from '../journal';
 import { mergesOf, survivorOf } from '../merges';
+import { followUpStamp } from '../stamps';
 import { monthsOfCategory } from '../usage';
 
 // A category's records go with it by follow-ups, which lose to whatever another device did to them.

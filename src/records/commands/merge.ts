@@ -1,8 +1,8 @@
 import { earlier } from '@/src/rules/calendar';
-import { changedFields } from '@/src/rules/changes';
-import { isAbsence } from '@/src/rules/exemptions';
+import { changedFields } from '@/src/rules/forms/changes';
+import { absencesOfMerged, namesakesAmong, sharedByMerged, type Herd } from '@/src/rules/herd/namesakes';
+import { isAbsence } from '@/src/rules/law/exemptions';
 import { LIMITS } from '@/src/rules/limits';
-import { absencesOfMerged, namesakesAmong, sharedByMerged, type Herd } from '@/src/rules/namesakes';
 import type { OpenSpan } from '@/src/rules/records';
 
 import type { Draft } from '../draft';

@@ -1,8 +1,8 @@
 import { isDeleted, isTombstone } from '@/src/rules/records';
-import { deletedAt, purgeIsDue, tombstoneOf } from '@/src/rules/stamps';
-import { rowOf } from '@/src/rules/tables';
 
+import { rowOf } from '../format/tables';
 import type { Command } from '../journal';
+import { deletedAt, purgeIsDue, tombstoneOf } from '../stamps';
 
 /** Takes the content out of records that were deleted more than 30 days ago. */
 export const purgeDeleted: Command<void> = async (draft) => {

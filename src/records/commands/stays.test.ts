@@ -1,8 +1,8 @@
 import { describe, expect, test } from 'vitest';
 
 import { datesFrom } from '@/src/rules/calendar';
-import { outingOf } from '@/src/rules/outings';
-import { overshotStays } from '@/src/rules/stays';
+import { outingOf } from '@/src/rules/herd/outings';
+import { overshotStays } from '@/src/rules/herd/stays';
 import { COWS, entry, everyDay, exemption, farmWith, HEIFERS, IN_YARD, stay } from '@/src/testing/fixtures';
 import { MemoryServer } from '@/src/testing/memoryServer';
 import { devicesOn, EMPTY } from '@/src/testing/syncedDevices';

@@ -1,8 +1,15 @@
 import { addDays, daysBetween, earlier, later, monthOf, monthsFrom, type CalendarDate } from '@/src/rules/calendar';
-import { covers } from '@/src/rules/exemptions';
-import { quickOuting } from '@/src/rules/outings';
+import { quickOuting } from '@/src/rules/herd/outings';
+import {
+  belongsTo,
+  confirmedAfter,
+  reachOf,
+  stayEntryId,
+  unconfirmedDays,
+  unconfirmedMonths,
+} from '@/src/rules/herd/stays';
+import { covers } from '@/src/rules/law/exemptions';
 import type { Entry, Outing, Stay } from '@/src/rules/records';
-import { belongsTo, confirmedAfter, reachOf, stayEntryId, unconfirmedDays, unconfirmedMonths } from '@/src/rules/stays';
 
 import { keyOf, PURGED } from '../documents';
 import type { Draft } from '../draft';

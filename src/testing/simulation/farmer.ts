@@ -14,9 +14,9 @@ import type { Command, Journal } from '@/src/records/journal';
 import { Objection } from '@/src/records/objection';
 import { rosterOf } from '@/src/records/roster';
 import { addDays, zurichDate } from '@/src/rules/calendar';
-import { categoryValuesOf } from '@/src/rules/categoryValues';
-import { namesTaken } from '@/src/rules/names';
-import { outingOf, quickOuting } from '@/src/rules/outings';
+import { categoryValuesOf } from '@/src/rules/forms/categoryValues';
+import { namesTaken } from '@/src/rules/herd/names';
+import { outingOf, quickOuting } from '@/src/rules/herd/outings';
 import type { Row } from '@/src/rules/records';
 
 import { COWS, MEADOW, tracked } from '../fixtures';

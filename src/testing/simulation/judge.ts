@@ -4,9 +4,9 @@ import { rowKey } from '@/src/records/documents';
 import type { Journal } from '@/src/records/journal';
 import { mergesOf, survivorOf } from '@/src/records/merges';
 import { byId, rosterOf } from '@/src/records/roster';
-import { namesakesAmong } from '@/src/rules/namesakes';
+import { namesakesAmong } from '@/src/rules/herd/namesakes';
+import { isStayEntry } from '@/src/rules/herd/stays';
 import { isDeleted, isTombstone, type Entry, type Row } from '@/src/rules/records';
-import { isStayEntry } from '@/src/rules/stays';
 
 import { allEntries, allRows } from '../testDevice';
 import type { Deed } from './farmer';

@@ -1,0 +1,149 @@
+import { monthOf, type CalendarDate } from '../calendar';
+import { exemptionOn, isAbsence } from '../law/exemptions';
+import { kindCounts, minimumFor } from '../law/minimums';
+import { REASONS } from '../records';
+import type { Category, Entry, Kind, LocationType, Outing, Reason, Region, Species } from '../records';
+import { compareText } from './names';
+import type { TrackedCategory } from './tracking';
+
+export type Trip = Pick<Outing, 'categoryId' | 'locationId' | 'kind'>;
+
+export const tripKey = ({ categoryId, locationId, kind }: Trip): string =>
+  `${kind} ${categoryId.length} ${categoryId}${locationId}`;
+
+/** A usual trip, logged with one tap: no times, note or reason. */
+export function quickOuting({ categoryId, locationId, kind }: Trip, date: CalendarDate): Outing {
+  return {
+    categoryId,
+    locationId,
+    kind,
+    date,
+    reason: null,
+    start: null,
+    end: null,
+    note: null,
+    source: 'quick_action',
+  };
+}
+
+export function outingOf({ categoryId, locationId, kind, date, reason, start, end, note, source }: Entry): Outing {
+  return { categoryId, locationId, kind, date, reason, start, end, note, source };
+}
+
+export const countsOn = (region: Region, category: Category, kind: Kind, date: CalendarDate): boolean =>
+  kindCounts(kind, minimumFor(region, category, monthOf(date)));
+
+/** A place of type "other" gets the kind that counts in that month. */
+export function kindAt(type: LocationType, pastureMonth: boolean): Kind {
+  if (type === 'other') return pastureMonth ? 'pasture' : 'exercise_yard';
+  return type === 'exercise_yard' ? 'exercise_yard' : 'pasture';
+}
+
+/** Pasture in a yard, or the yard on a pasture. */
+export const contradicts = (type: LocationType, kind: Kind): boolean => type !== 'other' && kindAt(type, true) !== kind;
+
+type Slot = Pick<Outing, 'categoryId' | 'date' | 'kind'>;
+
+export const slotKey = ({ categoryId, date, kind }: Slot): string => `${date} ${kind} ${categoryId}`;
+
+export const sameSlot = (one: Slot, other: Slot): boolean =>
+  one.date === other.date && one.kind === other.kind && one.categoryId === other.categoryId;
+
+/** Splits off the outings whose category already has an entry of that kind that day. */
+export function splitDuplicates<S extends Slot>(
+  outings: readonly S[],
+  entries: readonly Entry[],
+): { fresh: S[]; duplicates: S[] } {
+  const taken = new Set(entries.map(slotKey));
+  return {
+    fresh: outings.filter((outing) => !taken.has(slotKey(outing))),
+    duplicates: outings.filter((outing) => taken.has(slotKey(outing))),
+  };
+}
+
+export interface SpanPlan {
+  fresh: Outing[];
+  /** Yard entries that had no reason, with the one that the span gives them. */
+  excused: Entry[];
+  /** How many are skipped because the day has that kind already, or is exempt. */
+  logged: number;
+  exempt: number;
+}
+
+/** What logging many days at once does. An exempt day in a span is one on which the animals stayed in. */
+export function planSpan(
+  outings: readonly Outing[],
+  entries: readonly Entry[],
+  categories: readonly TrackedCategory[],
+): SpanPlan {
+  const bySlot = new Map<string, Entry[]>();
+  for (const entry of entries) bySlot.set(slotKey(entry), [...(bySlot.get(slotKey(entry)) ?? []), entry]);
+  const plan: SpanPlan = { fresh: [], excused: [], logged: 0, exempt: 0 };
+  for (const outing of outings) {
+    const there = bySlot.get(slotKey(outing));
+    const category = categories.find(({ id }) => id === outing.categoryId);
+    const exemption = category && exemptionOn(category, outing.date);
+    if (there && outing.reason && there.every(({ reason }) => !reason))
+      plan.excused.push({ ...there[0], reason: outing.reason });
+    else if (there) plan.logged += 1;
+    else if (exemption && !isAbsence(exemption)) plan.exempt += 1;
+    else plan.fresh.push(outing);
+  }
+  return plan;
+}
+
+const MILKED: Species[] = ['cattle', 'goats', 'sheep'];
+
+export const reasonFits = (reason: Reason, species: Species): boolean =>
+  reason !== 'dry_period' || MILKED.includes(species);
+
+export const reasonsOffered = (species: readonly Species[]): Reason[] =>
+  REASONS.filter((reason) => species.some((one) => reasonFits(reason, one)));
+
+/** A reason stays only on a day that needs one. */
+export const reasonOn = (
+  region: Region,
+  category: Category,
+  { kind, reason, date }: Pick<Outing, 'kind' | 'reason' | 'date'>,
+): Reason | null => (reason && !countsOn(region, category, kind, date) ? reason : null);
+
+export interface OutingPlan extends Omit<Outing, 'categoryId' | 'date' | 'source'> {
+  categories: Category[];
+  dates: CalendarDate[];
+}
+
+/** One outing per category and day. */
+export function expandPlan(region: Region, { categories, dates, ...details }: OutingPlan): Outing[] {
+  return dates.flatMap((date) =>
+    categories.map((category) => ({
+      ...details,
+      categoryId: category.id,
+      date,
+      reason: reasonOn(region, category, { ...details, date }),
+      source: 'manual' as const,
+    })),
+  );
+}
+
+export const byDateAndTime = (one: Entry, other: Entry): number =>
+  compareText(one.date, other.date) ||
+  compareText(one.start ?? '', other.start ?? '') ||
+  compareText(one.createdAt, other.createdAt) ||
+  compareText(one.id, other.id);
+
+/** The entries of the latest save, on its last day. "Same as yesterday" can save several locations at once: one stands for them. */
+export function lastSaved(entries: readonly Entry[]): Entry[] {
+  const order = (entry: Entry): string => entry.createdAt + entry.date + entry.locationId;
+  const latest = entries.reduce((best, entry) => (order(entry) > best ? order(entry) : best), '');
+  return entries.filter((entry) => order(entry) === latest);
+}
+
+export function groupedByCategory<T extends { categoryId: string }>(records: readonly T[]): Map<string, T[]> {
+  const groups = new Map<string, T[]>();
+  for (const record of records) {
+    const group = groups.get(record.categoryId);
+    if (group) group.push(record);
+    else groups.set(record.categoryId, [record]);
+  }
+  return groups;
+}
