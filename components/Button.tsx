@@ -14,16 +14,18 @@ const LOOKS = {
 
 interface Props {
   label: string;
+  hint?: string;
   onPress: () => void;
   look?: keyof typeof LOOKS;
   icon?: IconName;
   disabled?: boolean;
 }
 
-export function Button({ label, onPress, look = 'primary', icon, disabled = false }: Props): ReactElement {
+export function Button({ label, hint, onPress, look = 'primary', icon, disabled = false }: Props): ReactElement {
   const { box, tone } = LOOKS[look];
   return (
     <Tappable
+      hint={hint}
       disabled={disabled}
       onPress={onPress}
       className={`min-h-target max-w-full flex-row items-center justify-center gap-2 rounded-full active:opacity-70 ${box} ${disabled ? 'opacity-50' : ''}`}

@@ -8,6 +8,8 @@ import type { IconName } from './iconSet';
 
 interface Props {
   label: string;
+  /** Its name, where the label alone does not tell it from others. */
+  summary?: string;
   onPress: () => void;
   role?: 'radio' | 'checkbox' | 'button';
   selected?: boolean;
@@ -15,11 +17,12 @@ interface Props {
   icon?: IconName;
   disabled?: boolean;
   /** For a row of short labels: the chosen ones are filled, and have no tick. */
-  compact?: boolean;
+  compact?: boolean | 'words';
 }
 
 export function Chip({
   label,
+  summary,
   onPress,
   role = 'button',
   selected = false,
@@ -33,15 +36,16 @@ export function Chip({
   return (
     <Tappable
       role={role}
+      summary={summary}
       on={role === 'button' ? undefined : selected}
       disabled={disabled}
       onPress={onPress}
-      className={`min-h-target min-w-target max-w-full flex-row items-center justify-center gap-1.5 rounded-dialog border py-1 active:opacity-60 ${compact ? 'px-1' : 'px-3'} ${filled ? 'bg-ink' : 'bg-fill'} ${selected ? 'border-ink' : 'border-rule'}`}
+      className={`min-h-target min-w-target max-w-full flex-row items-center justify-center gap-1.5 rounded-dialog border py-1 active:opacity-60 ${compact === true ? 'px-1' : 'px-3'} ${filled ? 'bg-ink' : 'bg-fill'} ${selected ? 'border-ink' : 'border-rule'}`}
     >
       {glyph && <Icon name={glyph} size={16} />}
       {colour && !glyph && <Dot colour={colour} />}
       <AppText
-        face={selected ? 'title' : 'book'}
+        face={compact === 'words' ? 'label' : selected ? 'title' : 'book'}
         tone={filled ? 'page' : selected || role === 'button' ? 'ink' : 'secondary'}
         className="shrink"
       >

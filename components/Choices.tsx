@@ -22,6 +22,8 @@ interface Shared<V> extends FieldProps {
   /** A chip after the options, such as "Add". */
   extra?: ReactNode;
   compact?: boolean;
+  /** In a dialog, which has room for all. */
+  unfolded?: boolean;
 }
 
 const MOST_INLINE = 12;
@@ -55,6 +57,7 @@ function ChipField<V>({
   options,
   extra,
   compact,
+  unfolded,
   role,
   isChosen,
   onPick,
@@ -64,7 +67,7 @@ function ChipField<V>({
 }: ChipFieldProps<V>): ReactElement {
   const t = useTranslate();
   const [search, setSearch] = useState<string | null>(null);
-  const many = options.length > MOST_INLINE;
+  const many = !unfolded && options.length > MOST_INLINE;
   const found = options.filter((option) => nameKey(option.label).includes(nameKey(search ?? '')));
   const pick = (value: V): void => {
     onPick(value);

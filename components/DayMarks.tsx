@@ -6,7 +6,8 @@ import type { DayMark } from '@/src/rules/law/monthStatus';
 import { Drawing } from './base/Drawing';
 
 interface Props {
-  marks: readonly DayMark[];
+  /** Null leaves a day's place empty. */
+  marks: readonly (DayMark | null)[];
   /** How many of the days have come. Later ones are faint. */
   elapsed: number;
   /** The room per day, and the size of a mark. */
@@ -19,11 +20,13 @@ const disc = (x: number, y: number, r: number): string =>
 const square = (x: number, y: number, r: number): string => `M${x - r} ${y - r}h${2 * r}v${2 * r}h${-2 * r}z`;
 const triangle = (x: number, y: number, r: number): string => `M${x} ${y - r}l${r} ${2 * r}h${-2 * r}z`;
 const cross = (x: number, y: number, r: number): string => `M${x - r} ${y}h${2 * r}M${x} ${y - r}v${2 * r}`;
+const roof = (x: number, y: number, r: number): string => `M${x - r} ${y + r / 2}l${r} ${-r}l${r} ${r}`;
 const dash = (x: number, y: number, r: number): string => `M${x - r} ${y}h${2 * r}`;
 
 /**
  * A disc is pasture, a frame the yard, and a triangle the yard in the pasture's place. A cross is an exempt day,
- * a dash one not on the farm, a ring an unconfirmed one, and a speck none. One drawing, however many days.
+ * a dash one not on the farm, a ring an unconfirmed one, a roof "stayed in", two lines a day on paper, and a speck none.
+ * One drawing, however many days.
  */
 export function DayMarks({ marks, elapsed, pitch, size }: Props): ReactElement {
   const { pasture, yard, outline, secondary } = usePalette();
@@ -39,6 +42,8 @@ export function DayMarks({ marks, elapsed, pitch, size }: Props): ReactElement {
     if (mark === 'heavy_rain' || mark === 'dry_period') paths.triangles += triangle(x, y, y);
     if (mark === 'exempt') paths.strokes += cross(x, y, inner);
     if (mark === 'not_on_farm') paths.strokes += dash(x, y, size / 3);
+    if (mark === 'stayed_in') paths.strokes += roof(x, y, inner);
+    if (mark === 'paper') paths.strokes += dash(x, y - size / 6, size / 3) + dash(x, y + size / 6, size / 3);
     if (mark === 'unconfirmed') paths.rings += disc(x, y, inner);
   });
   const width = marks.length * pitch;

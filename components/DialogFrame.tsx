@@ -1,10 +1,11 @@
-import { useId, useLayoutEffect, type ReactElement, type ReactNode } from 'react';
+import { use, useId, useLayoutEffect, type ReactElement, type ReactNode } from 'react';
 import { Modal } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { createStore } from 'zustand/vanilla';
 
 import { SCRIM } from '@/constants/theme';
+import { InView } from '@/src/hooks/useRecords';
 
 import { AppText } from './AppText';
 import { Box } from './base/Box';
@@ -23,8 +24,12 @@ interface Props {
 /** In the order in which they opened. */
 const openDialogs = createStore<ReadonlyMap<string, Props>>(() => new Map());
 
-/** Shows its content as a dialog for as long as it is mounted. */
-export function DialogFrame(props: Props): null {
+/** Shows its content as a dialog for as long as it is mounted, but not while another screen lies over its own. */
+export function DialogFrame(props: Props): ReactElement | null {
+  return use(InView) ? <ShownDialog {...props} /> : null;
+}
+
+function ShownDialog(props: Props): null {
   const id = useId();
   useLayoutEffect(() => openDialogs.setState((open) => new Map(open).set(id, props), true), [id, props]);
   useLayoutEffect(

@@ -43,9 +43,9 @@ export function EditorScreen<Input extends FieldValues, Values>({
     await form.handleSubmit(async (values) => (id = await store({ ...values, ...changes })))();
     return id;
   }
-  const save = useAction(async () => {
+  const save = useAction(async (onSaved?: (id: string) => void) => {
     const id = await submit();
-    if (id) exit.onDone(id);
+    if (id) onSaved?.(id);
   });
   const offerToDelete = useAction(
     async () => (await remove?.(async (changes) => (await submit(changes)) !== null)) && exit.onDone(null),
@@ -57,7 +57,13 @@ export function EditorScreen<Input extends FieldValues, Values>({
         title={title}
         context={context}
         onBack={() => exit.onBack(isDirty)}
-        footer={<SaveFooter control={form.control} onSave={save} />}
+        footer={
+          <SaveFooter control={form.control} onSave={() => save(exit.onDone)}>
+            {exit.onAnother && (
+              <Button look="outline" label={t('form.saveAndAdd')} onPress={() => save(exit.onAnother)} />
+            )}
+          </SaveFooter>
+        }
       >
         {children}
         {remove && (

@@ -7,15 +7,17 @@ import { useTranslate } from '@/src/hooks/useTranslate';
 import { isCalendarDate } from '@/src/rules/calendar';
 
 import { AppText } from './AppText';
+import { Box } from './base/Box';
 import { Button } from './Button';
 import { DateField } from './DateField';
 import { DialogFrame } from './DialogFrame';
+import { ForecastLine } from './ForecastLine';
 import { ListRow } from './ListRow';
 
 function DateAnswer({ wanted, settle }: { wanted: DateWanted; settle: OpenQuestion['settle'] }): ReactElement {
   const t = useTranslate();
   const today = useToday();
-  const { label, confirm, initial, min, tooEarly } = wanted;
+  const { label, confirm, initial, min, tooEarly, commandFor } = wanted;
   const [date, setDate] = useState(initial);
   const [tried, setTried] = useState(false);
   const outOfRange = date > today ? t('problem.dateInFuture') : date < min ? tooEarly : undefined;
@@ -30,6 +32,7 @@ function DateAnswer({ wanted, settle }: { wanted: DateWanted; settle: OpenQuesti
         max={today}
         error={tried ? problem : undefined}
       />
+      {commandFor && <ForecastLine command={problem ? null : commandFor(date)} input={date} />}
       <Button label={confirm} onPress={() => (problem ? setTried(true) : settle(date))} />
     </>
   );
@@ -48,9 +51,16 @@ export function QuestionDialog(): ReactElement | null {
         </AppText>
       )}
       {date && <DateAnswer wanted={date} settle={settle} />}
-      {answers.map(({ value, label, detail, look }) =>
+      {answers.map(({ value, label, detail, outcome, look }) =>
         detail === undefined ? (
-          <Button key={value} label={label} look={look} onPress={() => settle(value)} />
+          <Box key={value} className="gap-1">
+            <Button label={label} hint={outcome} look={look} onPress={() => settle(value)} />
+            {!!outcome && (
+              <AppText size="small" tone="secondary" className="text-center">
+                {outcome}
+              </AppText>
+            )}
+          </Box>
         ) : (
           <ListRow key={value} title={label} detail={detail} onPress={() => settle(value)} />
         ),

@@ -8,6 +8,7 @@ import { AppText } from './AppText';
 import { Box } from './base/Box';
 import { KeyboardRoom } from './base/KeyboardRoom';
 import { Scroller } from './base/Scroller';
+import { Bounded } from './Bounded';
 import { IconButton } from './IconButton';
 import { ToastBar } from './ToastBar';
 
@@ -24,6 +25,8 @@ interface Props {
   flush?: boolean;
   /** For a screen without the tab bar, which otherwise keeps clear of the home bar. */
   standalone?: boolean;
+  /** Words above the footer. They scroll rather than take the screen. */
+  summary?: ReactNode;
   /** Stays in view above the keyboard. */
   footer?: ReactNode;
   children: ReactNode;
@@ -38,6 +41,7 @@ export function Screen({
   wide = false,
   flush = false,
   standalone = false,
+  summary,
   footer,
   children,
 }: Props): ReactElement {
@@ -73,7 +77,10 @@ export function Screen({
         {focused && <ToastBar />}
         {!!footer && (
           <Box className="border-t border-rule">
-            <Box className={`gap-2 pb-4 pt-2.5 ${column}`}>{footer}</Box>
+            <Box className={`gap-2 pb-4 pt-2.5 ${column}`}>
+              {!!summary && <Bounded>{summary}</Bounded>}
+              {footer}
+            </Box>
           </Box>
         )}
       </Box>

@@ -3,10 +3,8 @@ import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { LAYOUT } from '@/constants/theme';
-import { useAtRisk } from '@/src/hooks/useFigures';
-import { useToday } from '@/src/hooks/useToday';
+import { useBadgeCount } from '@/src/hooks/useFigures';
 import { useTranslate } from '@/src/hooks/useTranslate';
-import { monthsAtStake } from '@/src/rules/law/monthStatus';
 
 import { Box } from './base/Box';
 import { Tappable } from './base/Tappable';
@@ -34,7 +32,7 @@ function RiskBadge({ count }: { count: number }): ReactElement {
 export function TabBar({ state, navigation }: Pick<BottomTabBarProps, 'state' | 'navigation'>): ReactElement {
   const insets = useSafeAreaInsets();
   const t = useTranslate();
-  const atRisk = useAtRisk(monthsAtStake(useToday())).length;
+  const atRisk = useBadgeCount();
   return (
     <Box role="navigation" className="relative border-t border-rule bg-page" style={{ paddingBottom: insets.bottom }}>
       <Box role="tablist" className="w-full max-w-[1000px] flex-row self-center" style={{ height: LAYOUT.tabBar }}>

@@ -10,7 +10,7 @@ interface Props
     FieldProps,
     Pick<
       TextInputProps,
-      'inputMode' | 'multiline' | 'placeholder' | 'autoCapitalize' | 'autoCorrect' | 'onSubmitEditing'
+      'autoFocus' | 'inputMode' | 'multiline' | 'placeholder' | 'autoCapitalize' | 'autoCorrect' | 'onSubmitEditing'
     > {
   value: string;
   onChange: (value: string) => void;

@@ -60,7 +60,9 @@ function compileAhead() {
 
 async function addServiceWorker() {
   const { generateSW } = await import('workbox-build');
+  await run(`npx esbuild src/reminders/worker.ts --bundle --minify --outfile=${WEB}/reminders.js --log-level=warning`);
   await generateSW({
+    importScripts: ['/reminders.js'],
     swDest: `${WEB}/service-worker.js`,
     globDirectory: WEB,
     globPatterns: ['**/*'],

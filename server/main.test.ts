@@ -112,7 +112,7 @@ test('no name, note, code, secret or token is in its files or its output, and it
   const own = deriveKeys(readCode(code)).secret;
   const token = await api.session('join', own);
   const payloads = (await api.pull(token, 0)).records.map(({ payload }) => atob(payload));
-  expect(payloads).toHaveLength(6);
+  expect(payloads).toHaveLength(9);
   const everything = filesIn(dataDir) + output() + payloads.join();
   for (const text of ['Sonnenhof', 'Dairy cows', 'Lower meadow', 'Vet came', code, own, token])
     expect(everything).not.toContain(text);

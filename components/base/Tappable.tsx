@@ -16,7 +16,18 @@ function isSecondTap({ pageX, pageY, timestamp }: GestureResponderEvent['nativeE
 }
 
 export function Tappable(props: TappableProps): ReactElement {
-  const { role = 'button', label, summary, hint, on, repeats = false, silent = false, onPress, ...rest } = props;
+  const {
+    role = 'button',
+    label,
+    summary,
+    hint,
+    on,
+    expanded,
+    repeats = false,
+    silent = false,
+    onPress,
+    ...rest
+  } = props;
   // A screen reader's tap comes without a touch.
   const press = (event?: GestureResponderEvent): void =>
     event?.nativeEvent?.pageX !== undefined && isSecondTap(event.nativeEvent, repeats) ? undefined : onPress();
@@ -24,6 +35,7 @@ export function Tappable(props: TappableProps): ReactElement {
     <Pressable
       {...(silent ? { accessible: false } : { role, 'aria-label': label ?? summary, accessibilityHint: hint })}
       {...(role === 'tab' ? { 'aria-selected': on } : { 'aria-checked': on })}
+      aria-expanded={expanded}
       onPress={press}
       {...rest}
     />

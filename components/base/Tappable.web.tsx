@@ -39,6 +39,7 @@ export function Tappable(props: TappableProps): ReactElement {
       title={summary}
       aria-description={hint}
       {...(role === 'tab' ? { 'aria-selected': on } : { 'aria-checked': on })}
+      aria-expanded={props.expanded}
       disabled={disabled}
       data-repeats={repeats || undefined}
       {...shared}

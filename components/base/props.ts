@@ -7,6 +7,7 @@ import type { ReactNode } from 'react';
 interface PlainStyle {
   width?: number | `${number}%`;
   height?: number;
+  maxHeight?: number;
   left?: number | `${number}%`;
   paddingTop?: number;
   paddingRight?: number;
@@ -53,6 +54,8 @@ export interface TappableProps extends Shared {
   hint?: string;
   /** Checked, or for a tab selected. */
   on?: boolean;
+  /** For a button that folds something out. */
+  expanded?: boolean;
   disabled?: boolean;
   /** A stepper takes quick taps. On anything else, the second tap of a double tap does nothing. */
   repeats?: boolean;

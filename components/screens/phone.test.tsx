@@ -43,7 +43,7 @@ async function open(now, records?) {
       draft.edit('farm', FARM);
       draft.edit('premium', { id: 'premium', active: true });
     });
-    await journal.run(importBackup(farmWith(records), false));
+    await journal.run(importBackup(farmWith(records)));
   }
   renderRouter('./app');
   await screen.findAllByRole('heading', {}, PATIENCE);

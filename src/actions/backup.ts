@@ -1,6 +1,7 @@
 import { backupOf, inImportableParts, type FarmRecords } from '@/src/backup/backupFormat';
 import { checkBackup } from '@/src/backup/checkBackup';
-import { importBackup, previewImport, type ImportPreview } from '@/src/backup/mergeBackup';
+import { importBackup, previewImport, settleImport } from '@/src/backup/mergeBackup';
+import type { ImportChoices, ImportPreview } from '@/src/backup/mergeBackup';
 import { packBackup } from '@/src/backup/packBackup';
 import { BackupRefused, refuse } from '@/src/backup/refusal';
 import { refusalText } from '@/src/backup/refusalText';
@@ -10,9 +11,8 @@ import { showToast } from '@/src/feedback/toasts';
 import { currentTranslator } from '@/src/i18n/language';
 import { joinPhrases, monthList } from '@/src/i18n/phrases';
 import { preferences } from '@/src/preferences/preferences';
-import { settleRecords } from '@/src/records/commands/settle';
+import { damagedMonths, lacksRecords } from '@/src/records/completeness';
 import { journal } from '@/src/records/deviceJournal';
-import { damagedMonths } from '@/src/records/figures';
 import { rescuedSnapshot } from '@/src/records/rescue';
 import type { Snapshot } from '@/src/records/snapshot';
 import { LIMITS } from '@/src/rules/limits';
@@ -29,7 +29,7 @@ async function exportSnapshot(snapshot: Snapshot, onProgress: OnProgress): Promi
   const months = damagedMonths(snapshot);
   const lacks = joinPhrases(
     months.length > 0 && t('backup.lacks', { months: monthList(t, months) }),
-    snapshot.local.link?.behind && t('notice.behind'),
+    lacksRecords(snapshot) && t('notice.behind'),
   );
   const parts = inImportableParts(await backupOf(snapshot, settings, t('herd.recoveredName'), journal.platform.now()));
   for (const [index, part] of parts.entries()) {
@@ -81,13 +81,8 @@ export async function pickBackup(onProgress: OnProgress): Promise<CheckedBackup 
   }
 }
 
-export interface ImportChoices {
-  bringBack: boolean;
-  keepRegion: boolean;
-}
-
-export async function takeBackup(records: FarmRecords, { bringBack, keepRegion }: ImportChoices): Promise<void> {
-  const count = await journal.run(importBackup(records, bringBack, keepRegion));
-  await journal.run(settleRecords);
+export async function takeBackup(records: FarmRecords, choices: ImportChoices): Promise<void> {
+  const count = await journal.run(importBackup(records, choices));
+  await journal.run(settleImport);
   showToast(currentTranslator()('backup.imported', { count }));
 }

@@ -1,19 +1,18 @@
 import { ask } from '@/src/feedback/questions';
 import { currentTranslator } from '@/src/i18n/language';
+import { saveDays } from '@/src/records/commands/day';
 import { deleteEntry } from '@/src/records/commands/entries';
-import type { Command } from '@/src/records/journal';
 import type { ShownLocation } from '@/src/records/roster';
 import { contradicts } from '@/src/rules/herd/outings';
-import type { Entry, Kind } from '@/src/rules/records';
+import type { Cell, Entry, Kind } from '@/src/rules/records';
 
 import { change } from './change';
 
-/** For a command that gives how many entries it wrote. */
-export const saveEntries = (command: Command<number>): Promise<boolean> =>
-  change(command, (count) => currentTranslator()('entry.saved', { count }));
-
 export const removeEntry = (entry: Entry): Promise<boolean> =>
-  change(deleteEntry(entry), () => currentTranslator()('entry.deleted'));
+  change(deleteEntry(entry), { ifSingle: currentTranslator()('entry.deleted') });
+
+export const noteStayedIn = (cells: readonly Cell[]): Promise<boolean> =>
+  change(saveDays({ days: cells.map((cell) => ({ ...cell, says: 'stayed_in' })) }));
 
 /** Pasture in a yard would count, so it is asked about. */
 export async function agreesToKind(location: ShownLocation | undefined, kind: Kind): Promise<boolean> {

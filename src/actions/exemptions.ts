@@ -6,7 +6,8 @@ import { byId } from '@/src/records/roster';
 import type { TrackedExemption } from '@/src/rules/herd/tracking';
 import { lawfulDaysExceeded } from '@/src/rules/law/exemptions';
 
-import { change, currentRoster } from './change';
+import { change } from './change';
+import { currentRoster } from './current';
 
 async function agreesToLength(all: readonly ExemptionFacts[]): Promise<boolean> {
   const categories = byId(currentRoster().categories);
@@ -26,10 +27,10 @@ async function agreesToLength(all: readonly ExemptionFacts[]): Promise<boolean> 
 /** True if it was saved. */
 export async function saveExemptions(all: readonly ExemptionFacts[], edited?: TrackedExemption): Promise<boolean> {
   if (!(await agreesToLength(all))) return false;
-  return change(edited ? changeExemption(edited, all[0]) : addExemptions(all), (count) =>
-    currentTranslator()('exemption.saved', { count }),
-  );
+  return change(edited ? changeExemption(edited, all[0]) : addExemptions(all), {
+    lead: ({ exemptions }) => currentTranslator()('exemption.saved', { count: exemptions }),
+  });
 }
 
 export const removeExemption = (exemption: TrackedExemption): Promise<boolean> =>
-  change(deleteExemption(exemption), () => currentTranslator()('exemption.deleted'));
+  change(deleteExemption(exemption), { lead: () => currentTranslator()('exemption.deleted') });

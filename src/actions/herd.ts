@@ -5,6 +5,7 @@ import { addCategory, archiveCategory, changeCategory, deleteCategory } from '@/
 import { addLocation, changeLocation, deleteLocation } from '@/src/records/commands/locations';
 import { membersOf } from '@/src/records/commands/members';
 import { journal } from '@/src/records/deviceJournal';
+import type { Command } from '@/src/records/journal';
 import type { ShownCategory, ShownLocation } from '@/src/records/roster';
 import { lastEntryOf, usageOf } from '@/src/records/usage';
 import { shortDate, type CalendarDate } from '@/src/rules/calendar';
@@ -12,21 +13,27 @@ import type { CategoryValues, LocationValues } from '@/src/rules/forms/forms';
 import { earliestDate } from '@/src/rules/limits';
 import { readToday } from '@/src/shell/clock';
 
-import { attempt } from './change';
+import { announce, attempt, change } from './change';
 
-/** Each gives the id, or null if nothing was saved. */
+/** Gives the id, or null if nothing was saved. A form that has changed entries too says so, with Undo. */
+async function storeRecord(command: Command<string>): Promise<string | null> {
+  const saved = await attempt(command);
+  if (saved && saved.effect.changed.length + saved.effect.removed.length > 0) announce(saved);
+  return saved && saved.result;
+}
+
 export const storeCategory = (values: CategoryValues, existing?: ShownCategory): Promise<string | null> =>
-  attempt(existing ? changeCategory(existing, values) : addCategory(values));
+  storeRecord(existing ? changeCategory(existing, values) : addCategory(values));
 
 export const storeLocation = (values: LocationValues, existing?: ShownLocation): Promise<string | null> =>
-  attempt(existing ? changeLocation(existing, values) : addLocation(values));
+  storeRecord(existing ? changeLocation(existing, values) : addLocation(values));
 
 /** The animals' last day, or the day they came back. */
 function askForMove(category: ShownCategory, archived: boolean): Promise<CalendarDate | null> {
   const t = currentTranslator();
   const today = readToday();
   const move = archived ? 'archive' : 'restore';
-  const lastEntry = lastEntryOf(usageOf(journal.snapshot), category.id);
+  const lastEntry = lastEntryOf(usageOf(journal.snapshot), category);
   return ask({
     title: t(`move.${move}Title`, { name: category.label }),
     message: joinPhrases(t(`move.${move}About`), lastEntry && t('move.lastEntry', { date: shortDate(lastEntry) })),
@@ -42,7 +49,10 @@ function askForMove(category: ShownCategory, archived: boolean): Promise<Calenda
 
 export async function offerToArchiveCategory(category: ShownCategory, archived: boolean): Promise<void> {
   const day = await askForMove(category, archived);
-  if (day) await journal.run(archiveCategory(category, archived, day));
+  if (day)
+    await change(archiveCategory(category, archived, day), {
+      lead: () => `${category.label}: ${currentTranslator()(archived ? 'status.archived' : 'herd.active')}`,
+    });
 }
 
 function archiveOffer({ archived }: { archived: boolean }): Answer<'archive'>[] {

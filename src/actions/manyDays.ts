@@ -1,31 +1,35 @@
 import { ask } from '@/src/feedback/questions';
+import { forecastText } from '@/src/i18n/effects';
 import { currentTranslator } from '@/src/i18n/language';
 import { labelList, spanText } from '@/src/i18n/phrases';
-import { deleteEntries, mendEntries } from '@/src/records/commands/manyEntries';
-import { earlier, later } from '@/src/rules/calendar';
-import type { Mend } from '@/src/rules/forms/mending';
-import type { Entry } from '@/src/rules/records';
+import { deleteEntries } from '@/src/records/commands/manyEntries';
+import { journal } from '@/src/records/deviceJournal';
+import { forecastOf } from '@/src/records/saving';
+import { spanOf } from '@/src/rules/calendar';
+import type { Cell, Entry } from '@/src/rules/records';
 
-import { change, currentRoster } from './change';
+import { change } from './change';
+import { currentRoster } from './current';
 
 /** "Dairy cows, Heifers · 01.07.2027 – 07.07.2027" */
-export function extentText(cells: readonly { categoryId: string; date: string }[]): string {
+export function extentText(cells: readonly Cell[]): string {
   const ids = new Set(cells.map(({ categoryId }) => categoryId));
-  const dates = cells.map(({ date }) => date);
-  const span = { first: dates.reduce(earlier), last: dates.reduce(later) };
-  return `${labelList(currentRoster().categories.filter(({ id }) => ids.has(id)))} · ${spanText(currentTranslator(), span)}`;
+
+  return `${labelList(currentRoster().categories.filter(({ id }) => ids.has(id)))} · ${spanText(currentTranslator(), spanOf(cells))}`;
 }
 
 /** True if they were deleted. */
-export async function offerToDeleteEntries(seen: readonly Entry[]): Promise<boolean> {
+export async function offerToDeleteEntries(seen: readonly Entry[], stayedIn: readonly Cell[]): Promise<boolean> {
   const t = currentTranslator();
-  const agreed = await ask({
-    title: t('select.deleteTitle', { count: seen.length }),
-    message: extentText(seen),
-    answers: [{ value: 'delete', label: t('common.delete'), look: 'danger' }],
-  });
-  return agreed !== null && change(deleteEntries(seen), (count) => t('select.deleted', { count }));
+  const command = deleteEntries(seen, stayedIn);
+  const forecast = await forecastOf(journal, command);
+  // A question of its own gives the count too.
+  const agreed =
+    forecast.asks ||
+    (await ask({
+      title: seen.length > 0 ? t('select.deleteTitle', { count: forecast.removed.length }) : t('timeline.reopen'),
+      message: extentText([...seen, ...stayedIn]),
+      answers: [{ value: 'delete', label: t('common.delete'), look: 'danger', outcome: forecastText(t, forecast) }],
+    }));
+  return !!agreed && change(command);
 }
-
-export const saveMend = (seen: readonly Entry[], mend: Mend): Promise<boolean> =>
-  change(mendEntries(seen, mend), (count) => currentTranslator()('select.changed', { count }));

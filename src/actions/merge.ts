@@ -8,7 +8,8 @@ import type { Roster, ShownCategory, ShownLocation } from '@/src/records/roster'
 import { usageOf } from '@/src/records/usage';
 import { sameName } from '@/src/rules/herd/names';
 
-import { attempt, currentRoster } from './change';
+import { attempt } from './change';
+import { currentRoster } from './current';
 
 type Mergeable = ShownCategory | ShownLocation;
 
@@ -34,7 +35,7 @@ export async function offerToMerge(record: Mergeable): Promise<boolean> {
       value: id,
       label,
       detail: joinFacts(
-        t('select.entries', { count: (list === 'category' ? byCategory.get(id)?.entries : byLocation.get(id)) ?? 0 }),
+        t('select.entries', { count: (list === 'category' ? byCategory : byLocation).get(id) ?? 0 }),
         archived && t('status.archived'),
       ),
     })),

@@ -1,24 +1,25 @@
 import { router } from 'expo-router';
 
+import { reportFailedWrite } from '@/src/feedback/failures';
 import { ask } from '@/src/feedback/questions';
 import { currentTranslator } from '@/src/i18n/language';
 import { exemptionDays, joinFacts, timesText } from '@/src/i18n/phrases';
+import { isStayedIn } from '@/src/records/commands/entryRecords';
+import { deleteEntries } from '@/src/records/commands/manyEntries';
 import { journal } from '@/src/records/deviceJournal';
-import { entriesOfCategory } from '@/src/records/figures';
+import { entriesOfCell } from '@/src/records/figures';
 import { byId, type ShownCategory } from '@/src/records/roster';
-import { monthOf, shortDate, type CalendarDate } from '@/src/rules/calendar';
-import { byDateAndTime } from '@/src/rules/herd/outings';
-import { covers, isAbsence } from '@/src/rules/law/exemptions';
+import { shortDate, type CalendarDate } from '@/src/rules/calendar';
+import { covers } from '@/src/rules/law/exemptions';
 import type { Entry } from '@/src/rules/records';
 import { readToday } from '@/src/shell/clock';
 
-import { currentRoster } from './change';
+import { change } from './change';
+import { currentRoster } from './current';
 import { timelineView } from './timeline';
 
 export const entriesOn = (categoryId: string, date: CalendarDate): Entry[] =>
-  entriesOfCategory(journal.snapshot, categoryId, monthOf(date))
-    .filter((entry) => entry.date === date)
-    .sort(byDateAndTime);
+  entriesOfCell(journal.snapshot, { categoryId, date });
 
 export const openExemption = (id: string): void => router.push({ pathname: '/timeline/exemption', params: { id } });
 
@@ -35,8 +36,10 @@ export function openEntry(category: string, date: CalendarDate, id?: string): vo
 export async function openDay(category: ShownCategory, date: CalendarDate): Promise<void> {
   const t = currentTranslator();
   const entries = entriesOn(category.id, date);
-  const exemptions = category.exemptions.filter((one) => covers(one, date) && !(isAbsence(one) && entries.length > 0));
-  if (exemptions.length === 0 && entries.length <= 1) return openEntry(category.id, date, entries[0]?.id);
+  const exemptions = category.exemptions.filter((one) => covers(one, date));
+  const cell = { categoryId: category.id, date };
+  const stayedIn = entries.length === 0 && isStayedIn(journal.snapshot, cell);
+  if (exemptions.length === 0 && !stayedIn && entries.length <= 1) return openEntry(category.id, date, entries[0]?.id);
 
   const locations = byId(currentRoster().locations);
   const choices = [
@@ -50,6 +53,15 @@ export async function openDay(category: ShownCategory, date: CalendarDate): Prom
       detail: exemptionDays(t, exemption),
       open: () => openExemption(exemption.id),
     })),
+    ...(stayedIn
+      ? [
+          {
+            label: t('timeline.reopen'),
+            detail: t('timeline.reopenAbout'),
+            open: () => void change(deleteEntries([], [cell])).catch(reportFailedWrite),
+          },
+        ]
+      : []),
     ...(date <= readToday() ? [{ label: t('timeline.addEntry'), open: () => openEntry(category.id, date) }] : []),
   ];
   const answers = choices.map(({ open: _open, ...answer }, index) => ({ ...answer, value: String(index) }));

@@ -3,18 +3,19 @@ import { ask } from '@/src/feedback/questions';
 import { currentTranslator } from '@/src/i18n/language';
 import { labelList } from '@/src/i18n/phrases';
 import { journal } from '@/src/records/deviceJournal';
+import type { ShownCategory } from '@/src/records/roster';
 import { reportOn } from '@/src/reports/report';
 import { reportHtml } from '@/src/reports/reportHtml';
+import type { WaitingStay } from '@/src/rules/herd/stays';
 import { monthsOfPeriod, type Period } from '@/src/rules/law/periods';
-import type { Stay } from '@/src/rules/records';
 import { readToday } from '@/src/shell/clock';
 import { files } from '@/src/shell/files';
 import { safeFileName } from '@/src/shell/filesApi';
 
-import { currentRoster } from './change';
+import { currentRoster } from './current';
 import { confirmThroughToday } from './stays';
 
-type Waiting = readonly { category: { label: string }; stay: Stay; days: readonly string[] }[];
+type Waiting = readonly WaitingStay<ShownCategory>[];
 
 export const waitingText = (waiting: Waiting): string =>
   currentTranslator()('report.unconfirmed', {
@@ -32,7 +33,7 @@ async function settleStays(waiting: Waiting): Promise<boolean> {
       { value: 'print', label: t('report.withoutStays'), look: 'outline' },
     ],
   });
-  return answer === 'confirm' ? confirmThroughToday(waiting.map(({ stay }) => stay)) : answer !== null;
+  return answer === 'confirm' ? confirmThroughToday(waiting) : answer !== null;
 }
 
 export async function printReport(period: Period, categoryIds: readonly string[], waiting: Waiting): Promise<void> {

@@ -1,8 +1,9 @@
 import { router } from 'expo-router';
 import { createStore } from 'zustand/vanilla';
 
-import type { Month } from '@/src/rules/calendar';
-import type { Selection } from '@/src/rules/forms/selection';
+import { monthOf, type Month } from '@/src/rules/calendar';
+import { narrowedTo, type Selection } from '@/src/rules/forms/selection';
+import { shownDay } from '@/src/shell/clock';
 
 export interface TimelineView {
   /** Null follows today. */
@@ -27,6 +28,20 @@ export const select = (selection: Selection | null): void => timelineView.setSta
 export const stopSelecting = (): void => timelineView.setState({ selection: null, picking: 'range' });
 
 export const resetTimeline = (): void => timelineView.setState(timelineView.getInitialState(), true);
+
+export const showMonth = (month: Month): void => timelineView.setState({ month });
+
+// A Timeline that was left on some month shows the new one once that has begun.
+shownDay.subscribe((today, before) => {
+  if (monthOf(today) !== monthOf(before)) timelineView.setState({ month: null });
+});
+
+/** What the filter hides is no longer selected. */
+export const filterTo = (categoryId: string | null): void =>
+  timelineView.setState(({ selection }) => ({
+    categoryId,
+    selection: selection && categoryId ? narrowedTo(selection, categoryId) : selection,
+  }));
 
 export function openTimeline(month: Month, categoryId: string | null): void {
   timelineView.setState({ month, categoryId, selection: null });

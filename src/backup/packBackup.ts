@@ -1,11 +1,11 @@
 import JSZip from 'jszip';
 
 import type { Translate } from '@/src/i18n/translate';
-import { LIST_TABLES, TABLES } from '@/src/records/format/tables';
-import type { ListTable, Records } from '@/src/rules/records';
+import { TABLES } from '@/src/records/format/tables';
+import type { Wholes } from '@/src/records/format/wholes';
 import { inSlices, piecesOf } from '@/src/tasks/inSlices';
 
-import { BACKUP_NAME, type Backup } from './backupFormat';
+import { BACKUP_NAME, BACKUP_TABLES, type Backup, type BackupTable } from './backupFormat';
 import { csvLines, sheetsOf, type Sheet } from './spreadsheets';
 import { drain, joined } from './zipStream';
 
@@ -29,10 +29,10 @@ export async function packBackup(
 ): Promise<Uint8Array> {
   const zip = new JSZip().file(BACKUP_NAME, await jsonOf(backup));
   const sheets = sheetsOf(t, backup);
-  for (const table of LIST_TABLES) {
-    const { headings, cellsOf } = sheets[table] as Sheet<Records[ListTable]>;
+  for (const table of BACKUP_TABLES) {
+    const { headings, cellsOf } = sheets[table] as Sheet<Wholes[BackupTable]>;
     const { list } = TABLES[table];
-    const pieces = piecesOf<Records[ListTable][]>(backup[list], ROWS_PER_PIECE);
+    const pieces = piecesOf<Wholes[BackupTable][]>(backup[list], ROWS_PER_PIECE);
     const onPause = (done: number): void => onProgress((done / pieces.length) * SHARE_OF_TABLES);
     const lines = await inSlices(pieces, (some) => bytesOf(csvLines(some.map(cellsOf))), { onPause, step: 1 });
     zip.file(`${list}.csv`, joined([bytesOf(`\uFEFF${csvLines([headings])}`), ...lines]));

@@ -1,6 +1,8 @@
 import type { ListName } from '@/src/records/format/tables';
 
-export type RecordList = 'farm' | ListName;
+import type { BackupTable } from './backupFormat';
+
+export type RecordList = 'farm' | ListName<BackupTable>;
 
 export type RefusalCause =
   | { cause: 'tooLarge' | 'tooMany' | 'damaged' | 'foreign' | 'spreadsheet' | 'encoding' | 'several' }

@@ -2,10 +2,10 @@ import Papa from 'papaparse';
 
 import { schemeText } from '@/src/i18n/phrases';
 import type { Translate } from '@/src/i18n/translate';
+import type { Wholes } from '@/src/records/format/wholes';
 import { byId } from '@/src/records/roster';
-import type { ListTable, Records } from '@/src/rules/records';
 
-import type { FarmRecords } from './backupFormat';
+import type { BackupTable, FarmRecords } from './backupFormat';
 
 // Papa's own pattern misses a formula that has a second line.
 const FORMULA = /^[=+\-@\t\r]/;
@@ -25,7 +25,7 @@ export const csvLines = (rows: Cell[][]): string =>
 export function sheetsOf(
   t: Translate,
   { categories, locations }: FarmRecords,
-): { [T in ListTable]: Sheet<Records[T]> } {
+): { [T in BackupTable]: Sheet<Wholes[T]> } {
   const [categoryOf, locationOf] = [byId(categories), byId(locations)];
   const yesOrNo = (value: boolean | undefined): string => t(value ? 'sheet.yes' : 'sheet.no');
   const identity = [t('sheet.id'), t('sheet.created'), t('sheet.changed')];
@@ -70,13 +70,14 @@ export function sheetsOf(
         ...[t('form.name'), t('category.species'), t('category.headCount'), t('category.counts')],
         ...[t('category.minimum'), t('category.tethered'), t('category.colour'), t('status.archived')],
         ...identity,
+        t('sheet.paperBefore'),
       ],
       cellsOf: ({ name, species, headCount, countsTowardMinimum, minimums, tethered, colour, archived, ...rest }) => [
         ...[name, t(`species.${species}`), headCount, yesOrNo(countsTowardMinimum)],
         Object.entries(minimums)
           .map(([year, scheme]) => `${year}: ${schemeText(t, scheme, species)}`)
           .join(', '),
-        ...[yesOrNo(tethered), colour, yesOrNo(archived), rest.id, rest.createdAt, rest.updatedAt],
+        ...[yesOrNo(tethered), colour, yesOrNo(archived), rest.id, rest.createdAt, rest.updatedAt, rest.paperBefore],
       ],
     },
     location: {
@@ -94,6 +95,16 @@ export function sheetsOf(
       cellsOf: ({ categoryId, reason, first, last, note, id, createdAt, updatedAt }) => [
         ...[categoryOf.get(categoryId)?.name, t(`ground.${reason}`), first, last, note],
         ...[id, createdAt, updatedAt],
+      ],
+    },
+    stayedIn: {
+      headings: [t('entry.date'), t('entry.category'), ...identity],
+      cellsOf: ({ date, categoryId, id, createdAt, updatedAt }) => [
+        date,
+        categoryOf.get(categoryId)?.name,
+        id,
+        createdAt,
+        updatedAt,
       ],
     },
     stay: {

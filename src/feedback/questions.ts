@@ -1,11 +1,14 @@
 import { createStore } from 'zustand/vanilla';
 
+import type { Command } from '@/src/records/journal';
 import type { CalendarDate } from '@/src/rules/calendar';
 
 export interface Answer<A extends string = string> {
   value: A;
   label: string;
   detail?: string;
+  /** What this answer would do. */
+  outcome?: string;
   look?: 'primary' | 'outline' | 'danger';
 }
 
@@ -17,6 +20,8 @@ export interface DateWanted {
   min: CalendarDate;
   /** What to say of a date before `min`. */
   tooEarly: string;
+  /** What confirming would save, so that it can be said first. */
+  commandFor?: (date: CalendarDate) => Command<unknown>;
 }
 
 export interface Question<A extends string = string> {

@@ -12,10 +12,15 @@ export interface EditorExit {
   onBack: (unsaved: boolean) => void;
   /** With the record's id, if one was saved. */
   onDone: (id: string | null) => void;
+  /** In the place of that, if the form offers to add another. */
+  onAnother?: (id: string) => void;
 }
 
 /** Asks before a screen with unsaved input is closed. */
-export function useScreenExit(): Required<EditorExit> & { unsaved: boolean; isUnsaved: () => boolean } {
+export function useScreenExit(): Required<Omit<EditorExit, 'onAnother'>> & {
+  unsaved: boolean;
+  isUnsaved: () => boolean;
+} {
   const navigation = useNavigation();
   // The browser's Back can come before React has drawn the last key, so the guard cannot wait for state.
   const atThisMoment = useRef(false);
@@ -62,6 +67,9 @@ export function inlineExit(onDone: EditorExit['onDone']): EditorExit {
   };
 }
 
+export const hasInput = <Input extends FieldValues, Values>(form: UseFormReturn<Input, unknown, Values>): boolean =>
+  JSON.stringify(form.getValues()) !== JSON.stringify(form.formState.defaultValues);
+
 /** Tells the exit of each change at once. With `covered`, another form stands in this one's place. */
 export function useUnsavedReport<Input extends FieldValues, Values>(
   form: UseFormReturn<Input, unknown, Values>,
@@ -69,8 +77,7 @@ export function useUnsavedReport<Input extends FieldValues, Values>(
   covered = false,
 ): void {
   useEffect(() => {
-    const report = (): void =>
-      onUnsaved?.(covered || JSON.stringify(form.getValues()) !== JSON.stringify(form.formState.defaultValues));
+    const report = (): void => onUnsaved?.(covered || hasInput(form));
     report();
     return form.subscribe({ formState: { values: true }, callback: report });
   }, [form, onUnsaved, covered]);

@@ -27,7 +27,11 @@ const predicted = weakMapMemoize(
 /** While the Dashboard shows, the row keeps its order: the next tap must find what the eye chose. */
 function useSteadyOrder(today: CalendarDate, roster: Roster, predictNow: () => Trip[]): Trip[] {
   const focused = useInFront();
-  const offered = [today, ...[...roster.categories, ...roster.locations].map((one) => one.id + one.updatedAt)].join();
+  const offered = [
+    today,
+    ...[...roster.categories, ...roster.locations].map((one) => one.id + one.updatedAt + one.archived),
+    ...roster.categories.flatMap(({ stays }) => stays).map(({ id, last }) => id + last),
+  ].join();
   const [held, hold] = useState<{ offered: string; trips: Trip[] } | null>(null);
   if (focused && held?.offered === offered) return held.trips;
   const trips = predictNow();
@@ -55,12 +59,17 @@ export function useQuickActions(): { offers: Offer[]; log: (trip: Trip) => Promi
   return {
     offers: trips.map((trip) => ({
       ...trip,
-      counts: countsOn(region, trip.category, trip.kind, today),
+      counts: countsOn(
+        region,
+        roster.categories.find(({ id }) => id === trip.categoryId) ?? trip.category,
+        trip.kind,
+        today,
+      ),
       loggedToday: todays.includes(tripKey(trip)),
     })),
     log: (trip) =>
-      change(logOutings([quickOuting(trip, readToday())]), () =>
-        t('quick.logged', { category: trip.category.label, location: trip.location.label }),
-      ),
+      change(logOutings([quickOuting(trip, readToday())]), {
+        ifSingle: t('quick.logged', { category: trip.category.label, location: trip.location.label }),
+      }),
   };
 }

@@ -2,13 +2,16 @@ import { createContext, use, useEffect, useSyncExternalStore } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
 import { journal } from '@/src/records/deviceJournal';
+import { farmOf } from '@/src/records/facts';
 import { rosterOf, type Roster } from '@/src/records/roster';
+import { farmViewOf, type FarmView } from '@/src/records/situation';
 import { hasPremium, holdsMonths, liveEntriesOf, type Snapshot } from '@/src/records/snapshot';
 import { usageOf, type Usage } from '@/src/records/usage';
 import type { Month } from '@/src/rules/calendar';
 import type { Entry, Farm } from '@/src/rules/records';
 import { halt } from '@/src/shell/start';
 
+import { useToday } from './useToday';
 import { useTranslate } from './useTranslate';
 
 /** False around a screen that lies behind another. It then follows no save, and catches up when it shows again. */
@@ -26,7 +29,7 @@ type FarmFacts = Pick<Farm, 'name' | 'region' | 'number'>;
 const NO_FARM: FarmFacts = { name: '', region: 'valley' };
 
 export function useFarm(): FarmFacts {
-  return useSnapshot(({ head }) => head.farm) ?? NO_FARM;
+  return useSnapshot(({ head }) => farmOf(head)) ?? NO_FARM;
 }
 
 export function usePremium(): boolean {
@@ -39,7 +42,21 @@ export function useUsage(): Usage {
 
 export function useRoster(): Roster {
   const unnamed = useTranslate()('herd.recoveredName');
-  return useSnapshot((snapshot) => rosterOf(snapshot, unnamed));
+  const today = useToday();
+  return useSnapshot((snapshot) => rosterOf(snapshot, unnamed, today));
+}
+
+/** Something that the planning rules make of the farm. The component is drawn again only when that changes. */
+export function useFarmView<T>(select: (farm: FarmView) => T): T {
+  const unnamed = useTranslate()('herd.recoveredName');
+  const today = useToday();
+  return useSnapshot((snapshot) => select(farmViewOf(snapshot, unnamed, today)));
+}
+
+/** The farm once the months that a rule needs have been read, or null until then. */
+export function useFarmWith(monthsNeeded: (farm: FarmView) => Month[]): FarmView | null {
+  const farm = useFarmView((whole) => whole);
+  return useMonthsRead(monthsNeeded(farm)) ? farm : null;
 }
 
 /** Has these months read, and gives whether they are. */

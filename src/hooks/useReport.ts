@@ -1,14 +1,16 @@
 import { useState } from 'react';
 
 import { printReport } from '@/src/actions/print';
-import { entriesOfCategory } from '@/src/records/figures';
+import { figuresIn, herdOf } from '@/src/records/figures';
+import type { ShownCategory } from '@/src/records/roster';
 import { reportOn, type Report } from '@/src/reports/report';
 import { monthOf } from '@/src/rules/calendar';
+import { waitingStays, type WaitingStay } from '@/src/rules/herd/stays';
+import type { MonthStatus } from '@/src/rules/law/monthStatus';
 import { latestPeriod, monthsOfPeriod, type Period } from '@/src/rules/law/periods';
 
 import { useAction } from './useAction';
 import { useRoster, useSnapshotWith } from './useRecords';
-import { useWaitingStays, type WaitingStay } from './useStays';
 import { useToday } from './useToday';
 import { useTranslate } from './useTranslate';
 
@@ -20,9 +22,11 @@ interface ReportState {
   /** Null while the period is being read. */
   report: Report | null;
   /** The stays that have unconfirmed days in the report. */
-  waiting: WaitingStay[];
+  waiting: WaitingStay<ShownCategory>[];
   print: () => void;
 }
+
+const NOT_THERE: MonthStatus['status'][] = ['not_on_farm', 'not_recorded', 'future'];
 
 export function useReport(): ReportState {
   const t = useTranslate();
@@ -34,14 +38,13 @@ export function useReport(): ReportState {
   const snapshot = useSnapshotWith(months);
 
   // The sheep sold in October are still inspected in February.
-  const hadOutings = (id: string): boolean =>
-    !!snapshot && months.some((month) => entriesOfCategory(snapshot, id, month).length > 0);
-  const categoryIds =
-    chosen ?? categories.filter(({ id, archived }) => !archived || hadOutings(id)).map(({ id }) => id);
+  const wasOnFarm = (category: ShownCategory): boolean =>
+    !!snapshot && months.some((month) => !NOT_THERE.includes(figuresIn(snapshot, category, month, today).status));
+  const categoryIds = chosen ?? categories.filter((one) => !one.archived || wasOnFarm(one)).map(({ id }) => id);
   const reported = categories.filter(({ id }) => categoryIds.includes(id));
-  const waiting = (useWaitingStays(today) ?? []).filter(
-    ({ category, days }) => categoryIds.includes(category.id) && days.some((day) => months.includes(monthOf(day))),
-  );
+  const waiting = reported
+    .flatMap((category) => (snapshot ? waitingStays(herdOf(snapshot, category), today) : []))
+    .filter(({ days }) => days.some((day) => months.includes(monthOf(day))));
 
   return {
     period,

@@ -3,7 +3,7 @@ import { useEffect, useRef, useState } from 'react';
 import { useStore } from 'zustand';
 
 import { countPending, runSync, syncState } from '@/src/actions/sync';
-import { damagedMonths } from '@/src/records/figures';
+import { damagedMonths } from '@/src/records/completeness';
 import { queries } from '@/src/shell/queries';
 import { vault } from '@/src/sync/accountStore';
 import { problemOf } from '@/src/sync/syncApi';

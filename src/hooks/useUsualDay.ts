@@ -1,50 +1,43 @@
 import { weakMapMemoize } from 'reselect';
 
-import { saveEntries } from '@/src/actions/entries';
-import { logDay } from '@/src/records/commands/day';
-import type { Roster, ShownCategory } from '@/src/records/roster';
-import type { CalendarDate } from '@/src/rules/calendar';
-import { reasonOn } from '@/src/rules/herd/outings';
-import { dayRows, outingsOf, repeatOf, type Repeat } from '@/src/rules/planning/dayPlan';
-import { recentMonths } from '@/src/rules/planning/predictions';
-import type { Entry, Region } from '@/src/rules/records';
+import { change } from '@/src/actions/change';
+import { saveDays } from '@/src/records/commands/day';
+import type { ShownCategory } from '@/src/records/roster';
+import { dashboardMonths, type FarmView } from '@/src/records/situation';
+import { waitingStays, type WaitingStay } from '@/src/rules/herd/stays';
+import { dayRows, repeatOf, type Repeat } from '@/src/rules/planning/dayPlan';
 import { readToday } from '@/src/shell/clock';
 
-import { useEntries, useFarm, useRoster } from './useRecords';
-import { useWaitingStays, type WaitingStay } from './useStays';
-import { useToday } from './useToday';
+import { useFarmView, useMonthsRead } from './useRecords';
 
 export interface UsualDay {
-  repeat: Repeat<ShownCategory> | null;
-  stays: WaitingStay[];
-  /** Something is logged today, and the main button has nothing left to offer. */
+  repeat: Repeat<ShownCategory>;
+  stays: WaitingStay<ShownCategory>[];
+  /** Today has an answer, the main button has nothing left to offer, and no category is in doubt. */
   done: boolean;
-  /** Logs what `repeat` and `stays` name, for the day of the tap. */
-  log: () => Promise<unknown>;
 }
 
-const rowsOn = weakMapMemoize((region: Region, roster: Roster, entries: readonly Entry[], date: CalendarDate) =>
-  dayRows({ region, ...roster, entries, date }),
-);
+export const usualDayOf = weakMapMemoize((farm: FarmView): UsualDay => {
+  const rows = dayRows(farm, farm.today);
+  const repeat = repeatOf(rows, farm.today);
+  const stays = farm.herds.flatMap((herd) => waitingStays(herd, farm.today));
+  const answered = rows.some(({ state }) => state === 'logged' || state === 'stayed_in');
+  return { repeat, stays, done: answered && repeat.rows.length + repeat.inDoubt.length + stays.length === 0 };
+});
 
-export function useUsualDay(): UsualDay {
-  const today = useToday();
-  const { region } = useFarm();
-  const roster = useRoster();
-  const entries = useEntries(recentMonths(today)) ?? [];
-  const stays = useWaitingStays(today) ?? [];
-  const rows = rowsOn(region, roster, entries, today);
-  const repeat = repeatOf(rows, today);
+/** `log` saves what `repeat` and `stays` name. */
+export function useUsualDay(): UsualDay & { log: () => Promise<unknown> } {
+  const farm = useFarmView((whole) => whole);
+  useMonthsRead(dashboardMonths(farm));
+  const day = usualDayOf(farm);
   return {
-    repeat,
-    stays,
-    done: !repeat && stays.length === 0 && rows.some(({ state }) => state === 'logged'),
-    log() {
+    ...day,
+    async log() {
       const date = readToday();
-      const outings = (repeat?.rows ?? []).flatMap(({ category, legs }) =>
-        outingsOf(category.id, legs, date).map((outing) => ({ ...outing, reason: reasonOn(region, category, outing) })),
-      );
-      return saveEntries(logDay({ date, outings, stays: stays.map(({ stay }) => stay), left: [] }));
+      // The day has turned since the button was drawn, and what is safe to repeat may have too.
+      if (date !== farm.today) return;
+      const days = day.repeat.rows.map(({ category, legs }) => ({ categoryId: category.id, date, says: legs }));
+      await change(saveDays({ days, confirm: { stayIds: day.stays.map(({ stay }) => stay.id), through: date } }));
     },
   };
 }

@@ -1,9 +1,9 @@
 import { monthOf, shortDate, type CalendarDate, type Month } from '@/src/rules/calendar';
-import type { SpanPlan } from '@/src/rules/herd/outings';
 import type { TrackedExemption } from '@/src/rules/herd/tracking';
 import { owesEveryDay, seasonOf } from '@/src/rules/law/minimums';
 import { hasMinimum, type DayMark, type MonthStatus } from '@/src/rules/law/monthStatus';
 import { monthsOfPeriod, periodYears, type Period } from '@/src/rules/law/periods';
+import type { SeasonTotal, TetherWarning } from '@/src/rules/law/tether';
 import { REASONS } from '@/src/rules/records';
 import type { Category, Entry, OpenSpan, Region, Scheme, Species } from '@/src/rules/records';
 
@@ -59,8 +59,12 @@ export const riskText = (
   today: CalendarDate,
 ): string => t(month < monthOf(today) ? 'notice.lastMonthAtRisk' : 'notice.atRisk', { names: labelList(categories) });
 
-export const tetherText = (t: Translate, name: string, deadline: CalendarDate, today: CalendarDate): string =>
-  t(deadline < today ? 'notice.tetheredLate' : 'notice.tethered', { name, date: shortDate(deadline) });
+export const tetherText = (t: Translate, name: string, { deadline, state }: TetherWarning): string =>
+  t(`notice.tethered.${state}`, { name, date: shortDate(deadline) });
+
+/** "12 of 30 days this winter" */
+export const seasonTotalText = (t: Translate, { season, ...days }: SeasonTotal): string =>
+  t(`card.total.${season}`, days);
 
 export function markText(t: Translate, mark: DayMark): string {
   if (mark === 'heavy_rain' || mark === 'dry_period') return `${t('kind.exercise_yard')}, ${t(`reason.${mark}`)}`;
@@ -82,14 +86,6 @@ export function spanText(t: Translate, { first, last }: OpenSpan): string {
 export const exemptionDays = (t: Translate, exemption: TrackedExemption): string =>
   joinPhrases(spanText(t, exemption), exemption.assumed && `(${t('exemption.assumed')})`);
 
-export const forecastText = (t: Translate, { fresh, excused, logged, exempt }: SpanPlan): string =>
-  joinPhrases(
-    t('entry.willSave', { count: fresh.length }),
-    excused.length > 0 && t('entry.willExcuse', { count: excused.length }),
-    logged > 0 && t('entry.willSkip', { count: logged }),
-    exempt > 0 && t('entry.willSkipExempt', { count: exempt }),
-  );
-
 export const timesText = ({ start, end }: Entry): string => (start || end ? `${start ?? ''}–${end ?? ''}` : '');
 
 /** 1’850, as the Swiss write it. */
@@ -109,3 +105,11 @@ export const periodTitle = (t: Translate, period: Period, today: CalendarDate): 
 
 export const monthList = (t: Translate, months: readonly string[]): string =>
   months.map((month) => monthTitle(t.language, month)).join(', ');
+
+/** "Cows, Heifers → Lower meadow", one line for each destination. */
+export function goingLines(going: readonly { category: { label: string }; to: string }[], arrow = ' → '): string[] {
+  return [...new Set(going.map(({ to }) => to))].map((to) => {
+    const categories = new Set(going.filter((one) => one.to === to).map(({ category }) => category));
+    return labelList([...categories]) + arrow + to;
+  });
+}

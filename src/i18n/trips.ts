@@ -1,5 +1,5 @@
 import { contradicts } from '@/src/rules/herd/outings';
-import type { Leg } from '@/src/rules/planning/dayPlan';
+import type { Leg } from '@/src/rules/planning/places';
 import { KINDS, type Kind, type Location, type Reason } from '@/src/rules/records';
 
 import { joinFacts } from './phrases';
@@ -28,3 +28,15 @@ export const reasonOptions = (t: Translate, reasons: readonly Reason[]): { value
 
 export const kindOptions = (t: Translate): { value: Kind; label: string }[] =>
   KINDS.map((value) => ({ value, label: t(`kind.${value}`) }));
+
+export function placeNames(t: Translate, locations: readonly Place[], says: readonly Leg[] | 'stayed_in'): string[] {
+  if (says === 'stayed_in') return [t('kind.stayed_in')];
+  if (says.length === 0) return [t('day.noPlace')];
+  return says.map((leg) =>
+    placeText(
+      t,
+      locations.find(({ id }) => id === leg.locationId),
+      leg,
+    ),
+  );
+}

@@ -13,8 +13,8 @@ export interface Preferences {
   theme: (typeof THEMES)[number];
   notifyEnabled: boolean;
   notifyTime: string;
-  /** The days that the three-day notice no longer asks about, by `stayedInKey`. */
-  stayedIn: string[];
+  /** Format 2 kept "They stayed in" here, each as a date, a space and a category's id. A start makes records of them. */
+  stayedIn?: string[];
   /** The day on which to say again that the browser may erase the records. */
   evictionQuietUntil: string;
 }
@@ -25,7 +25,7 @@ const DEFAULTS: Preferences = {
   theme: 'system',
   notifyEnabled: true,
   notifyTime: '07:00',
-  stayedIn: [],
+
   evictionQuietUntil: '',
 };
 

@@ -1,8 +1,7 @@
-import { dayNumber, monthOf, type Month } from '@/src/rules/calendar';
+import { monthOf, type Month } from '@/src/rules/calendar';
 import { isTombstone, type Instant, type ListTable, type Row, type Table, type Tables } from '@/src/rules/records';
 
-import { ALL_TABLES, isListTable, rowOf, TABLES, type ListName } from './format/tables';
-import { deletedAt } from './stamps';
+import { ALL_TABLES, isDatedTable, isListTable, rowOf, TABLES, type DatedRow, type ListName } from './format/tables';
 
 // The stored format. Documents under `index/` are small and read at start; those under `entries/` when needed.
 
@@ -12,9 +11,9 @@ export const LOCAL = 'index/local';
 export const TALLY = 'index/tally/';
 export const ENTRIES = 'entries/';
 
-type HeadTable = Exclude<Table, 'entry'>;
+type HeadTable = Exclude<Table, DatedRow['table']>;
 
-/** Every record but the entries. */
+/** Every record that is not stored by month. */
 export type Head = {
   [T in HeadTable as T extends ListTable ? ListName<T> : T]: T extends ListTable ? Tables[T][] : Tables[T] | null;
 };
@@ -35,6 +34,12 @@ export interface SyncLink {
   behind?: boolean;
   /** The keys of the documents that stand in for damaged ones, and for which all was pulled again. */
   refilled?: string[];
+  /** The stamp of this device's mark that it is sending all it has, until the server has all. */
+  uploading?: Instant;
+  /** An upgrade has made records that the server lacks. */
+  headUnsent?: boolean;
+  /** The farm number that this device had when it joined, until it is known whether that farm has one. */
+  ownNumber?: string;
   /** This device has asked the server to delete the farm. */
   deleting?: boolean;
   /** Keys of pulled records that did not open or validate. */
@@ -48,7 +53,11 @@ export interface Local {
   link: SyncLink | null;
   /** Whether this device's store last said "premium". */
   storeAnswer: boolean;
-  /** Ids of categories and locations that came by sync or import, and may have a namesake here. */
+  /** Names this device's marks on the server. */
+  deviceId?: string;
+  /** A download was given up, or an incomplete export imported, and the user has not accepted the rest as the whole farm. */
+  partial?: boolean;
+  /** Ids of categories and locations that came by sync, and may have a namesake here. */
   arrived?: string[];
   /** Ids of categories that were deleted and came back, until the user has seen that. */
   returned?: string[];
@@ -58,61 +67,10 @@ export interface Local {
 export type Bucket = Month;
 export const PURGED: Bucket = 'purged';
 
-export const bucketOf = (entry: Tables['entry']): Bucket => (isTombstone(entry) ? PURGED : monthOf(entry.date));
+export const bucketOf = ({ record }: DatedRow): Bucket => (isTombstone(record) ? PURGED : monthOf(record.date));
 
-/** What can be said of a bucket without reading it. */
-export interface Tally {
-  revision: number;
-  size: number;
-  /** Per id: its live entries, and the last day of the month with each kind, or 0. */
-  categories: [id: string, entries: number, lastPasture: number, lastYard: number][];
-  locations: [id: string, entries: number][];
-  oldestDelete: Instant | null;
-  /** The categories whose delete has taken entries of this bucket. */
-  deletedWith?: string[];
-  /** A document that cannot be read stays as it is, and the bucket goes on in a numbered one beside it. */
-  copy?: number;
-  /** How many entries went with such a document and have not come back. */
-  lost?: number;
-}
-
-export const entriesKey = (bucket: Bucket, { copy }: Pick<Tally, 'copy'> = {}): string =>
+export const entriesKey = (bucket: Bucket, { copy }: { copy?: number } = {}): string =>
   `${ENTRIES}${bucket}${copy ? `+${copy}` : ''}`;
-
-export function tallyOf(
-  entries: readonly Tables['entry'][],
-  revision: number,
-  { copy, lost }: Pick<Tally, 'copy' | 'lost'> = {},
-): Tally {
-  const categories = new Map<string, Tally['categories'][number]>();
-  const locations = new Map<string, number>();
-  const deletedWith = new Set<string>();
-  let oldestDelete: Instant | null = null;
-  for (const entry of entries) {
-    if (isTombstone(entry)) continue;
-    if (entry.deleted) {
-      if (oldestDelete === null || deletedAt(entry) < oldestDelete) oldestDelete = deletedAt(entry);
-      if (entry.deletedWith) deletedWith.add(entry.categoryId);
-      continue;
-    }
-    const line = categories.get(entry.categoryId) ?? [entry.categoryId, 0, 0, 0];
-    const ofKind = entry.kind === 'pasture' ? 2 : 3;
-    line[1] += 1;
-    line[ofKind] = Math.max(line[ofKind], dayNumber(entry.date));
-    categories.set(entry.categoryId, line);
-    locations.set(entry.locationId, (locations.get(entry.locationId) ?? 0) + 1);
-  }
-  return {
-    revision,
-    size: entries.length,
-    categories: [...categories.values()],
-    locations: [...locations],
-    oldestDelete,
-    ...(deletedWith.size > 0 && { deletedWith: [...deletedWith] }),
-    ...(!!copy && { copy }),
-    ...(!!lost && lost > 0 && { lost }),
-  };
-}
 
 /** Names a record across tables, in the queue and on the wire. */
 export const keyOf = (table: Table, id: string): string => (isListTable(table) ? `${table}:${id}` : table);
@@ -121,7 +79,7 @@ export const tableOf = (key: string): Table => key.split(':', 1)[0] as Table;
 
 export const rowKey = ({ table, record }: Row): string => keyOf(table, record.id);
 
-const HEAD_TABLES = ALL_TABLES.filter((table): table is HeadTable => table !== 'entry');
+const HEAD_TABLES = ALL_TABLES.filter((table): table is HeadTable => !isDatedTable(table));
 
 const fieldOf = (table: HeadTable): keyof Head => (isListTable(table) ? TABLES[table].list : table);
 

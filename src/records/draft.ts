@@ -1,14 +1,15 @@
-import { monthOf, zurichDate, type CalendarDate, type Month } from '@/src/rules/calendar';
-import { isDeleted, isLive, isTombstone, NEVER } from '@/src/rules/records';
-import type { Entry, Instant, Records, Row, Stamped, Table, Tables } from '@/src/rules/records';
-import { inSlices } from '@/src/tasks/inSlices';
+import { zurichDate, type CalendarDate, type Month } from '@/src/rules/calendar';
+import { isDeleted, isTombstone, NEVER } from '@/src/rules/records';
+import type { Entry, Instant, ListTable, Records, Row, Stamped, Table } from '@/src/rules/records';
 
-import { bucketOf, headRows, headWith, keyOf, rowKey, tallyOf, type Bucket, type Head, type Local } from './documents';
-import { rowOf, settled } from './format/tables';
-import { Objection, type Answers, type Doubt } from './objection';
+import { headRows, keyOf, tableOf, type Bucket, type Head, type Local } from './documents';
+import { factId, stated, type FactName, type FactValues } from './facts';
+import { isDatedTable, rowOf } from './format/tables';
+import { Objection, type Answers, type AnswerTo, type Doubt } from './objection';
 import type { Outbox } from './outbox';
+import { PendingChanges } from './pendingChanges';
 import type { Platform } from './platform';
-import type { BucketChange, Changes, RecordCache } from './recordCache';
+import type { RecordCache } from './recordCache';
 import { rosterOf, type Roster } from './roster';
 import { bucketRows, liveEntries, type Snapshot } from './snapshot';
 import { editStamp, followUpStamp, stampAt } from './stamps';
@@ -18,9 +19,10 @@ const ID_LENGTH = 20;
 const IDS_AT_ONCE = 50;
 
 type Values<T extends Table> = Omit<Records[T], 'updatedAt'>;
+type Created = 'category' | 'exemption' | 'stay' | 'entry' | 'stayedIn';
 
-/** The records as they were before a change. One that did not exist stands here as deleted. */
-export type Undo = { row: Row; followUp: boolean }[];
+/** Each record before and after a change. One that did not exist stands here as deleted. */
+export type Undo = { before: Row; after: Row }[];
 
 /** What the user deletes, and what is not deleted, no longer follows its category's delete. */
 function withoutCause<V extends object>(values: V): V {
@@ -29,26 +31,30 @@ function withoutCause<V extends object>(values: V): V {
   return own as V;
 }
 
-/** One all-or-none change in the making. `head`, `roster` and `entriesIn` show it already; `snapshot` does not. */
+/** One all-or-none change in the making. `head`, `outcome` and `entriesIn` show it already; `snapshot` does not. */
 export class Draft {
   readonly now: Instant;
-  private readonly changed = new Map<string, Row>();
+  readonly today: CalendarDate;
+  /** The doubts that have come up so far. */
+  readonly asked: Doubt['cause'][] = [];
+  /** Days that the command was given and has left alone. */
+  readonly skipped = { logged: 0, exempt: 0, unconfirmed: 0 };
+  private readonly changes: PendingChanges;
   private readonly toSend = new Set<string>();
-  private readonly before = new Map<string, Undo[number]>();
-  private readonly found = new Map<Bucket, number>();
-  private changedHead: Head | null = null;
-  private headRowsWaiting: Row[] = [];
   private resendAll = false;
-  private changedLocal: Local | null = null;
   private randomBytes: Uint8Array = new Uint8Array(0);
 
+  /** With `presuming`, a doubt that has no answer yet takes its first. */
   constructor(
     private readonly cache: RecordCache,
     readonly outbox: Outbox,
     private readonly platform: Pick<Platform, 'now' | 'randomBytes'>,
     private readonly answers: Answers,
+    private readonly presuming = false,
   ) {
     this.now = stampAt(platform.now());
+    this.today = zurichDate(Date.parse(this.now));
+    this.changes = new PendingChanges(cache);
   }
 
   get snapshot(): Snapshot {
@@ -56,32 +62,24 @@ export class Draft {
   }
 
   get head(): Head {
-    if (this.headRowsWaiting.length > 0)
-      this.changedHead = headWith(this.changedHead ?? this.snapshot.head, this.headRowsWaiting.splice(0));
-    return this.changedHead ?? this.snapshot.head;
+    return this.changes.head;
   }
 
   get local(): Local {
-    return this.changedLocal ?? this.snapshot.local;
+    return this.changes.local;
   }
 
-  /** A recovered record whose name has been purged has none here. */
+  /** With the head's changes. A recovered record whose name has been purged has none here. */
   get roster(): Roster {
-    return rosterOf({ head: this.head, tallies: this.snapshot.tallies }, '');
-  }
-
-  get today(): CalendarDate {
-    return zurichDate(Date.parse(this.now));
+    return rosterOf({ head: this.head, tallies: this.snapshot.tallies }, '', this.today);
   }
 
   get undo(): Undo {
-    return [...this.before.values()];
-  }
-
-  /** How many live entries more there will be. */
-  get entriesAdded(): number {
-    const lives = (row: Row | undefined): number => Number(row?.table === 'entry' && !isDeleted(row.record));
-    return [...this.changed].reduce((sum, [key, row]) => sum + lives(row) - lives(this.cache.row(key)), 0);
+    return [...this.changes.rows].map(([key, after]) => {
+      const stored = this.cache.row(key);
+      const existed = stored && !isTombstone(stored.record);
+      return { after, before: existed ? stored : rowOf(after.table, { ...after.record, deleted: true }) };
+    });
   }
 
   freshId(): string {
@@ -92,30 +90,32 @@ export class Draft {
   }
 
   /** Gives the user's answer, or stops the command so that the user can be asked. */
-  ask<Cause extends keyof Answers>(doubt: Doubt & { cause: Cause }): NonNullable<Answers[Cause]> {
-    const answer = this.answers[doubt.cause as Cause];
-    if (answer === undefined) throw new Objection(doubt);
-    return answer;
+  ask<C extends Doubt['cause']>(doubt: Doubt & { cause: C }): AnswerTo<C> {
+    const offered: AnswerTo[] = doubt.answers;
+    const answer = offered.find((one) => one === this.answers[doubt.cause]) ?? (this.presuming && offered[0]);
+    if (!answer) throw new Objection(doubt);
+    this.asked.push(doubt.cause);
+    return answer as AnswerTo<C>;
   }
 
   load(buckets: Iterable<Bucket>): Promise<void> {
     return this.cache.load(buckets);
   }
 
-  /** The state with every month read. */
+  /** The stored state with every month read. */
   async whole(): Promise<Snapshot> {
     await this.load(this.snapshot.tallies.keys());
     return this.snapshot;
   }
 
-  async entriesIn(months: readonly Month[]): Promise<Entry[]> {
+  /** The state that the change so far leads to, with these months read. */
+  async outcome(months: readonly Month[] = []): Promise<Snapshot> {
     await this.load(months);
-    const stored = liveEntries(this.snapshot, months);
-    if (this.changed.size === 0) return stored;
-    const written = [...this.changed.values()].flatMap(({ table, record }) =>
-      table === 'entry' && isLive<Entry>(record) && months.includes(monthOf(record.date)) ? [record] : [],
-    );
-    return [...stored.filter(({ id }) => !this.changed.has(keyOf('entry', id))), ...written];
+    return (await this.changes.applied()).next;
+  }
+
+  async entriesIn(months: readonly Month[]): Promise<Entry[]> {
+    return liveEntries(await this.outcome(months), months);
   }
 
   /** The head's records with this change, and these months' as they are stored. Deleted ones are among them. */
@@ -126,68 +126,72 @@ export class Draft {
 
   /** Looks among the records read so far. */
   row(key: string): Row | undefined {
-    return this.changed.get(key) ?? this.cache.row(key);
+    return this.changes.rows.get(key) ?? this.cache.row(key);
   }
 
-  /** An entry that is not among those read so far may be in any month. */
+  /** A record as it is stored, with the fields that only a later release knows. Nothing if it has been purged. */
+  stored<T extends ListTable>(table: T, id: string): Records[T] | undefined {
+    const record = this.row(keyOf(table, id))?.record;
+    return record && !isTombstone(record) ? (record as Records[T]) : undefined;
+  }
+
+  /** A dated record that is not among those read so far may be in any month. */
   async find(keys: readonly string[]): Promise<(Row | undefined)[]> {
-    const entryKey = keyOf('entry', '');
-    if (keys.some((key) => key.startsWith(entryKey) && !this.row(key))) await this.whole();
+    if (keys.some((key) => !this.row(key) && isDatedTable(tableOf(key)))) await this.whole();
     return keys.map((key) => this.row(key));
   }
 
-  /** A change that the user made on this device. An existing entry must have been read first. */
-  edit<T extends Table>(table: T, values: Values<T>, step?: number): void {
-    this.write(table, withoutCause(values), false, (previous) => editStamp(Date.parse(this.now), previous, step));
+  /** Gives the id. */
+  add<T extends Created>(table: T, values: Omit<Values<T>, 'id' | 'createdAt' | 'deleted'>): string {
+    const id = this.freshId();
+    this.put(rowOf(table, { id, ...values, createdAt: this.now, updatedAt: this.now, deleted: false } as Records[T]));
+    return id;
   }
 
-  /** The same, but a stand-in for a record that has not arrived must never replace it. */
+  /** A change that the user made on this device. An existing entry must have been read first. */
+  edit<T extends Table>(table: T, values: Values<T>): void {
+    const updatedAt = editStamp(this.now, this.row(keyOf(table, values.id))?.record);
+    this.put(rowOf(table, { ...withoutCause(values), updatedAt } as Records[T]));
+  }
+
+  /** The user's word on one fact. Null takes it back. */
+  state<Name extends FactName>(name: Name, subject: string, value: FactValues[Name] | null): void {
+    this.edit('fact', { ...this.stored('fact', factId(name, subject)), ...stated(name, subject, value) });
+  }
+
+  /** An edit of some fields of a stored record. */
+  amend<T extends ListTable>(table: T, id: string, changes: Partial<Records[T]>): void {
+    const record = this.stored(table, id);
+    if (!record) throw new Error(`There is no ${table} ${id} to change`);
+    this.edit(table, { ...record, ...changes });
+  }
+
+  /** An edit, but a stand-in for a record that has not arrived must never replace it. */
   editOrStandIn<T extends 'category' | 'location'>(table: T, values: Values<T>): void {
     if ((this.row(keyOf(table, values.id))?.record.updatedAt ?? NEVER) !== NEVER) this.edit(table, values);
     else this.put(rowOf(table, { ...values, updatedAt: NEVER } as Records[T]));
   }
 
   /** A change that follows from another, and loses to whatever a user did to the record on another device. */
-  followUp<T extends Table>(table: T, values: Values<T>, steps?: number): void {
+  followUp<T extends Table>(table: T, values: Values<T>): void {
     const own = isDeleted(values as Values<T> & Stamped) ? values : withoutCause(values);
-    this.write(table, own, true, (previous) => (previous ? followUpStamp(previous, steps) : this.now));
+    const updatedAt = followUpStamp(this.row(keyOf(table, values.id))?.record);
+    this.put(rowOf(table, { ...own, updatedAt } as Records[T]));
   }
 
   /** Stores a record with the stamp it has, and sends it on. */
   put(row: Row): void {
-    this.toSend.add(this.store(row));
+    this.toSend.add(this.changes.store(row));
   }
 
-  /**
-   * Merges a version from the server or a backup with the one here, which must have been looked for first.
-   * A device takes a tie and the server does not, so all settle on the version that arrived first.
-   */
-  merge(incoming: Row, from: 'server' | 'backup'): void {
-    const local = this.row(rowKey(incoming));
-    const wins = !local || incoming.record.updatedAt >= local.record.updatedAt;
-    const newer = wins ? incoming : local;
-    const result = local ? settled(newer, wins ? local : incoming) : incoming;
-    if (result !== newer) this.put(rowOf(result.table, { ...result.record, updatedAt: followUpStamp(newer.record) }));
-    else if (wins && (!local || differs(incoming, local))) {
-      if (from === 'backup') this.put(incoming);
-      else this.store(incoming);
-    }
-    const { table, record } = incoming;
-    if (!local && (table === 'category' || table === 'location')) this.remember('arrived', [record.id]);
-    if (
-      local &&
-      table === 'category' &&
-      isDeleted(local.record) &&
-      !isDeleted(result.record) &&
-      !('mergedInto' in result.record)
-    )
-      this.remember('returned', [record.id]);
-    if (!local && incoming.table === 'entry' && !incoming.record.deleted) this.noteFound(bucketOf(incoming.record), 1);
+  /** Stores a record that the server has. */
+  receive(row: Row): void {
+    this.changes.store(row);
   }
 
   /** So many of the entries that a damaged month had lost are back. */
   noteFound(bucket: Bucket, count: number): void {
-    this.found.set(bucket, (this.found.get(bucket) ?? 0) + count);
+    this.changes.noteFound(bucket, count);
   }
 
   /** Adds ids to one of this device's lists. */
@@ -200,72 +204,18 @@ export class Draft {
   }
 
   setLocal(changes: Partial<Local>): void {
-    this.changedLocal = { ...this.local, ...changes };
+    this.changes.local = { ...this.local, ...changes };
   }
 
   /** The queue is written first: a key without a change is harmless, a change without a key would never be sent. */
   async commit(): Promise<void> {
     const revision = this.snapshot.revision + 1;
-    const buckets = await this.changedBuckets(revision);
     const { link } = this.local;
     if (link && (this.resendAll || this.toSend.size > 0)) {
       await this.outbox.repair(link.queuedRevision);
       await this.outbox.add(this.resendAll ? 'everything' : [...this.toSend], revision);
       this.setLocal({ link: { ...link, queuedRevision: revision } });
     }
-    const head = this.head === this.snapshot.head ? undefined : this.head;
-    const local = this.changedLocal ?? undefined;
-    if (head || local || buckets.size > 0) await this.cache.write({ head, local, buckets, rows: this.changed });
-  }
-
-  private write<T extends Table>(
-    table: T,
-    values: Values<T>,
-    followUp: boolean,
-    stamp: (previous: Row['record'] | undefined) => Instant,
-  ): void {
-    const key = keyOf(table, values.id);
-    const previous = this.row(key);
-    const row = rowOf(table, { ...values, updatedAt: stamp(previous?.record) } as Records[T]);
-    if (!this.before.has(key)) {
-      const existed = previous && !isTombstone(previous.record);
-      this.before.set(key, { row: existed ? previous : rowOf(table, { ...row.record, deleted: true }), followUp });
-    }
-    this.put(row);
-  }
-
-  private store(row: Row): string {
-    const key = rowKey(row);
-    this.changed.set(key, row);
-    if (row.table !== 'entry') this.headRowsWaiting.push(row);
-    return key;
-  }
-
-  private async changedBuckets(revision: number): Promise<Changes['buckets']> {
-    const written = new Map<Bucket, Tables['entry'][]>([...this.found.keys()].map((bucket) => [bucket, []]));
-    const ids = new Set<string>();
-    const listOf = (entry: Tables['entry']): Tables['entry'][] => {
-      const bucket = bucketOf(entry);
-      if (!written.has(bucket)) written.set(bucket, []);
-      return written.get(bucket) ?? [];
-    };
-    await inSlices([...this.changed.keys()], (key) => {
-      const [row, before] = [this.changed.get(key), this.cache.row(key)];
-      if (row?.table !== 'entry') return;
-      ids.add(row.record.id);
-      listOf(row.record).push(row.record);
-      if (before?.table === 'entry') listOf(before.record);
-    });
-    await this.load(written.keys());
-    const rebuild = ([bucket, fresh]: [Bucket, Tables['entry'][]]): [Bucket, BucketChange] => {
-      const entries = (this.snapshot.buckets.get(bucket) ?? []).filter(({ id }) => !ids.has(id)).concat(fresh);
-      const { copy, lost = 0 } = this.snapshot.tallies.get(bucket) ?? {};
-      const tally = tallyOf(entries, revision, { copy, lost: lost - (this.found.get(bucket) ?? 0) });
-      return [bucket, { entries, tally }];
-    };
-    return new Map(await inSlices([...written], rebuild, { step: 1 }));
+    await this.cache.write(await this.changes.applied());
   }
 }
-
-const differs = (one: Row, other: Row): boolean =>
-  one.record.updatedAt !== other.record.updatedAt || JSON.stringify(one.record) !== JSON.stringify(other.record);

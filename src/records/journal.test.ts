@@ -6,23 +6,26 @@ import { addDays } from '@/src/rules/calendar';
 import { outingOf, quickOuting } from '@/src/rules/herd/outings';
 import { COWS, entry, everyDay, exemption, farmWith, HEIFERS, IN_YARD, MEADOW } from '@/src/testing/fixtures';
 import { generatedFarm } from '@/src/testing/generatedFarm';
-import { allEntries, allRows, journalWith, testPlatform } from '@/src/testing/testDevice';
+import { allEntries, allRows, journalWith, rosterOn, saveWith, testPlatform } from '@/src/testing/testDevice';
 
+import { takeVersion } from './commands/arrivals';
 import { addCategory, changeCategory, deleteCategory } from './commands/categories';
 import { changeEntry, deleteEntry, logOutings, logSpan } from './commands/entries';
 import { deleteLocation } from './commands/locations';
+import { membersOf } from './commands/members';
 import { purgeDeleted } from './commands/purge';
-import { undoable, undoChange } from './commands/undo';
+import { undoChange } from './commands/undo';
 import { Journal } from './journal';
-import { rosterOf } from './roster';
 import { usageOf } from './usage';
 
 const DAY = 86_400_000;
 const outing = (date, categoryId = COWS.id) =>
   quickOuting({ categoryId, locationId: MEADOW.id, kind: 'pasture' }, date);
-const log = (journal, ...dates) => journal.run(logOutings(dates.map((date) => outing(date))));
+const log = async (journal, ...dates) =>
+  (await saveWith(journal, logOutings(dates.map((date) => outing(date))))).effect.added.length;
+const deleteWhole = (shown) => async (draft) => deleteCategory(shown, await membersOf(shown.id)(draft))(draft);
 const datesOf = async (journal) => (await allEntries(journal)).map(({ date }) => date).sort();
-const roster = (journal) => rosterOf(journal.snapshot, 'Recovered');
+const roster = (journal) => rosterOn(journal);
 const GOATS = {
   name: 'Goats',
   species: 'goats',
@@ -54,7 +57,7 @@ describe('saving', () => {
     const { journal } = await setUp({ entries: [entry('2027-07-20')] });
     const both = [outing('2027-07-19'), outing('2027-07-20')];
     await expect(journal.run(logOutings(both))).rejects.toMatchObject({
-      doubt: { cause: 'duplicate', outings: [both[1]] },
+      why: { cause: 'duplicate', outings: [both[1]] },
     });
     expect(await datesOf(journal)).toEqual(['2027-07-20']);
     await journal.run(logSpan(both));
@@ -93,7 +96,8 @@ describe('saving', () => {
     const exemptions = [exemption('order', '2027-07-04', '2027-07-04')];
     const { journal } = await setUp({ entries: everyDay('2027-07-01', '2027-07-02', IN_YARD), exemptions });
     const span = everyDay('2027-07-02', '2027-07-05', { ...IN_YARD, reason: 'heavy_rain' }).map(outingOf);
-    expect(await journal.run(logSpan(span))).toBe(3);
+    const { added, changed } = (await saveWith(journal, logSpan(span))).effect;
+    expect(added.length + changed.length).toBe(3);
     expect((await allEntries(journal)).map(({ date, reason }) => `${date.slice(8)} ${reason}`).sort()).toEqual([
       ...['01 null', '02 heavy_rain', '03 heavy_rain', '05 heavy_rain'],
     ]);
@@ -102,7 +106,7 @@ describe('saving', () => {
   test('nothing is saved on a location that was deleted while the form was open', async () => {
     const { journal } = await setUp();
     await journal.run(deleteLocation(roster(journal).locations[0]));
-    await expect(log(journal, '2027-07-20')).rejects.toMatchObject({ doubt: { cause: 'gone', table: 'location' } });
+    await expect(log(journal, '2027-07-20')).rejects.toMatchObject({ why: { cause: 'gone', table: 'location' } });
   });
 
   test('an edit is newer than what it replaces, even on a clock that has gone back', async () => {
@@ -127,17 +131,17 @@ describe('the free tier', () => {
     const entries = everyDay('2027-01-01', addDays('2027-01-01', 148));
     const { journal } = await setUp({ entries }, false);
     await expect(log(journal, '2027-07-19', '2027-07-20')).rejects.toThrow('limit');
-    const { undo } = await journal.run(undoable(deleteEntry(entries[0])));
+    const { undo } = await saveWith(journal, deleteEntry(entries[0]));
     expect(await log(journal, '2027-07-19', '2027-07-20')).toBe(2);
     await journal.run(undoChange(undo));
-    expect(await journal.run(changeEntry(entries[1], outing('2027-07-01')))).toBe(1);
+    expect((await saveWith(journal, changeEntry(entries[1], outing('2027-07-01')))).effect.changed).toHaveLength(1);
     expect(await allEntries(journal)).toHaveLength(151);
   });
 
   test('archived categories count toward the two, deleted ones do not', async () => {
     const { journal } = await setUp({ categories: [COWS, { ...HEIFERS, archived: true }] }, false);
     await expect(journal.run(addCategory(GOATS))).rejects.toThrow('limit');
-    await journal.run(deleteCategory(roster(journal).categories[1]));
+    await journal.run(deleteWhole(roster(journal).categories[1]));
     await journal.run(addCategory(GOATS));
     expect(roster(journal).categories.map(({ name }) => name)).toEqual(['Dairy cows', 'Goats']);
   });
@@ -152,7 +156,7 @@ describe('deleting', () => {
 
   test("a category takes its entries of all years, and no other's", async () => {
     const { journal, restart } = await setUp({ categories: [COWS, HEIFERS], entries });
-    await restart().run(deleteCategory(roster(journal).categories[0]));
+    await restart().run(deleteWhole(roster(journal).categories[0]));
     expect(await allEntries(journal)).toEqual([entries[2]]);
   });
 
@@ -168,7 +172,7 @@ describe('deleting', () => {
   test('after 30 days only id, stamp and mark are left, stamped just after the delete', async () => {
     const { journal, restart, clock, sqlite } = await setUp({ entries: [entries[0]] });
     const stored = () => sqlite.prepare('SELECT group_concat(body) FROM documents').pluck().get();
-    await journal.run(deleteCategory(roster(journal).categories[0]));
+    await journal.run(deleteWhole(roster(journal).categories[0]));
     clock.now += 30 * DAY - 1;
     await restart().run(purgeDeleted);
     expect(stored()).toMatch(/private/);
@@ -189,8 +193,8 @@ describe('deleting', () => {
 
   test('a deleted category that gets entries from elsewhere shows as archived, and can be kept', async () => {
     const { journal, clock } = await setUp();
-    await journal.run(deleteCategory(roster(journal).categories[0]));
-    await journal.run((draft) => draft.merge({ table: 'entry', record: entries[1] }, 'server'));
+    await journal.run(deleteWhole(roster(journal).categories[0]));
+    await journal.run((draft) => takeVersion(draft, { table: 'entry', record: entries[1] }, true));
     expect(roster(journal).categories).toMatchObject([{ label: 'Dairy cows', archived: true, recovered: true }]);
     clock.now += 31 * DAY;
     await journal.run(purgeDeleted);
@@ -234,10 +238,10 @@ test('two tabs that save, move, delete and undo in turn end with what a plain li
             : verb === 'move'
               ? changeEntry(target, outing(date))
               : deleteEntry(target);
-        const result = await tabs[tab].run(undoable(command), { duplicate: 'save' });
+        const result = await saveWith(tabs[tab], command, { duplicate: 'save' });
         if (undo) await tabs[1 - tab].run(undoChange(result.undo));
         else if (verb === 'delete' && target) list.delete(target.id);
-        else for (const { row } of result.undo) list.set(row.record.id, { ...row.record, date, deleted: false });
+        else for (const { after: row } of result.undo) list.set(row.record.id, { ...row.record, date, deleted: false });
       }
       for (const tab of [...tabs, restart()]) {
         expect((await allEntries(tab)).map(({ id, date }) => id + date).sort()).toEqual(

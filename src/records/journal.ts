@@ -58,6 +58,11 @@ export class Journal {
     });
   }
 
+  /** Runs a command without storing it. A doubt that has no answer yet takes its first. */
+  rehearse<T>(command: Command<T>, answers: Answers = {}): Promise<T> {
+    return this.exclusively(async (cache) => command(new Draft(cache, this.outbox, this.platform, answers, true)));
+  }
+
   erase(): Promise<void> {
     return this.exclusively(async (cache) => {
       await cache.erase();

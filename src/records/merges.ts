@@ -4,6 +4,7 @@ import { aliasesOf, type Aliases } from '@/src/rules/herd/merges';
 import type { Records } from '@/src/rules/records';
 
 import type { Head } from './documents';
+import { factOf } from './facts';
 import { TABLES } from './format/tables';
 
 // A merge rewrites nothing that points to the merged record. Readers follow it, so what arrives later follows too.
@@ -12,16 +13,25 @@ export type Merges = Record<'category' | 'location', Aliases>;
 
 const NO_MERGES: Merges = { category: new Map(), location: new Map() };
 
-const mergesAmong = weakMapMemoize((categories: Head['categories'], locations: Head['locations']): Merges => {
-  const merges = { category: aliasesOf(categories), location: aliasesOf(locations) };
-  return merges.category.size + merges.location.size > 0 ? merges : NO_MERGES;
+/** The same merges give the same object, so that no edit of the head makes every month be read anew. */
+const mergesIn = weakMapMemoize((text: string): Merges => {
+  const [category, location] = (JSON.parse(text) as [string, string][][]).map((pairs) => new Map(pairs));
+  return category.size + location.size > 0 ? { category, location } : NO_MERGES;
 });
 
-export const mergesOf = ({ categories, locations }: Head): Merges => mergesAmong(categories, locations);
+export const mergesOf = weakMapMemoize((head: Head): Merges => {
+  const categories = head.categories.map(({ id, deleted }) => ({
+    id,
+    deleted,
+    mergedInto: factOf(head, 'categoryMerge', id)?.into,
+  }));
+  const locations = head.locations.map(({ id }) => ({ id, mergedInto: factOf(head, 'locationMerge', id)?.into }));
+  return mergesIn(JSON.stringify([categories, locations].map((records) => [...aliasesOf(records)])));
+});
 
 export const survivorOf = (aliases: Aliases, id: string): string => aliases.get(id) ?? id;
 
-export function followMerges<T extends 'entry' | 'exemption' | 'stay', R extends Partial<Records[T]>>(
+export function followMerges<T extends 'entry' | 'exemption' | 'stay' | 'stayedIn', R extends Partial<Records[T]>>(
   table: T,
   record: R,
   merges: Merges,

@@ -1,25 +1,19 @@
-import type { Row, Tables } from '@/src/rules/records';
+import type { Row } from '@/src/rules/records';
 import { inSlices } from '@/src/tasks/inSlices';
 
 import { StaleRevision, type Database } from './database/database';
-import { entriesKey, HEAD, headRows, headWith, INDEX, keyOf, LOCAL, rowKey, TALLY } from './documents';
-import type { Bucket, Head, Local, Tally } from './documents';
-import { UNREAD, type Snapshot } from './snapshot';
-import { headText, readBucket, readTally } from './storedText';
+import { entriesKey, HEAD, headRows, headWith, INDEX, LOCAL, rowKey, TALLY } from './documents';
+import type { Bucket, Head, Local } from './documents';
+import { bucketRows, UNREAD, withBuckets, type ReadBucket, type ReadBuckets, type Snapshot } from './snapshot';
+import { bucketText, headText, readBucket, readTally } from './storedText';
+import type { Tally } from './tally';
 import { upgradeOf } from './upgrade';
-
-type Entries = readonly Tables['entry'][];
-
-export interface BucketChange {
-  entries: Entries;
-  tally: Tally;
-}
 
 /** What one write changes. */
 export interface Changes {
-  head?: Head;
-  local?: Local;
-  buckets: ReadonlyMap<Bucket, BucketChange>;
+  /** The state that it leads to. */
+  next: Snapshot;
+  buckets: ReadonlyMap<Bucket, ReadBucket>;
   rows: ReadonlyMap<string, Row>;
 }
 
@@ -62,23 +56,23 @@ export class RecordCache {
   }
 
   /** Memory changes only once the write is on disk. */
-  async write({ head, local, buckets, rows }: Changes): Promise<void> {
+  async write({ next, buckets, rows }: Changes): Promise<void> {
+    const before = this.snapshot;
     const index = new Map<string, string>();
     const bodies = new Map<string, string>();
-    if (head) index.set(HEAD, headText(head));
-    if (local) index.set(LOCAL, JSON.stringify(local));
-    const toText = ([bucket, { entries, tally }]: [Bucket, BucketChange]): void => {
-      index.set(TALLY + bucket, JSON.stringify(tally));
-      bodies.set(entriesKey(bucket, tally), JSON.stringify(entries));
+    if (next.head !== before.head) index.set(HEAD, headText(next.head));
+    if (next.local !== before.local) index.set(LOCAL, JSON.stringify(next.local));
+    const toText = ([bucket, read]: [Bucket, ReadBucket]): void => {
+      index.set(TALLY + bucket, JSON.stringify(read.tally));
+      bodies.set(entriesKey(bucket, read.tally), bucketText(read.rows));
     };
     await inSlices([...buckets], toText, { step: 1 });
-    const before = this.snapshot;
+    if (index.size === 0) return;
     await this.database.write(before.revision, new Map([...index, ...bodies]));
 
     rows.forEach((row, key) => this.rows.set(key, row));
     this.indexTexts = new Map([...this.indexTexts, ...index]);
-    const next = { ...before, revision: before.revision + 1, head: head ?? before.head, local: local ?? before.local };
-    this.snapshot = withBuckets(next, buckets);
+    this.snapshot = { ...next, revision: before.revision + 1 };
   }
 
   async erase(): Promise<void> {
@@ -105,8 +99,8 @@ export class RecordCache {
     };
   }
 
-  private async readBuckets(wanted: readonly Bucket[], { revision, tallies }: Snapshot): Promise<Read> {
-    const read: Read = new Map(wanted.map((bucket) => [bucket, { entries: [] }]));
+  private async readBuckets(wanted: readonly Bucket[], { revision, tallies }: Snapshot): Promise<ReadBuckets> {
+    const read = new Map<Bucket, Pick<ReadBucket, 'rows'>>(wanted.map((bucket) => [bucket, { rows: [] }]));
     const stored = wanted.filter((bucket) => tallies.has(bucket)).sort();
     const ranges = unbrokenRuns(stored, [...tallies.keys()].sort()).map(async (run) => ({
       run,
@@ -130,15 +124,11 @@ export class RecordCache {
       for (const row of headRows(before.head)) this.rows.delete(rowKey(row));
       for (const row of headRows(next.head)) this.rows.set(rowKey(row), row);
     }
-    for (const bucket of wanted)
-      for (const { id } of before.buckets.get(bucket) ?? []) this.rows.delete(keyOf('entry', id));
-    for (const { entries } of buckets.values())
-      for (const record of entries) this.rows.set(keyOf('entry', record.id), { table: 'entry', record });
+    for (const bucket of wanted) for (const row of bucketRows(before, bucket)) this.rows.delete(rowKey(row));
+    for (const { rows } of buckets.values()) for (const row of rows) this.rows.set(rowKey(row), row);
     this.snapshot = withBuckets(next, buckets);
   }
 }
-
-type Read = Map<Bucket, { entries: Entries; tally?: Tally }>;
 
 /** One read per run, so that two months far apart do not bring all that lies between them. */
 function unbrokenRuns(wanted: readonly Bucket[], all: readonly Bucket[]): Bucket[][] {
@@ -148,16 +138,4 @@ function unbrokenRuns(wanted: readonly Bucket[], all: readonly Bucket[]): Bucket
     runs[runs.length - 1].push(bucket);
   });
   return runs;
-}
-
-function withBuckets(snapshot: Snapshot, changed: Read | Changes['buckets']): Snapshot {
-  if (changed.size === 0) return snapshot;
-  const buckets = new Map(snapshot.buckets);
-  const newTallies: [Bucket, Tally][] = [];
-  for (const [bucket, { entries, tally }] of changed) {
-    buckets.set(bucket, entries);
-    if (tally && tally !== snapshot.tallies.get(bucket)) newTallies.push([bucket, tally]);
-  }
-  const tallies = newTallies.length > 0 ? new Map([...snapshot.tallies, ...newTallies]) : snapshot.tallies;
-  return { ...snapshot, buckets, tallies };
 }

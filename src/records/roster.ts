@@ -1,17 +1,16 @@
 import { weakMapMemoize } from 'reselect';
 
-import type { CalendarDate, Month } from '@/src/rules/calendar';
+import type { CalendarDate } from '@/src/rules/calendar';
 import type { Aliases } from '@/src/rules/herd/merges';
 import { compareNames, compareText, withLabels } from '@/src/rules/herd/names';
-import type { TrackedCategory } from '@/src/rules/herd/tracking';
-import { assumedDeparture, isDeparture } from '@/src/rules/law/exemptions';
 import { isLive, isTombstone, NEVER } from '@/src/rules/records';
-import type { Category, Exemption, Location, OpenSpan, Stay, Tombstone } from '@/src/rules/records';
+import type { Exemption, Location, Records, Tombstone } from '@/src/rules/records';
 
+import { assembleCategory, type AssembledCategory, type EntryDays } from './assembleCategory';
 import type { Head } from './documents';
-import { followMerges, mergesOf } from './merges';
+import { mergesOf, survivorOf } from './merges';
 import type { Snapshot } from './snapshot';
-import { lastEntryOf, usageOf, type Usage } from './usage';
+import { usageOf, type Usage } from './usage';
 
 interface Shown {
   /** The name, with a number if another record has the same. */
@@ -20,7 +19,7 @@ interface Shown {
   recovered: boolean;
 }
 
-export type ShownCategory = TrackedCategory & Shown;
+export type ShownCategory = AssembledCategory & Shown;
 export type ShownLocation = Location & Shown;
 
 /** The categories and locations as the user sees them. */
@@ -30,60 +29,45 @@ export interface Roster {
 }
 
 /** All that the roster takes from the entries. An ordinary save changes none of it. */
-interface Facts {
-  categories: [id: string, firstMonth: Month, lastEntryIfGone: CalendarDate | null][];
+interface Used {
+  categories: [id: string, EntryDays][];
   locationIds: string[];
 }
 
-function withRecovered<R extends Category | Location>(
+function withRecovered<R extends Records['category' | 'location']>(
   stored: readonly (R | Tombstone)[],
   aliases: Aliases,
-  usedIds: Iterable<string>,
+  usedIds: readonly string[],
   standIn: (id: string) => R,
 ): (R & { recovered: boolean })[] {
   const whole = byId(stored.filter((record): record is R => !isTombstone(record) && !aliases.has(record.id)));
   const live = [...whole.values()].filter(({ deleted }) => !deleted).map((record) => ({ ...record, recovered: false }));
-  const recovered = [...new Set(usedIds)]
+  const recovered = [...new Set(usedIds.map((id) => survivorOf(aliases, id)))]
     .filter((id) => whole.get(id)?.deleted ?? true)
-    .map((id) => ({ ...(whole.get(id) ?? standIn(id)), archived: true, deleted: false, recovered: true }));
+    .map((id) => ({ ...(whole.get(id) ?? standIn(id)), deleted: false, recovered: true }));
   return [...live, ...recovered];
 }
 
-const byFirstDay = (one: OpenSpan & { id: string }, other: typeof one): number =>
-  compareText(one.first ?? '', other.first ?? '') || compareText(one.id, other.id);
-
-const assemble = weakMapMemoize((head: Head, factsText: string, unnamed: string): Roster => {
-  const facts = JSON.parse(factsText) as Facts;
-  const used = new Map(facts.categories.map(([id, firstMonth, lastEntry]) => [id, { firstMonth, lastEntry }]));
+const assemble = weakMapMemoize((head: Head, usedText: string, unnamed: string, today: CalendarDate): Roster => {
+  const used = JSON.parse(usedText) as Used;
   const merges = mergesOf(head);
-  const exemptions = head.exemptions.filter(isLive<Exemption>).map((one) => followMerges('exemption', one, merges));
-  const stays = head.stays.filter(isLive<Stay>).map((one) => followMerges('stay', one, merges));
-  const blank = { name: unnamed, archived: true, updatedAt: NEVER, deleted: false };
+  const blank = { name: unnamed, updatedAt: NEVER, deleted: false };
+  const entryDays = new Map(used.categories);
 
-  const track = (category: Category & { recovered: boolean }): Omit<ShownCategory, 'label'> => {
-    const { id, archived, recovered } = category;
-    const { firstMonth = null, lastEntry = null } = used.get(id) ?? {};
-    const own = exemptions.filter(({ categoryId }) => categoryId === id).sort(byFirstDay);
-    return {
-      ...category,
-      // Its earlier entries went with the delete, so those months were not missed.
-      ...(recovered && { createdAt: `${firstMonth}-01T12:00:00.000Z` }),
-      firstMonth,
-      exemptions: archived && !own.some(isDeparture) ? [...own, assumedDeparture(id, lastEntry)] : own,
-      stays: stays.filter(({ categoryId }) => categoryId === id).sort(byFirstDay),
-    };
-  };
-  const categories = withRecovered<Category>(head.categories, merges.category, used.keys(), (id) => ({
-    ...blank,
-    id,
-    species: 'other',
-    headCount: null,
-    countsTowardMinimum: true,
-    minimums: {},
-    colour: '#8C8C8C',
-    createdAt: NEVER,
-  }))
-    .map(track)
+  const categories = withRecovered<Records['category']>(
+    head.categories,
+    merges.category,
+    [...entryDays.keys()],
+    (id) => ({
+      ...blank,
+      id,
+      species: 'other',
+      headCount: null,
+      colour: '#8C8C8C',
+      createdAt: NEVER,
+    }),
+  )
+    .map((stored) => assembleCategory(head, stored, entryDays, today))
     .sort(
       (one, other) =>
         compareText(one.createdAt, other.createdAt) ||
@@ -91,7 +75,7 @@ const assemble = weakMapMemoize((head: Head, factsText: string, unnamed: string)
         compareText(one.id, other.id),
     );
 
-  const locationIds = [...facts.locationIds, ...categories.flatMap((one) => one.stays.map((stay) => stay.locationId))];
+  const locationIds = [...used.locationIds, ...categories.flatMap((one) => one.stays.map((stay) => stay.locationId))];
   const locations = withRecovered<Location>(head.locations, merges.location, locationIds, (id) => ({
     ...blank,
     id,
@@ -99,40 +83,37 @@ const assemble = weakMapMemoize((head: Head, factsText: string, unnamed: string)
     altitudeM: 0,
     areaAres: null,
     note: null,
-  })).sort(
-    (one, other) =>
-      compareNames(one.name, other.name) ||
-      compareText(one.updatedAt, other.updatedAt) ||
-      compareText(one.id, other.id),
-  );
+    archived: true,
+  }))
+    .map((place) => (place.recovered ? { ...place, archived: true } : place))
+    .sort(
+      (one, other) =>
+        compareNames(one.name, other.name) ||
+        compareText(one.updatedAt, other.updatedAt) ||
+        compareText(one.id, other.id),
+    );
   return { categories: withLabels(categories), locations: withLabels(locations) };
 });
 
-const factsOf = weakMapMemoize((usage: Usage, stored: Head['categories']): string => {
-  const present = new Set(stored.filter((one) => isLive<Category>(one) && !one.archived).map(({ id }) => id));
+const usedOf = weakMapMemoize((usage: Usage, head: Head): string => {
+  const aliases = mergesOf(head).category;
+  const settled = new Set(head.categories.filter(isLive).map(({ id }) => id));
+  for (const one of head.exemptions)
+    if (isLive<Exemption>(one) && one.assumed) settled.delete(survivorOf(aliases, one.categoryId));
   return JSON.stringify({
-    categories: [...usage.byCategory]
+    categories: [...usage.spans]
       .sort(([one], [other]) => compareText(one, other))
-      .map(([id, { firstMonth }]) => [id, firstMonth, present.has(id) ? null : lastEntryOf(usage, id)]),
+      .map(([id, span]) => [id, settled.has(survivorOf(aliases, id)) ? { first: span.first } : span]),
     locationIds: [...usage.byLocation.keys()].sort(),
-  } satisfies Facts);
+  } satisfies Used);
 });
 
 /**
  * `unnamed` is what to call a recovered record whose name has been purged.
  * The result keeps its identity across saves that do not change it, so that lists are not drawn again.
  */
-export const rosterOf = (snapshot: Pick<Snapshot, 'head' | 'tallies'>, unnamed: string): Roster =>
-  assemble(snapshot.head, factsOf(usageOf(snapshot), snapshot.head.categories), unnamed);
-
-export function plainCategory(shown: ShownCategory): Category {
-  const { label: _l, recovered: _r, firstMonth: _f, exemptions: _e, stays: _s, ...category } = shown;
-  return category;
-}
-
-export function plainLocation({ label: _label, recovered: _recovered, ...location }: ShownLocation): Location {
-  return location;
-}
+export const rosterOf = (snapshot: Pick<Snapshot, 'head' | 'tallies'>, unnamed: string, today: CalendarDate): Roster =>
+  assemble(snapshot.head, usedOf(usageOf(snapshot), snapshot.head), unnamed, today);
 
 export function byId<R extends { id: string }>(records: readonly R[]): Map<string, R> {
   return new Map(records.map((record) => [record.id, record]));

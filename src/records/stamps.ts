@@ -1,9 +1,13 @@
+import { later } from '@/src/rules/calendar';
 import type { Follower, Instant, Tombstone } from '@/src/rules/records';
 
 const KEEP_DELETED_MS = 30 * 24 * 60 * 60 * 1000;
 
 /** Edits fall on whole steps. The milliseconds between are for follow-ups and purges, which so never reach a later edit. */
 const EDIT_STEP_MS = 10;
+
+/** Loses to every other stamp, those of earlier formats' facts included. */
+export const BEFORE_ALL: Instant = '1000-01-01T00:00:00.000Z';
 
 interface Version extends Follower {
   updatedAt: Instant;
@@ -15,18 +19,19 @@ const asInstant = (epochMs: number): Instant => new Date(epochMs).toISOString();
 /** The stamp of what a user does at this time. */
 export const stampAt = (now: number): Instant => asInstant(now - (now % EDIT_STEP_MS));
 
-const wholeStepFrom = (epochMs: number): number => Math.ceil(epochMs / EDIT_STEP_MS) * EDIT_STEP_MS;
-
 /** An edit is always newer than the version it replaces, also on a device whose clock is behind. */
-export const editStamp = (now: number, previous: Version | undefined, step = EDIT_STEP_MS): Instant =>
-  asInstant(previous ? Math.max(now, wholeStepFrom(Date.parse(previous.updatedAt) + step)) : now);
+export function editStamp(now: Instant, previous: Version | undefined): Instant {
+  if (!previous) return now;
+  const nextStep = Math.ceil(Date.parse(previous.updatedAt) / EDIT_STEP_MS + 1) * EDIT_STEP_MS;
+  return later(now, asInstant(nextStep));
+}
 
 /**
- * For a change that replaces this very version and must lose to any edit made elsewhere.
+ * For a change that replaces this very version, or none, and must lose to any edit made elsewhere.
  * After a delete it skips a millisecond: another device may give that one to the purge.
  */
-export const followUpStamp = ({ updatedAt, deleted }: Version, steps = 1): Instant =>
-  asInstant(Date.parse(updatedAt) + steps + (deleted ? 1 : 0));
+export const followUpStamp = (previous: Version | undefined): Instant =>
+  previous ? asInstant(Date.parse(previous.updatedAt) + (previous.deleted ? 2 : 1)) : BEFORE_ALL;
 
 export const wasEdited = ({ createdAt, updatedAt }: Version & { createdAt: Instant }): boolean =>
   Date.parse(updatedAt) - Date.parse(createdAt) >= EDIT_STEP_MS;

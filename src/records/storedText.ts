@@ -2,7 +2,10 @@ import { FORMAT } from '@/src/protocol/format';
 import { monthOf } from '@/src/rules/calendar';
 import { isTombstone, type Tables } from '@/src/rules/records';
 
-import { PURGED, tallyOf, type Bucket, type Head, type Tally } from './documents';
+import { PURGED, type Bucket, type Head } from './documents';
+import type { DatedRow } from './format/tables';
+import type { ReadBucket } from './snapshot';
+import { tallyOf, type Tally } from './tally';
 
 // Turns documents into text and back, and tells a whole one from a damaged one.
 
@@ -23,33 +26,44 @@ export function readTally(text: string | undefined): Tally | null {
   return Array.isArray(tally?.categories) && Array.isArray(tally.locations) ? (tally as Tally) : null;
 }
 
-function belongsIn(bucket: Bucket, entry: Tables['entry'] | null): entry is Tables['entry'] {
-  if (typeof entry?.id !== 'string' || typeof entry.updatedAt !== 'string') return false;
-  if (isTombstone(entry)) return bucket === PURGED;
-  const { date, categoryId, locationId, kind } = entry;
-  return typeof date === 'string' && monthOf(date) === bucket && !!categoryId && !!locationId && !!kind;
+/** In a month's document an entry stands as it is, and a "stayed in" is wrapped. */
+type Item = Tables['entry'] | { stayedIn: Tables['stayedIn'] };
+
+export const bucketText = (rows: readonly DatedRow[]): string =>
+  JSON.stringify(rows.map(({ table, record }): Item => (table === 'entry' ? record : { stayedIn: record })));
+
+const rowOfItem = (item: Partial<{ id: string; stayedIn: Tables['stayedIn'] }> | null): DatedRow =>
+  item?.stayedIn && !item.id
+    ? { table: 'stayedIn', record: item.stayedIn }
+    : { table: 'entry', record: item as Tables['entry'] };
+
+function belongsIn(bucket: Bucket, { table, record }: DatedRow): boolean {
+  if (typeof record?.id !== 'string' || typeof record.updatedAt !== 'string') return false;
+  if (isTombstone(record)) return bucket === PURGED;
+  if (typeof record.date !== 'string' || monthOf(record.date) !== bucket || !record.categoryId) return false;
+  return table === 'stayedIn' || (!!record.locationId && !!record.kind);
 }
 
 const liveCount = ({ categories }: Tally): number => categories.reduce((sum, [, count]) => sum + count, 0);
 
 /**
- * A bucket's entries, and a tally that agrees with them. Of a damaged document it gives what can still be read,
+ * A bucket's records, and a tally that agrees with them. Of a damaged document it gives what can still be read,
  * and the tally then points to a new document: taking it for an empty one would let the next save overwrite it.
  */
 export function readBucket(
   bucket: Bucket,
   text: string | undefined,
   stored: Tally | Pick<Tally, 'copy' | 'lost' | 'revision'>,
-): { entries: Tables['entry'][]; tally: Tally } {
+): ReadBucket {
   const parsed = parseOrNull(text);
-  const entries = Array.isArray(parsed) ? parsed.filter((entry) => belongsIn(bucket, entry)) : [];
+  const rows = Array.isArray(parsed) ? parsed.map(rowOfItem).filter((row) => belongsIn(bucket, row)) : [];
   const expected = 'size' in stored ? stored : null;
-  const whole = Array.isArray(parsed) && entries.length === parsed.length && entries.length >= (expected?.size ?? 0);
-  if (whole && expected?.size === entries.length) return { entries, tally: expected };
+  const whole = Array.isArray(parsed) && rows.length === parsed.length && rows.length >= (expected?.size ?? 0);
+  if (whole && expected?.size === rows.length) return { rows, tally: expected };
 
-  const found = tallyOf(entries, stored.revision, stored);
-  if (whole) return { entries, tally: found };
+  const found = tallyOf(rows, stored.revision, stored);
+  if (whole) return { rows, tally: found };
   const missing = bucket === PURGED ? 0 : expected ? liveCount(expected) - liveCount(found) : 1;
   const aside = { copy: (stored.copy ?? 0) + 1, lost: (stored.lost ?? 0) + missing };
-  return { entries, tally: tallyOf(entries, stored.revision, aside) };
+  return { rows, tally: tallyOf(rows, stored.revision, aside) };
 }

@@ -1,11 +1,12 @@
 import { FORMAT } from '@/src/protocol/format';
-import { isTombstone } from '@/src/rules/records';
 
 import type { Database } from './database/database';
-import { ENTRIES, entriesKey, HEAD, headRows, headWith, LOCAL, TALLY, tallyOf } from './documents';
-import type { Bucket, Local } from './documents';
-import { TABLES, upgraded } from './format/tables';
-import { headText, readBucket, readTally, type StoredHead } from './storedText';
+import { ENTRIES, entriesKey, HEAD, headRows, headWith, LOCAL, TALLY, type Bucket, type Local } from './documents';
+import { isDated } from './format/tables';
+import { upgraded } from './format/wholes';
+import type { ReadBucket } from './snapshot';
+import { bucketText, headText, readBucket, readTally, type StoredHead } from './storedText';
+import { tallyOf } from './tally';
 
 type Documents = ReadonlyMap<string, string>;
 
@@ -21,10 +22,16 @@ export function copiesAmong(keys: readonly string[]): Map<Bucket, number> {
 
 function upgradedIndex(head: StoredHead, index: Documents): [string, string][] {
   const local = JSON.parse(index.get(LOCAL) ?? 'null') as Local | null;
+  const documents: [string, string][] = [[HEAD, headText(headWith({}, headRows(head).flatMap(upgraded)))]];
+  if (!local?.link) return documents;
   // What the earlier format had to set aside may open now.
-  const again = local?.link?.setAside.length ? { ...local, link: { ...local.link, cursor: 0 } } : null;
-  const documents: [string, string][] = [[HEAD, headText(headWith({}, headRows(head).map(upgraded)))]];
-  return again ? [...documents, [LOCAL, JSON.stringify(again)]] : documents;
+  const link = { ...local.link, cursor: local.link.setAside.length > 0 ? 0 : local.link.cursor, headUnsent: true };
+  return [...documents, [LOCAL, JSON.stringify({ ...local, link } satisfies Local)]];
+}
+
+export function upgradedBucket({ rows, tally }: ReadBucket, revision: number): ReadBucket {
+  const current = rows.flatMap(upgraded).filter(isDated);
+  return { rows: current, tally: tallyOf(current, revision, tally) };
 }
 
 /**
@@ -41,11 +48,11 @@ export async function upgradeOf(database: Database, index: Documents, revision: 
     if (before && !outdated) continue;
     const key = entriesKey(bucket, { copy });
     const text = (await database.read(key, key)).documents.get(key);
-    const { entries, tally } = readBucket(bucket, text, before ?? { revision, copy });
-    const current = entries.map((entry) => (isTombstone(entry) ? entry : TABLES.entry.upgrade(entry)));
-    writes.set(TALLY + bucket, JSON.stringify(tallyOf(current, revision + 1, tally)));
-    if ((tally.copy ?? 0) !== copy || current.some((entry, at) => entry !== entries[at]))
-      writes.set(entriesKey(bucket, tally), JSON.stringify(current));
+    const read = readBucket(bucket, text, before ?? { revision, copy });
+    const { rows, tally } = upgradedBucket(read, revision + 1);
+    writes.set(TALLY + bucket, JSON.stringify(tally));
+    if ((tally.copy ?? 0) !== copy || rows.some(({ record }, at) => record !== read.rows[at].record))
+      writes.set(entriesKey(bucket, tally), bucketText(rows));
   }
   return writes;
 }

@@ -23,6 +23,7 @@ async function withChannel(name: string): Promise<Library> {
 }
 
 const phoneNotifier: Notifier = {
+  reach: 'timed',
   permission: async () => permissionOf(await (await load()).getPermissionsAsync()),
   requestPermission: async (channelName) =>
     permissionOf(await (await withChannel(channelName)).requestPermissionsAsync()),

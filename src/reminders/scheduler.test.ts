@@ -10,6 +10,7 @@ async function setUp(at, records) {
   const phone = { now: Date.parse(at), permission: 'granted', warnings: [] };
   const journal = await journalWith(farmWith(records), { platform: testPlatform({ now: () => phone.now }) });
   const notifier = {
+    reach: 'timed',
     permission: async () => phone.permission,
     schedule: async (warnings) => void (phone.warnings = warnings),
   };
@@ -42,6 +43,7 @@ test('one warning names all categories, and a later time does not bring a second
   expect((await replan('08:00'))[0]).toBe('07-20T06:00');
   phone.now = Date.parse('2027-07-20T09:00:00Z');
   expect((await replan('18:00'))[0]).toBe('07-21T16:00');
+
   expect(await replan('18:00', false)).toEqual([]);
   expect((await replan('19:00'))[0]).toBe('07-21T17:00');
 });
@@ -51,4 +53,13 @@ test('nothing is planned without permission', async () => {
   expect(await replan()).not.toEqual([]);
   phone.permission = 'refused';
   expect(await replan()).toEqual([]);
+});
+
+test('a clock that is set back repeats no day’s warning', async () => {
+  const { phone, replan } = await setUp('2027-07-20T03:00:00Z', { entries: everyDay('2027-07-01', '2027-07-16') });
+  for (const at of ['2027-07-21T17:00:00Z', '2027-07-20T03:00:00Z']) {
+    await replan();
+    phone.now = Date.parse(at);
+  }
+  expect((await replan())[0]).toBe('07-22T05:00');
 });

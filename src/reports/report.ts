@@ -8,19 +8,26 @@ import {
   periodTitle,
   programmeText,
   schemeText,
+  seasonTotalText,
   timesText,
 } from '@/src/i18n/phrases';
 import type { Translate } from '@/src/i18n/translate';
 import { placeText } from '@/src/i18n/trips';
-import { entriesOfCategory, figuresIn } from '@/src/records/figures';
+import { lacksRecords } from '@/src/records/completeness';
+import { farmOf } from '@/src/records/facts';
+import { entriesOfCategory, figuresIn, herdOf } from '@/src/records/figures';
 import { byId, rosterOf, type ShownCategory, type ShownLocation } from '@/src/records/roster';
 import type { Snapshot } from '@/src/records/snapshot';
 import { dateIn, dayNumber, lastDayOf, runsOf, shortDate, yearOf } from '@/src/rules/calendar';
 import type { CalendarDate, Month } from '@/src/rules/calendar';
+import { daysWithin, hasDay } from '@/src/rules/herd/diary';
+import { isolated } from '@/src/rules/herd/names';
 import { byDateAndTime } from '@/src/rules/herd/outings';
+import { journalBegins } from '@/src/rules/herd/tracking';
 import { overlaps } from '@/src/rules/law/exemptions';
-import type { DayMark, MonthStatus } from '@/src/rules/law/monthStatus';
+import { hasMinimum, type DayMark, type MonthStatus } from '@/src/rules/law/monthStatus';
 import { monthsOfPeriod, type Period } from '@/src/rules/law/periods';
+import { seasonTotal } from '@/src/rules/law/tether';
 import type { Entry } from '@/src/rules/records';
 
 // The journal in words. The preview and the PDF both draw this, so they cannot differ.
@@ -29,8 +36,8 @@ export interface CategoryReport {
   id: string;
   name: string;
   facts: string;
-  /** One letter for each day. */
-  months: { title: string; letters: string[]; figures: MonthStatus }[];
+  /** One letter for each day. A tethered category with no minimum has its season's total in the place of a status. */
+  months: { title: string; letters: string[]; figures: MonthStatus; total: string | null }[];
   /** The exemptions, and what lowered a minimum. */
   remarks: string[];
   log: { year: number; text: string }[];
@@ -39,6 +46,10 @@ export interface CategoryReport {
 export interface Report {
   farm: string;
   period: string;
+  /** How many months are Met, then those that are not. */
+  result: string[];
+  /** Says so if the device may lack records. */
+  missing: string;
   facts: string;
   legend: string;
   locations: string;
@@ -93,7 +104,7 @@ function logOf(
       placeText(t, locations.get(equal[0].locationId), equal[0]),
       timesText(equal[0]),
       equal[0].reason && t(`reason.${equal[0].reason}`),
-      equal[0].note,
+      equal[0].note && isolated(equal[0].note),
     ),
   }));
 }
@@ -105,7 +116,10 @@ function remarksOf(t: Translate, category: ShownCategory, months: readonly Month
     ...category.exemptions
       .filter((exemption) => overlaps(exemption, span))
       .map((exemption) =>
-        joinFacts(`${t(`ground.${exemption.reason}`)}: ${exemptionDays(t, exemption)}`, exemption.note),
+        joinFacts(
+          `${t(`ground.${exemption.reason}`)}: ${exemptionDays(t, exemption)}`,
+          exemption.note && isolated(exemption.note),
+        ),
       ),
     ...months.map(
       (figures) => loweredText(t, figures) && `${monthTitle(t.language, figures.month)}: ${loweredText(t, figures)}`,
@@ -113,13 +127,52 @@ function remarksOf(t: Translate, category: ShownCategory, months: readonly Month
   ].filter(Boolean);
 }
 
-/** The species, and the minimum of each year if they differ. */
-function factsOf(t: Translate, { species }: ShownCategory, months: readonly MonthStatus[]): string {
+function resultOf(t: Translate, categories: readonly CategoryReport[]): string[] {
+  const judged = ({ months }: CategoryReport): CategoryReport['months'] =>
+    months.filter(
+      ({ figures }) => hasMinimum(figures) || figures.status === 'to_check' || figures.status === 'unreadable',
+    );
+  const all = categories.flatMap(judged);
+  const others = categories.flatMap((category) => {
+    const months = judged(category).filter(({ figures }) => figures.status !== 'met');
+    const listed = months.map(({ title, figures }) => `${title} (${t(`status.${figures.status}`)})`);
+    return listed.length > 0 ? `${category.name}: ${listed.join(', ')}` : [];
+  });
+  return [
+    t('report.result', { met: all.filter(({ figures }) => figures.status === 'met').length, count: all.length }),
+    ...others,
+  ];
+}
+
+/** A day says "No outing" only where the journal is kept, and known to be whole. */
+function lettersOf(
+  t: Translate,
+  category: ShownCategory,
+  { marks, month, scheme, status }: MonthStatus,
+  today: CalendarDate,
+): string[] {
+  const letters = [...t('report.letters')];
+  const kept =
+    scheme === 'permanent_yard' || status === 'unreadable'
+      ? 0
+      : daysWithin({ first: journalBegins(category), last: today }, month);
+  return marks.map((mark, index) => {
+    if (mark === 'paper' || (mark === 'none' && !hasDay(kept, dateIn(month, index + 1)))) return ' ';
+    return letters[LETTERED.indexOf(mark === 'stayed_in' ? 'none' : mark)];
+  });
+}
+
+/** The species, the minimum of each year if they differ, tethering, and the journal's first day. */
+function factsOf(t: Translate, category: ShownCategory, months: readonly MonthStatus[]): string {
+  const { species } = category;
   const schemes = [...new Map(months.map(({ month, scheme }) => [yearOf(month), schemeText(t, scheme, species)]))];
   const alike = schemes.every(([, text]) => text === schemes[0][1]);
   return joinFacts(
     t(`species.${species}`),
     ...(alike ? [schemes[0][1]] : schemes.map(([year, text]) => `${year}: ${text}`)),
+    category.tethered && t('category.tethered'),
+    t('report.keptSince', { date: shortDate(journalBegins(category)) }),
+    category.paperBefore && t('paper.switch'),
   );
 }
 
@@ -132,46 +185,52 @@ export function reportOn(
   today: CalendarDate,
 ): Report {
   const months = monthsOfPeriod(period, today);
-  const { name = '', region = 'valley', number } = snapshot.head.farm ?? {};
-  const places = rosterOf(snapshot, t('herd.recoveredName')).locations;
+  const { name = '', region = 'valley', number } = farmOf(snapshot.head) ?? {};
+  const places = rosterOf(snapshot, t('herd.recoveredName'), today).locations;
   const locations = byId(places);
-  const letters = [...t('report.letters')];
-  const letterOf = (mark: DayMark, date: CalendarDate): string =>
-    mark === 'none' && date > today ? ' ' : letters[LETTERED.indexOf(mark)];
   const used = new Set(
     categories.flatMap(({ id }) =>
       months.flatMap((month) => entriesOfCategory(snapshot, id, month).map(({ locationId }) => locationId)),
     ),
   );
 
+  const reported = categories.map((category): CategoryReport => {
+    const all = months.map((month) => figuresIn(snapshot, category, month, today));
+    return {
+      id: category.id,
+      name: category.label,
+      facts: factsOf(t, category, all),
+      months: all.map((figures) => {
+        const total =
+          figures.status === 'outside_programme' ? seasonTotal(herdOf(snapshot, category), figures.month, today) : null;
+        return {
+          title: monthTitle(t.language, figures.month),
+          letters: lettersOf(t, category, figures, today),
+          figures,
+          total: total && seasonTotalText(t, total),
+        };
+      }),
+      remarks: remarksOf(t, category, all),
+      log: months.flatMap((month) => logOf(t, month, entriesOfCategory(snapshot, category.id, month), locations)),
+    };
+  });
+
   return {
-    farm: name,
+    farm: isolated(name),
+    result: resultOf(t, reported),
+    missing: lacksRecords(snapshot) ? t('notice.behind') : '',
     period: periodTitle(t, period, today),
     facts: joinFacts(
-      number && `${t('farm.number')} ${number}`,
+      number && `${t('farm.number')} ${isolated(number)}`,
       periodTitle(t, period, today),
       t(`region.${region}`),
       t('report.printed', { date: shortDate(today) }),
     ),
-    legend: LETTERED.map((mark, index) => `${letters[index]}\u00a0=\u00a0${markText(t, mark)}`).join('; '),
+    legend: LETTERED.map((mark, index) => `${t('report.letters')[index]}\u00a0=\u00a0${markText(t, mark)}`).join('; '),
     locations: places
       .filter(({ id }) => used.has(id))
       .map(({ label, type, altitudeM }) => `${label} (${t(`locationType.${type}`)}, ${groupedNumber(altitudeM)} m)`)
       .join('; '),
-    categories: categories.map((category) => {
-      const all = months.map((month) => figuresIn(snapshot, category, month, today));
-      return {
-        id: category.id,
-        name: category.label,
-        facts: factsOf(t, category, all),
-        months: all.map((figures) => ({
-          title: monthTitle(t.language, figures.month),
-          letters: figures.marks.map((mark, index) => letterOf(mark, dateIn(figures.month, index + 1))),
-          figures,
-        })),
-        remarks: remarksOf(t, category, all),
-        log: months.flatMap((month) => logOf(t, month, entriesOfCategory(snapshot, category.id, month), locations)),
-      };
-    }),
+    categories: reported,
   };
 }

@@ -78,12 +78,16 @@ function grid(t: Translate, { months }: CategoryReport): string {
     ...[...DAYS, t('report.days'), t('report.required')].map((text) => tag('th', text)),
     tag('th', t('report.status'), 'words'),
   ];
-  const rows = months.map(({ title, letters, figures }) => [
+  const rows = months.map(({ title, letters, figures, total }) => [
     tag('td', title, 'words'),
     ...DAYS.map((day) => tag('td', letters[day - 1] ?? '')),
     tag('td', figures.achieved),
     tag('td', hasMinimum(figures) ? figures.required : '–'),
-    tag('td', t(`status.${figures.status}`), figures.status === 'missed' ? 'words warning' : 'words'),
+    tag(
+      'td',
+      total ?? t(`status.${figures.status}`),
+      figures.status === 'missed' || figures.status === 'to_check' ? 'words warning' : 'words',
+    ),
   ]);
   return `<table class="grid"><colgroup>${widths.map((percent) => `<col style="width:${percent}%">`).join('')}</colgroup>
 ${[head, ...rows].map((cells) => `<tr>${cells.join('')}</tr>`).join('\n')}</table>`;
@@ -107,14 +111,14 @@ function logBlocks(t: Translate, title: string, { log }: CategoryReport): string
 }
 
 /** The same page for expo-print and for a browser's print dialog. It loads nothing. */
-export function reportHtml(t: Translate, { farm, facts, legend, locations, categories }: Report): string {
+export function reportHtml(t: Translate, { farm, missing, facts, legend, locations, categories }: Report): string {
   const title = `${t('report.heading')}: ${farm}`;
   const head = [facts, t('report.basis'), legend, locations && `${t('location.list')}: ${locations}`].filter(Boolean);
   const blocks = [gridBlocks, logBlocks].flatMap((draw) =>
     categories.flatMap((category) => draw(t, joinFacts(farm, category.name), category)),
   );
   return `<!doctype html><html lang="${t.language}"><head><meta charset="utf-8">${tag('title', title)}<style>${STYLE}</style></head><body>
-<header>${tag('h1', title)}${head.map((line) => tag('p', line)).join('')}</header>
+<header>${tag('h1', title)}${missing && tag('h2', missing)}${head.map((line) => tag('p', line)).join('')}</header>
 ${blocks.join('\n')}
 </body></html>`;
 }

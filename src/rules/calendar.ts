@@ -136,3 +136,9 @@ export function runsOf(dates: readonly CalendarDate[]): DateSpan[] {
   }
   return runs;
 }
+
+/** From the first to the last of at least one. */
+export function spanOf(dated: readonly { date: CalendarDate }[]): DateSpan {
+  const dates = dated.map(({ date }) => date);
+  return { first: dates.reduce(earlier), last: dates.reduce(later) };
+}

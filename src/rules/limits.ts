@@ -1,3 +1,5 @@
+import { weakMapMemoize } from 'reselect';
+
 import { addYears, type CalendarDate } from './calendar';
 
 export const FREE_TIER = { categories: 2, entries: 150, warnFromEntries: 120 } as const;
@@ -18,7 +20,7 @@ export const LIMITS = {
   backupRecords: 500_000,
 } as const;
 
-export const earliestDate = (today: CalendarDate): CalendarDate => addYears(today, -LIMITS.yearsBack);
+export const earliestDate = weakMapMemoize((today: CalendarDate): CalendarDate => addYears(today, -LIMITS.yearsBack));
 
 export type LimitedList = 'categories' | 'entries';
 

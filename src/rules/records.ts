@@ -48,7 +48,7 @@ export interface Follower {
 export interface Farm extends Stamped {
   name: string;
   region: Region;
-  /** The official number, empty for none. Missing while only format 1 has written the record. */
+  /** The official number. */
   number?: string;
   createdAt: Instant;
 }
@@ -66,12 +66,14 @@ export interface Category extends Stamped, Follower {
   countsTowardMinimum: boolean;
   /** From each first year to the scheme that holds from then on. */
   minimums: Record<string, Scheme>;
-  /** Missing while only format 1 has written the record. */
   tethered?: boolean;
+  /** The days of this date's month before it are in a paper journal. */
+  paperBefore?: CalendarDate;
   colour: string;
+  /** Follows from its absences. */
   archived: boolean;
-  /** The record that now stands for this one. What points here follows. */
-  mergedInto?: string;
+  /** It was given this name later, so a namesake is another herd. */
+  renamed?: boolean;
   createdAt: Instant;
   deleted: boolean;
 }
@@ -83,7 +85,7 @@ export interface Location extends Stamped {
   areaAres: number | null;
   note: string | null;
   archived: boolean;
-  mergedInto?: string;
+  renamed?: boolean;
   deleted: boolean;
 }
 
@@ -97,12 +99,23 @@ export interface Entry extends Stamped, Follower {
   end: string | null;
   note: string | null;
   source: (typeof SOURCES)[number];
+  /** The stay that offered it. */
+  stayId?: string;
   createdAt: Instant;
   deleted: boolean;
 }
 
 /** What an entry says, before it has an identity. */
-export type Outing = Omit<Entry, 'id' | 'createdAt' | 'updatedAt' | 'deleted' | 'deletedWith'>;
+export type Outing = Omit<Entry, 'id' | 'createdAt' | 'updatedAt' | 'deleted' | 'deletedWith' | 'stayId'>;
+
+/** One category's day. */
+export type Cell = Pick<Entry, 'categoryId' | 'date'>;
+
+/** The farmer said that there was no outing. It is void while the day has an entry. */
+export interface StayedIn extends Stamped, Follower, Cell {
+  createdAt: Instant;
+  deleted: boolean;
+}
 
 /** From a first to a last day. Null leaves that end open. */
 export interface OpenSpan {
@@ -115,19 +128,32 @@ export interface Exemption extends Stamped, Follower, OpenSpan {
   categoryId: string;
   reason: Ground;
   note: string | null;
+  /** A departure with no date. It is taken to follow the last entry. */
+  assumed?: true;
+  /** For an absence of merged categories: those that its writer knew to be one herd. */
+  herd?: string[];
   createdAt: Instant;
   deleted: boolean;
 }
 
-/** The alp, or a pasture used for weeks. Its days count once they are confirmed, which writes entries. */
+/** The alp, or a pasture used for weeks. It only offers days, which count once they are confirmed as entries. */
 export interface Stay extends Stamped, Follower {
   categoryId: string;
   locationId: string;
   kind: Kind;
   first: CalendarDate;
   last: CalendarDate | null;
-  confirmedThrough: CalendarDate;
+  /** A stay of format 2 offers no day before this one. */
+  offersFrom?: CalendarDate;
+  /** The farmer chose to keep its entries past the last day, up to this one. */
+  keptThrough?: CalendarDate;
   createdAt: Instant;
+  deleted: boolean;
+}
+
+/** One thing that decides a verdict, apart from the record that it is about, so that no other edit takes it back. */
+export interface Fact extends Stamped {
+  value: unknown;
   deleted: boolean;
 }
 
@@ -137,15 +163,17 @@ export interface Tombstone extends Stamped, Follower {
   purged: true;
 }
 
-/** Every kind of record. A new one fails the type check until `TABLES` and `SCHEMAS` know it. */
+/** Every kind of record as it is stored. A new one fails the type check until `TABLES` and `SCHEMAS` know it. */
 export interface Records {
-  farm: Farm;
+  fact: Fact;
+  farm: Omit<Farm, 'region' | 'number'>;
   premium: Premium;
-  category: Category;
+  category: Omit<Category, 'countsTowardMinimum' | 'minimums' | 'tethered' | 'paperBefore' | 'archived'>;
   location: Location;
   exemption: Exemption;
-  stay: Stay;
+  stay: Omit<Stay, 'last' | 'keptThrough'>;
   entry: Entry;
+  stayedIn: StayedIn;
 }
 
 export type Table = keyof Records;

@@ -7,6 +7,7 @@ export const host: Host = {
   // So that the keyboard and the date picker follow a theme chosen in Settings.
   applyLook: ({ theme }) => Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme),
   tick: () => void selectionAsync().catch(() => undefined),
+  showBadge: () => undefined,
   prepareOfflineStart: () => undefined,
   applyUpdate: () => true,
   protectRecords: () => undefined,

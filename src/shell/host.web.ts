@@ -20,14 +20,15 @@ export const host: Host = {
     document.title = title;
   },
   tick: () => navigator.vibrate?.(10),
-  // The app works without these two, so a failure is only logged.
+  // The app works without these three, so a failure is only logged.
+  showBadge: (count) => void navigator.setAppBadge?.(count).catch(console.warn),
   prepareOfflineStart: () => void (__DEV__ || keepAppOffline().catch(console.warn)),
   protectRecords: () => void askToPersist().catch(console.warn),
   applyUpdate() {
-    if (unsavedForms === 0) startNewRelease();
+    if (unsavedForms === 0) void startNewRelease();
     return unsavedForms === 0;
   },
-  restart: () => window.location.reload(),
+  restart: () => void startNewRelease(),
   justWentBack: () => wentBack,
   goForward: () => window.history.forward(),
   askBeforeClosing() {

@@ -15,12 +15,14 @@ export interface Host {
   applyLook(look: { theme: Preferences['theme']; dark: boolean; language: Language; title: string }): void;
   /** A haptic tick, where the device has one. */
   tick(): void;
+  /** On the installed web app's icon, where the browser has that. */
+  showBadge(count: number): void;
   prepareOfflineStart(): void;
   /** Starts the new release. False, and nothing happens, while a form holds unsaved input. */
   applyUpdate(): boolean;
   /** Asks that the records are not evicted when space runs short. */
   protectRecords(): void;
-  /** After an error. A browser reloads, which also brings a newer release. */
+  /** After an error. A browser reloads, with the newer release if there is one. */
   restart(inPlace: () => Promise<void>): void;
   /** The browser's Back or Forward is the last thing that the user pressed. */
   justWentBack(): boolean;

@@ -1,21 +1,13 @@
-import { openDB, type IDBPObjectStore } from 'idb';
+import type { IDBPObjectStore } from 'idb';
+
+import { inBrowserStore } from '@/src/shell/browserStore';
 
 import type { Vault } from './vault';
 
 // A browser has no secure store, and writes localStorage to disk only seconds later.
-async function inStore<T>(
+const inStore = <T>(
   request: (store: IDBPObjectStore<unknown, ['codes'], 'codes', 'readwrite'>) => Promise<T>,
-): Promise<T> {
-  const connection = await openDB('pasture-log-codes', 1, {
-    upgrade: (fresh) => void fresh.createObjectStore('codes'),
-  });
-  try {
-    const { store, done } = connection.transaction('codes', 'readwrite', { durability: 'strict' });
-    return (await Promise.all([request(store), done]))[0];
-  } finally {
-    connection.close();
-  }
-}
+): Promise<T> => inBrowserStore('codes', request);
 
 export const vault: Vault = {
   // Format 1 kept the code in localStorage.

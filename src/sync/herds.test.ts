@@ -8,6 +8,7 @@ import { membersOf } from '@/src/records/commands/members';
 import { mergeCategory } from '@/src/records/commands/merge';
 import { purgeDeleted } from '@/src/records/commands/purge';
 import { settleRecords } from '@/src/records/commands/settle';
+import { regionOf } from '@/src/records/facts';
 import { figuresIn } from '@/src/records/figures';
 import { categoryValuesOf } from '@/src/rules/forms/categoryValues';
 import { outingOf } from '@/src/rules/herd/outings';
@@ -83,9 +84,9 @@ describe('one herd that two devices set up', () => {
       otherRegion: 'valley',
       namesakes: ['Dairy cows', 'Lower meadow'],
     });
-    await tablet.journal.run(importBackup(file, false));
+    await tablet.journal.run(importBackup(file));
     await tablet.journal.run(settleRecords);
-    expect([await shown(tablet), tablet.journal.snapshot.head.farm.region]).toEqual([ONE, 'mountain']);
+    expect([await shown(tablet), regionOf(tablet.journal.snapshot.head)]).toEqual([ONE, 'mountain']);
     expect(await tablet.journal.run(previewImport(file))).toMatchObject({ added: 0, otherRegion: null, namesakes: [] });
   });
 
@@ -143,7 +144,8 @@ describe('a category that one device deletes', () => {
     entries: ENTRIES,
     exemptions: [exemption('order', '2027-02-01', '2027-02-02')],
   });
-  const remove = ({ journal, roster }) => journal.run(deleteCategory(roster().categories[0]));
+  const remove = async ({ journal, roster }) =>
+    journal.run(deleteCategory(roster().categories[0], await journal.run(membersOf(COWS.id))));
   const save = ({ journal }, opened, changes = {}) =>
     journal.run(changeCategory(opened, { ...categoryValuesOf(opened, 2027), ...changes }));
 

@@ -4,6 +4,8 @@ import { setTimeout } from 'node:timers/promises';
 
 import { afterEach, beforeEach, describe, expect, onTestFinished, test } from 'vitest';
 
+import { FORMAT } from '@/src/protocol/format';
+
 import { httpApi } from './httpApi';
 import { PATIENCE } from './patience';
 
@@ -47,7 +49,7 @@ describe('patience', () => {
 
   test('lasts while a reply trickles in', async () => {
     const api = await serving(async (_request, response) => {
-      response.writeHead(200, { 'pasture-format': '2' });
+      response.writeHead(200, { 'pasture-format': String(FORMAT) });
       for (let drip = 0; drip < 25; drip += 1) await setTimeout(100, response.write(' '));
       response.end('{"records":[],"next":0,"more":false,"generation":"g"}');
     });

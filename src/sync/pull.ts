@@ -1,7 +1,9 @@
 import type { Marked, PullReply } from '@/src/protocol/wire';
-import { restoreAgainstPurge } from '@/src/records/commands/members';
+import { takeVersion } from '@/src/records/commands/arrivals';
+import { keepAgainstDelete, restoreAgainstPurge } from '@/src/records/commands/members';
 import { rowKey, type SyncLink } from '@/src/records/documents';
 import type { Draft } from '@/src/records/draft';
+import { isDated } from '@/src/records/format/tables';
 import type { Row } from '@/src/rules/records';
 import { inSlices, pause } from '@/src/tasks/inSlices';
 
@@ -14,16 +16,22 @@ type Page = Marked<PullReply>;
 const MOST_SET_ASIDE = 1000;
 
 /** The page's records and its cursor are one write. */
-async function storePage(draft: Draft, link: SyncLink, page: Page, opened: (Row | null)[]): Promise<void> {
-  const rows = opened.filter((row) => row !== null);
-  await draft.find(rows.map(rowKey));
-  for (const row of rows) if (!restoreAgainstPurge(draft, row)) draft.merge(row, 'server');
+async function storePage(draft: Draft, link: SyncLink, page: Page, opened: (Row[] | null)[]): Promise<void> {
+  const versions = opened.filter((rows) => rows !== null);
+  const known = await draft.find(versions.map(([row]) => rowKey(row)));
+  const bringsNews = versions.some(([{ record }], at) => known[at]?.record.updatedAt !== record.updatedAt);
+  for (const rows of versions) {
+    if (!restoreAgainstPurge(draft, rows[0]) && !keepAgainstDelete(draft, rows[0])) takeVersion(draft, rows[0], true);
+    // The next edit of that record would take them off the server.
+    for (let at = 1; at < rows.length; at += 1) takeVersion(draft, rows[at], false);
+  }
 
   const setAside = new Set(link.setAside);
   page.records.forEach(({ id }, index) => (opened[index] ? setAside.delete(id) : setAside.add(id)));
   const { next: cursor, generation, mark } = page;
-  const behind = page.more && (link.behind || draft.entriesAdded !== 0);
+  const behind = page.more && (link.behind || bringsNews);
   draft.setLocal({
+    ...(link.behind && !behind && { partial: false }),
     link: { ...link, cursor, generation, mark, behind, setAside: [...setAside].slice(0, MOST_SET_ASIDE) },
   });
 }
@@ -31,7 +39,7 @@ async function storePage(draft: Draft, link: SyncLink, page: Page, opened: (Row 
 async function takePage(session: Session, page: Page): Promise<void> {
   if (page.more) await pause();
   const opened = await inSlices(page.records, (record) => unseal(record, session.keys.recordKey));
-  if (opened.some((row) => row?.table === 'entry')) await session.journal.loadAll();
+  if (opened.some((rows) => rows && isDated(rows[0]))) await session.journal.loadAll();
   await session.run((draft, link) => storePage(draft, link, page, opened));
 }
 

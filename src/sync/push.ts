@@ -1,9 +1,12 @@
 import { WIRE_LIMITS, wireSize, type SealedRecord } from '@/src/protocol/wire';
-import { headRows, rowKey, tableOf, type Bucket } from '@/src/records/documents';
-import { ALL_TABLES } from '@/src/records/format/tables';
+import { headRows, rowKey, tableOf, type Bucket, type SyncLink } from '@/src/records/documents';
+import type { Draft } from '@/src/records/draft';
+import { factsAbout, stated } from '@/src/records/facts';
+import { ALL_TABLES, rowOf } from '@/src/records/format/tables';
 import type { Command } from '@/src/records/journal';
 import type { EverythingMark } from '@/src/records/outbox';
-import { bucketRows } from '@/src/records/snapshot';
+import { bucketRows, type Snapshot } from '@/src/records/snapshot';
+import { editStamp, followUpStamp } from '@/src/records/stamps';
 import type { Row } from '@/src/rules/records';
 import { inSlices, pause } from '@/src/tasks/inSlices';
 
@@ -31,10 +34,26 @@ function sealAll({ journal, keys }: Session, rows: readonly Row[]): Promise<Seal
   });
 }
 
-/** `acknowledge` runs once the server has all of them. */
-async function send(session: Session, records: readonly SealedRecord[], acknowledge: Command<void>): Promise<void> {
+/** A first upload is framed by two marks, so that no other device takes a part of it for the whole farm. */
+function framed({ head, local }: Snapshot, rows: readonly Row[], isLast: boolean): readonly Row[] {
+  const { link, deviceId = '', partial } = local;
+  if (!link?.uploading) return rows;
+  const updatedAt = editStamp(link.uploading, factsAbout(head, deviceId).get('uploading'));
+  const begun = { ...stated('uploading', deviceId, true), updatedAt };
+  const ended = { ...begun, value: false, updatedAt: followUpStamp(begun) };
+  return [rowOf('fact', begun), ...rows, ...(isLast && !partial ? [rowOf('fact', ended)] : [])];
+}
+
+/** `acknowledge` runs once the server has all of them. With `isLast`, nothing was queued beside them. */
+async function send(
+  session: Session,
+  records: readonly SealedRecord[],
+  isLast: boolean,
+  acknowledge: Command<void>,
+): Promise<void> {
   const { api, pushes, journal } = session;
   let { cursor = 0, mark, generation = null } = journal.snapshot.local.link ?? {};
+  const complete = isLast && !journal.snapshot.local.partial && { uploading: undefined };
   for (let left = records; left.length > 0;) {
     const batch = firstBatch(left, pushes.size);
     const reply = await session.call((token) =>
@@ -53,7 +72,7 @@ async function send(session: Session, records: readonly SealedRecord[], acknowle
     left = left.slice(batch.length);
   }
   // The mark first: with an older one, the device would miss that the server has lost what the queue no longer holds.
-  await session.run((draft, link) => draft.setLocal({ link: { ...link, cursor, mark } }));
+  await session.run((draft, link) => draft.setLocal({ link: { ...link, cursor, mark, ...complete } }));
   await session.run(acknowledge);
 }
 
@@ -72,7 +91,7 @@ async function pushEverything(session: Session, mark: EverythingMark, onProgress
       buckets.shift();
     }
     const end = buckets.length > 0 ? through : 'done';
-    return { sealed: await sealAll(session, rows), through: end };
+    return { sealed: await sealAll(session, framed(snapshot, rows, end === 'done')), through: end };
   }
 
   let coming: ReturnType<typeof sealPart> | null = sealPart(mark.sentThrough === null ? headRows(snapshot.head) : []);
@@ -80,19 +99,26 @@ async function pushEverything(session: Session, mark: EverythingMark, onProgress
     const { sealed, through }: Awaited<ReturnType<typeof sealPart>> = await coming;
     // The next part is sealed while the server stores this one.
     coming = through === 'done' ? null : pause().then(() => sealPart([]));
-    await send(session, sealed, (draft) => draft.outbox.advance(mark, through));
+    await send(session, sealed, through === 'done', (draft) => draft.outbox.advance(mark, through));
     onProgress();
   }
 }
 
-async function pushKeys(session: Session, keys: string[]): Promise<void> {
+const parentsFirst = (keys: string[]): string[] =>
+  ALL_TABLES.flatMap((table) => keys.filter((key) => tableOf(key) === table));
+
+const ROOM_FOR_MARKS = 2;
+
+async function pushKeys(session: Session, queued: string[]): Promise<void> {
+  const keys = parentsFirst(queued).slice(0, session.pushes.size - ROOM_FOR_MARKS);
+  const isLast = keys.length === queued.length;
   const rows = await session.run(async (draft) => {
     const found = await draft.find(keys);
     // The queue is written before the record, so a failed save leaves a key with nothing behind it.
     await draft.outbox.remove(keys.filter((_key, index) => !found[index]));
     return found.filter((row) => row !== undefined);
   });
-  await send(session, await sealAll(session, rows), async (draft) => {
+  await send(session, await sealAll(session, framed(session.journal.snapshot, rows, isLast)), isLast, async (draft) => {
     const current = await draft.find(rows.map(rowKey));
     // What was edited during the push stays queued.
     await draft.outbox.remove(
@@ -101,17 +127,21 @@ async function pushKeys(session: Session, keys: string[]): Promise<void> {
   });
 }
 
-const parentsFirst = (keys: string[]): string[] =>
-  ALL_TABLES.flatMap((table) => keys.filter((key) => tableOf(key) === table));
+function queueUpgradedHead(draft: Draft, link: SyncLink): void {
+  for (const row of headRows(draft.head)) draft.put(row);
+  draft.setLocal({ link: { ...link, headUnsent: undefined } });
+}
 
 export async function pushChanges(session: Session, onProgress: () => void): Promise<void> {
+  if (session.journal.snapshot.local.link?.headUnsent) await session.run(queueUpgradedHead);
   for (;;) {
     const { keys, everything } = await session.run(async ({ outbox }, link) => {
       await outbox.repair(link.queuedRevision);
       return outbox.read();
     });
+    const { link, partial } = session.journal.snapshot.local;
     if (everything) await pushEverything(session, everything, onProgress);
-    else if (keys.length > 0) await pushKeys(session, parentsFirst(keys).slice(0, session.pushes.size));
+    else if (keys.length > 0 || (link?.uploading && !partial)) await pushKeys(session, keys);
     else return;
     onProgress();
   }

@@ -58,7 +58,10 @@ export class SyncClient {
   async moveTo(typedServer: string, cancel?: AbortSignal): Promise<void> {
     const server = safeAddress(typedServer);
     await this.connect(server).check();
-    if (!cancel?.aborted) await this.journal.run(linkDevice(server, 'create'));
+    if (cancel?.aborted) return;
+    await this.rememberCopy();
+    await this.journal.run(linkDevice(server, 'create'));
+    await noteLeft(this.vault, { server, code: (await this.vault.read()) ?? '' }, false);
   }
 
   /** For a server that has lost the account: sets it up again under the same code. */
@@ -151,10 +154,14 @@ export class SyncClient {
   }
 
   private async leaveAccount(): Promise<void> {
+    await this.rememberCopy();
+    await this.journal.run(unlinkDevice);
+  }
+
+  private async rememberCopy(): Promise<void> {
     const [link, code] = [await this.currentLink(), await this.vault.read()];
     if (link && code && link.account !== 'deleted' && link.account !== 'missing')
       await noteLeft(this.vault, { server: link.server, code }, true);
-    await this.journal.run(unlinkDevice);
   }
 
   private currentLink(): Promise<SyncLink | null> {

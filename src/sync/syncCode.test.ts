@@ -43,7 +43,7 @@ test('a record opens only with its key, id, stamp and delete mark', () => {
   const { recordKey } = deriveKeys(new Uint8Array(16));
   const row = { table: 'entry', record: entry('2027-07-01', { note: 'Kühe 🐄' }) };
   const sealed = seal(row, recordKey, new Uint8Array(24));
-  expect(unseal(sealed, recordKey)).toEqual(row);
+  expect(unseal(sealed, recordKey)).toEqual([row]);
   expect(unseal(sealed, deriveKeys(new Uint8Array(16).fill(1)).recordKey)).toBeNull();
   for (const change of [
     { id: 'entry:other' },

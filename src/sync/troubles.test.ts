@@ -4,7 +4,8 @@ import { afterAll, describe, expect, onTestFinished, test } from 'vitest';
 
 import { importBackup } from '@/src/backup/mergeBackup';
 import { acceptLoss } from '@/src/records/commands/settle';
-import { damagedMonths, figuresIn } from '@/src/records/figures';
+import { damagedMonths } from '@/src/records/completeness';
+import { figuresIn } from '@/src/records/figures';
 import { Journal } from '@/src/records/journal';
 import { entry, everyDay, farmWith } from '@/src/testing/fixtures';
 import { generatedFarm } from '@/src/testing/generatedFarm';
@@ -91,7 +92,7 @@ test('an upload under way does not tick off an import that came meanwhile', asyn
   const { push } = phone.api;
   phone.api.push = async (...call) => {
     phone.api.push = push;
-    await phone.journal.run(importBackup(generatedFarm({ seed: 6, entries: 2001, today: '2027-07-20' }), false));
+    await phone.journal.run(importBackup(generatedFarm({ seed: 6, entries: 2001, today: '2027-07-20' })));
     return push(...call);
   };
   await both();
@@ -203,7 +204,7 @@ describe('a damaged month', () => {
 
   test('comes back from a backup, also if it was only shorter than its tally', async () => {
     const { journal } = await damage(await device(records), JSON.stringify(records.entries.slice(0, 3)));
-    expect(await journal.run(importBackup(records, false))).toBe(11);
+    expect(await journal.run(importBackup(records))).toBe(11);
     expect(damagedMonths(journal.snapshot)).toEqual([]);
   });
 

@@ -8,6 +8,9 @@ import { backUp, restore } from '@/server/backups';
 import { FORMAT, FORMAT_HEADER } from '@/src/protocol/format';
 import { changeCategory } from '@/src/records/commands/categories';
 import { changeFarm } from '@/src/records/commands/farm';
+import { farmOf } from '@/src/records/facts';
+import { rowOf } from '@/src/records/format/tables';
+import { upgraded } from '@/src/records/format/wholes';
 import { categoryValuesOf } from '@/src/rules/forms/categoryValues';
 import { COWS, entry, FARM, farmWith } from '@/src/testing/fixtures';
 import { localServer } from '@/src/testing/localServer';
@@ -37,15 +40,18 @@ async function callsAs(format, { client }) {
   };
 }
 
-test('once a farm holds format 2, format 1 can only delete it, and is not told that the account is missing', async () => {
-  const phone = await device(farmWith());
-  await phone.client.createAccount(server.url);
-  const old = await callsAs(1, phone);
-  expect((await old.pull()).status).toBe(200);
-  await phone.client.sync();
-  for (const call of [old.pull, old.push]) expect(await call()).toEqual({ status: 409, error: 'app_outdated' });
-  expect((await old.deleteFarm()).status).toBe(204);
-});
+test.each([1, 2])(
+  'once a farm holds format 3, format %i can only delete it, and is not told that the account is missing',
+  async (format) => {
+    const phone = await device(farmWith());
+    await phone.client.createAccount(server.url);
+    const old = await callsAs(format, phone);
+    expect((await old.pull()).status).toBe(200);
+    await phone.client.sync();
+    for (const call of [old.pull, old.push]) expect(await call()).toEqual({ status: 409, error: 'app_outdated' });
+    expect((await old.deleteFarm()).status).toBe(204);
+  },
+);
 
 test('after a restore, the first new device locks the farm again', async () => {
   const phone = await device(farmWith());
@@ -101,15 +107,19 @@ test('an edit made before a device’s update strips nothing that it could not s
   await phone.client.sync();
   tablet.clock.now += 60_000;
   await tablet.journal.run((draft) => {
-    draft.edit('category', { ...COWS, name: 'Bulls' });
-    draft.edit('farm', { ...FARM, name: 'Renamed' });
+    const edited = { updatedAt: draft.now };
+    const rows = [
+      rowOf('category', { ...COWS, name: 'Bulls', ...edited }),
+      rowOf('farm', { ...FARM, name: 'Renamed', ...edited }),
+    ];
+    for (const row of rows.flatMap(upgraded)) draft.put(row);
   });
   await both();
   for (const { roster, journal } of [phone, tablet]) {
     expect(roster().categories).toMatchObject([
       { name: 'Bulls', tethered: true, minimums: { 2027: 'permanent_yard' } },
     ]);
-    expect(journal.snapshot.head.farm).toMatchObject({ name: 'Renamed', number: '12/3' });
+    expect(farmOf(journal.snapshot.head)).toMatchObject({ name: 'Renamed', number: '12/3' });
   }
 });
 

@@ -1,7 +1,8 @@
 import type { FarmRecords } from '@/src/backup/backupFormat';
+import type { Wholes } from '@/src/records/format/wholes';
 import { datesFrom, type CalendarDate } from '@/src/rules/calendar';
 import type { TrackedCategory } from '@/src/rules/herd/tracking';
-import type { Category, Entry, Exemption, Farm, Ground, Location, Stay } from '@/src/rules/records';
+import type { Category, Entry, Exemption, Farm, Ground, Location, StayedIn } from '@/src/rules/records';
 
 const LONG_AGO = '2016-01-01T06:00:00.000Z';
 
@@ -44,7 +45,7 @@ export const IN_YARD = { kind: 'exercise_yard', locationId: YARD.id } as const;
 
 export const tracked = (record: Category, changes: Partial<TrackedCategory> = {}): TrackedCategory => ({
   ...record,
-  firstMonth: null,
+  firstEntry: null,
   exemptions: [],
   stays: [],
   ...changes,
@@ -68,7 +69,11 @@ export const exemption = (
 });
 
 /** The cows on the meadow, unless `changes` say otherwise. */
-export const stay = (first: CalendarDate, confirmedThrough: CalendarDate, changes: Partial<Stay> = {}): Stay => ({
+export const stay = (
+  first: CalendarDate,
+  confirmedThrough: CalendarDate,
+  changes: Partial<Wholes['stay']> = {},
+): Wholes['stay'] => ({
   id: `${changes.categoryId ?? COWS.id}-${first}`,
   categoryId: COWS.id,
   locationId: MEADOW.id,
@@ -113,5 +118,13 @@ export const farmWith = (records: Partial<FarmRecords> = {}): FarmRecords => ({
   exemptions: [],
   stays: [],
   entries: [],
+  stayedIn: [],
   ...records,
+});
+
+export const stayedIn = (date: CalendarDate, categoryId = COWS.id): StayedIn => ({
+  id: `${categoryId}-${date}-in`,
+  categoryId,
+  date,
+  ...SINCE_LONG_AGO,
 });

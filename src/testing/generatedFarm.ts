@@ -79,5 +79,5 @@ export function generatedFarm(request: Request): FarmRecords {
     const ground = random.pick(['sickness', 'order', 'birth'] as const);
     return { ...exemption(ground, first, addDays(first, random.below(8)), categories[index % herds].id), id: id() };
   });
-  return { farm: FARM, categories, locations: [...fields, yard], exemptions, stays: [], entries };
+  return { farm: FARM, categories, locations: [...fields, yard], exemptions, stays: [], stayedIn: [], entries };
 }

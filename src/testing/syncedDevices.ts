@@ -1,14 +1,14 @@
 import type { FarmRecords } from '@/src/backup/backupFormat';
 import type { SyncLink } from '@/src/records/documents';
 import type { Journal } from '@/src/records/journal';
-import { rosterOf, type Roster } from '@/src/records/roster';
+import type { Roster } from '@/src/records/roster';
 import type { Entry } from '@/src/rules/records';
 import { httpApi } from '@/src/sync/httpApi';
 import type { SyncApi } from '@/src/sync/syncApi';
 import { SyncClient } from '@/src/sync/syncClient';
 
 import { FARM, farmWith } from './fixtures';
-import { allEntries, journalWith, memoryStorage, memoryVault, testPlatform } from './testDevice';
+import { allEntries, journalWith, memoryStorage, memoryVault, rosterOn, testPlatform } from './testDevice';
 
 export const EMPTY = farmWith({
   farm: { ...FARM, id: 'other', name: 'Tablet', region: 'mountain', updatedAt: '2030-01-01T00:00:00.000Z' },
@@ -56,7 +56,7 @@ export function devicesOn(url: string): Devices {
       client: new SyncClient(journal, memoryVault(), () => api),
       add: (...entries) => journal.run((draft) => entries.forEach((one) => draft.edit('entry', one))),
       ids: async () => (await allEntries(journal)).map(({ id }) => id).sort(),
-      roster: () => rosterOf(journal.snapshot, 'Recovered'),
+      roster: () => rosterOn(journal),
       account: () => journal.snapshot.local.link?.account,
     };
   };

@@ -9,27 +9,24 @@ import { Screen } from '@/components/Screen';
 import { TileFlow } from '@/components/TileFlow';
 import { openReports } from '@/src/actions/reports';
 import { useActiveCategories } from '@/src/hooks/useFigures';
-import { useFarm, useMonthsRead, usePremium, useRoster } from '@/src/hooks/useRecords';
+import { useFarm, usePremium, useRoster } from '@/src/hooks/useRecords';
 import { useToday } from '@/src/hooks/useToday';
 import { useTranslate } from '@/src/hooks/useTranslate';
 import { monthTitle } from '@/src/i18n/dates';
 import { joinFacts, seasonText } from '@/src/i18n/phrases';
 import { monthOf } from '@/src/rules/calendar';
 
-import { CategoryCard } from './CategoryCard';
-import { OutingNotices } from './OutingNotices';
-import { RecordNotices } from './RecordNotices';
-import { TodayPanel } from './TodayPanel';
 import { afterPaint, whileInView } from '../frame/later';
+import { CategoryCard } from './CategoryCard';
+import { Notices } from './Notices';
+import { TodayPanel } from './TodayPanel';
 
-const BrowserNotices = afterPaint('BrowserNotices');
 const SeasonCharts = whileInView(afterPaint('SeasonCharts'));
 
 export function DashboardScreen(): ReactElement {
   const t = useTranslate();
   const { name, region } = useFarm();
   const month = monthOf(useToday());
-  const read = useMonthsRead([month]);
   const premium = usePremium();
   const anyAtAll = useRoster().categories.length > 0;
   const active = useActiveCategories();
@@ -51,12 +48,14 @@ export function DashboardScreen(): ReactElement {
     >
       <Box className="-mb-1 -mt-1 gap-1.5">
         <TodayPanel anyActive={active.length > 0} />
-        <RecordNotices />
-        <OutingNotices />
-        <BrowserNotices />
+        <Notices />
       </Box>
       {active.length > 0 ? (
-        <TileFlow>{read && active.map((category) => <CategoryCard key={category.id} category={category} />)}</TileFlow>
+        <TileFlow>
+          {active.map((category) => (
+            <CategoryCard key={category.id} category={category} />
+          ))}
+        </TileFlow>
       ) : (
         <EmptyState icon="cow" text={t(anyAtAll ? 'dashboard.allArchived' : 'dashboard.empty')}>
           <Button

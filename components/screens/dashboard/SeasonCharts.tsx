@@ -8,7 +8,7 @@ import { Section } from '@/components/Section';
 import { TileFlow } from '@/components/TileFlow';
 import { useAfterPaint } from '@/src/hooks/useAfterPaint';
 import { usePalette } from '@/src/hooks/usePalette';
-import { useSnapshotWith } from '@/src/hooks/useRecords';
+import { useSnapshot } from '@/src/hooks/useRecords';
 import { useToday } from '@/src/hooks/useToday';
 import { useTranslate } from '@/src/hooks/useTranslate';
 import { monthName, monthsTitle, shortMonthName } from '@/src/i18n/dates';
@@ -16,15 +16,18 @@ import { countText, verdictText } from '@/src/i18n/phrases';
 import type { Translate } from '@/src/i18n/translate';
 import { figuresIn } from '@/src/records/figures';
 import { rosterOf, type ShownCategory } from '@/src/records/roster';
-import { holdsMonths, type Snapshot } from '@/src/records/snapshot';
+import type { Snapshot } from '@/src/records/snapshot';
 import { hasMinimum, type MonthStatus } from '@/src/rules/law/monthStatus';
-import { chartMonths, isCharted, seasonChart, type SeasonChart } from '@/src/rules/law/seasonChart';
+import { isCharted, seasonChart, type SeasonChart } from '@/src/rules/law/seasonChart';
 
 // In the drawing's own units: a month is 10 wide, and a day 1 high.
 const PITCH = 10;
 const TOP = 32;
 const LEFT = { now: 1.5, before: 5.5 };
 const LABEL = 'text-center text-[12px] leading-[16px]';
+
+/** Their bars would pass for a verdict. */
+const SPELT_OUT: MonthStatus['status'][] = ['to_check', 'to_confirm', 'partly_recorded'];
 
 const bar = ({ achieved }: MonthStatus, x: number): string => `M${x} ${TOP}v${-achieved}h3v${achieved}z`;
 const minimumLine = (figures: MonthStatus, x: number): string =>
@@ -79,9 +82,21 @@ function Chart({ category, columns, comparison }: SeasonChart & { category: Show
           ))}
         </Box>
       </Box>
+      {columns.map(
+        ({ now: { month, status } }) =>
+          SPELT_OUT.includes(status) && (
+            <AppText key={month} size="small" face="label">
+              {`${monthName(t.language, month)}: ${t(`status.${status}`)}`}
+            </AppText>
+          ),
+      )}
       {comparison && (
         <AppText size="small" tone="secondary">
-          {t('chart.comparison', { now: days(comparison.now), before: days(comparison.before) })}
+          {t('chart.comparison', {
+            months: comparison.months.map((month) => monthName(t.language, month)).join(', '),
+            now: days(comparison.now),
+            before: days(comparison.before),
+          })}
         </AppText>
       )}
     </Box>
@@ -91,13 +106,12 @@ function Chart({ category, columns, comparison }: SeasonChart & { category: Show
 function Charts({ snapshot }: { snapshot: Snapshot }): ReactElement | null {
   const t = useTranslate();
   const today = useToday();
-  if (!holdsMonths(snapshot, chartMonths(today))) return null;
-  const charts = rosterOf(snapshot, t('herd.recoveredName'))
+  const charts = rosterOf(snapshot, t('herd.recoveredName'), today)
     .categories.map((category) => ({
       category,
       ...seasonChart(today, (month, day) => figuresIn(snapshot, category, month, day)),
     }))
-    .filter(({ columns }) => columns.some(({ now }) => hasMinimum(now)));
+    .filter(({ columns }) => columns.some(({ now }) => hasMinimum(now) || now.status === 'to_check'));
   if (charts.length === 0) return null;
   return (
     <Section
@@ -120,6 +134,9 @@ function Charts({ snapshot }: { snapshot: Snapshot }): ReactElement | null {
 
 /** The extended Dashboard. It follows a save only after the cards have. */
 export function SeasonCharts(): ReactElement | null {
-  const snapshot = useAfterPaint(useSnapshotWith(chartMonths(useToday())), null);
+  const snapshot = useAfterPaint(
+    useSnapshot((whole) => whole),
+    null,
+  );
   return snapshot && <Charts snapshot={snapshot} />;
 }

@@ -15,7 +15,8 @@ import { useInFront } from '@/src/hooks/useInFront';
 import { useFarm, useRoster } from '@/src/hooks/useRecords';
 import { useToday } from '@/src/hooks/useToday';
 import { useTranslate } from '@/src/hooks/useTranslate';
-import { useUsualDay, type UsualDay } from '@/src/hooks/useUsualDay';
+import { useUsualDay } from '@/src/hooks/useUsualDay';
+import { labelList } from '@/src/i18n/phrases';
 
 import { QuickActions } from './QuickActions';
 import { usualDayLines, usualDayTitle } from './usualDayTexts';
@@ -40,7 +41,7 @@ function HeldHeight({ children }: { children: ReactNode }): ReactElement {
   );
 }
 
-function MainButton({ day }: { day: UsualDay }): ReactElement {
+function MainButton({ day }: { day: ReturnType<typeof useUsualDay> }): ReactElement {
   const t = useTranslate();
   const today = useToday();
   const { region } = useFarm();
@@ -78,7 +79,7 @@ function LoggedLine({ className }: { className: string }): ReactElement {
 export function TodayPanel({ anyActive }: { anyActive: boolean }): ReactElement | null {
   const t = useTranslate();
   const day = useUsualDay();
-  const confirm = useAction(() => confirmThroughToday(day.stays.map(({ stay }) => stay)));
+  const confirm = useAction(() => confirmThroughToday(day.stays));
   const focused = useInFront();
   const today = useToday();
   const { width } = useWindowDimensions();
@@ -99,9 +100,10 @@ export function TodayPanel({ anyActive }: { anyActive: boolean }): ReactElement 
       </Box>
     );
 
-  const offers = day.repeat !== null || day.stays.length > 0;
+  const { rows, inDoubt } = day.repeat;
+  const offers = rows.length > 0 || day.stays.length > 0;
   // The stays can be confirmed without repeating the other groups' day.
-  const besideOthers = day.repeat !== null && day.stays.length > 0;
+  const besideOthers = rows.length > 0 && day.stays.length > 0;
   return (
     <Box className="flex-row flex-wrap gap-1.5">
       <HeldHeight key={`${visit} ${width}`}>
@@ -116,6 +118,11 @@ export function TodayPanel({ anyActive }: { anyActive: boolean }): ReactElement 
           />
           {besideOthers && <ActionTile label={t('stay.confirm')} onPress={confirm} />}
         </Box>
+        {inDoubt.length > 0 && (
+          <AppText size="small" face="label" className="w-full">
+            {t('day.inDoubt', { names: labelList(inDoubt.map(({ category }) => category)) })}
+          </AppText>
+        )}
       </HeldHeight>
       <QuickActions />
     </Box>

@@ -1,11 +1,14 @@
 import type { Translate } from '@/src/i18n/translate';
-import { dayNumber, type CalendarDate } from '@/src/rules/calendar';
+import { dayNumber, shortDate, type CalendarDate } from '@/src/rules/calendar';
 import type { MonthStatus } from '@/src/rules/law/monthStatus';
 import type { NextStep } from '@/src/rules/planning/nextStep';
 
-export function stepText(t: Translate, step: NextStep, { openToday }: MonthStatus): string {
-  if (step.advice === 'daily') return step.lacking > 0 ? t('card.lacking', { count: step.lacking }) : '';
-  if (step.advice === 'short') return t(openToday ? 'card.atMost' : 'card.atMostWithToday', { count: step.possible });
+export function stepText(t: Translate, step: NextStep<unknown>, { openToday }: MonthStatus): string {
+  if (step.kind === 'tether') return t(`card.tethered.${step.state}`, { date: shortDate(step.deadline) });
+  if (step.kind === 'outlook')
+    return t('card.outlook', { days: step.days, required: step.required, count: step.required - step.days });
+  if (step.kind === 'daily') return step.lacking > 0 ? t('card.lacking', { count: step.lacking }) : '';
+  if (step.kind === 'short') return t(openToday ? 'card.atMost' : 'card.atMostWithToday', { count: step.possible });
   const needed = t('card.needed', { count: step.needed });
   return step.spare === 0 ? t('card.noneToSpare', { needed }) : t('card.toSpare', { needed, count: step.spare });
 }
@@ -25,6 +28,8 @@ export function todayState(t: Translate, figures: MonthStatus, today: CalendarDa
   switch (mark) {
     case 'none':
       return figures.scheme === 'permanent_yard' ? settled(t('card.exemptToday')) : open(t('card.notOutToday'));
+    case 'stayed_in':
+      return settled(t('card.inToday'));
     case 'unconfirmed':
       return open(t('card.unconfirmedToday'));
     case 'exempt':

@@ -8,9 +8,8 @@ const PATIENT_DAYS = 3;
 export function syncTrouble(t: Translate, link: SyncLink, today: CalendarDate): string | null {
   if (link.account === 'deleted' && link.deleting) return t('notice.deletedHere');
   if (link.account !== 'available') return t(`notice.account.${link.account}`);
-  if (link.behind) return t('notice.behind');
+
   const since = link.lastSyncAt ?? link.linkedAt;
   const date = since && zurichDate(Date.parse(since));
-  if (!date) return t('notice.behind');
-  return daysBetween(date, today) > PATIENT_DAYS ? t('notice.stale', { date: shortDate(date) }) : null;
+  return date && daysBetween(date, today) > PATIENT_DAYS ? t('notice.stale', { date: shortDate(date) }) : null;
 }

@@ -1,31 +1,23 @@
 import type { UsualDay } from '@/src/hooks/useUsualDay';
 import { weekdayTitle } from '@/src/i18n/dates';
-import { labelList } from '@/src/i18n/phrases';
+import { goingLines } from '@/src/i18n/phrases';
 import type { Translate } from '@/src/i18n/translate';
 import { legText } from '@/src/i18n/trips';
-import { byId, type ShownCategory, type ShownLocation } from '@/src/records/roster';
+import { byId, type ShownLocation } from '@/src/records/roster';
 import { daysBetween, shortDate, type CalendarDate } from '@/src/rules/calendar';
 import { countsOn } from '@/src/rules/herd/outings';
 import type { Region } from '@/src/rules/records';
 
 export function usualDayTitle(t: Translate, { repeat }: UsualDay, today: CalendarDate): string {
-  if (!repeat) return t('stay.confirm');
+  if (!repeat.from) return t('stay.confirm');
   const daysAgo = daysBetween(repeat.from, today);
   if (daysAgo === 1) return t('quick.repeat');
   return t('quick.repeatOf', { day: daysAgo < 7 ? weekdayTitle(t.language, repeat.from) : shortDate(repeat.from) });
 }
 
-/** "Cows, Heifers → Lower meadow", one line for each destination. */
-function linesOf(going: { category: ShownCategory; to: string }[]): string[] {
-  return [...new Set(going.map(({ to }) => to))].map((to) => {
-    const categories = new Set(going.filter((one) => one.to === to).map(({ category }) => category));
-    return `${labelList([...categories])} → ${to}`;
-  });
-}
-
 function stayLines(t: Translate, { stays }: Pick<UsualDay, 'stays'>, locations: readonly ShownLocation[]): string[] {
   const places = byId(locations);
-  return linesOf(
+  return goingLines(
     stays.map(({ category, stay, days }) => ({
       category,
       to: t('stay.days', { location: places.get(stay.locationId)?.label ?? '', count: days.length }),
@@ -43,11 +35,11 @@ interface Setting {
 
 const MOST_LINES = 3;
 
-/** Every group that the button logs, with its place where those fit, and else with the kind. */
+/** Every group that the button logs, with its place where those fit, and else with the kind. The cards name every place. */
 export function usualDayLines(t: Translate, day: UsualDay, { region, locations, today, room }: Setting): string[] {
   const lines = (places: ReadonlyMap<string, ShownLocation>): string[] => [
-    ...linesOf(
-      (day.repeat?.rows ?? []).flatMap(({ category, legs }) => {
+    ...goingLines(
+      day.repeat.rows.flatMap(({ category, legs }) => {
         const counts = legs.some(({ kind }) => countsOn(region, category, kind, today));
         return legs.map((leg) => ({ category, to: legText(t, places.get(leg.locationId), leg, counts) }));
       }),

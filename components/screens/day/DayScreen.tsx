@@ -1,26 +1,35 @@
-import { router, useLocalSearchParams } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import { useLocalSearchParams } from 'expo-router';
+import { useEffect, useState, type ReactElement } from 'react';
 
 import { ActionTile } from '@/components/ActionTile';
-import { AppText } from '@/components/AppText';
 import { Box } from '@/components/base/Box';
 import { Button } from '@/components/Button';
 import { DayStepper } from '@/components/DayStepper';
+import { ForecastLine } from '@/components/ForecastLine';
 import { LinkButton } from '@/components/LinkButton';
 import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
-import { goBack } from '@/src/actions/leave';
+import { change } from '@/src/actions/change';
+import { goBack, mayDiscard } from '@/src/actions/leave';
 import { useAction } from '@/src/hooks/useAction';
-import { useDaySheet } from '@/src/hooks/useDaySheet';
+import { useDaySheet, type SheetRow } from '@/src/hooks/useDaySheet';
+import { useScreenExit } from '@/src/hooks/useEditorExit';
 import { useFarm, useRoster } from '@/src/hooks/useRecords';
 import { useToday } from '@/src/hooks/useToday';
 import { useTranslate } from '@/src/hooks/useTranslate';
 import { dayTitle } from '@/src/i18n/dates';
+import { joinFacts } from '@/src/i18n/phrases';
+import type { Translate } from '@/src/i18n/translate';
+import { saveDays } from '@/src/records/commands/day';
+import { byId, type ShownLocation } from '@/src/records/roster';
 import { dateOrNothing, monthOf, type CalendarDate } from '@/src/rules/calendar';
 import { seasonOf } from '@/src/rules/law/minimums';
 import { earliestDate } from '@/src/rules/limits';
+import type { Location } from '@/src/rules/records';
 
-import { SheetRowView } from './SheetRowView';
+import { legAt } from './LegDialog';
+import { ExemptRow, SheetRowView } from './SheetRowView';
+import { useNewLocation } from './useNewLocation';
 
 const FILLS = [
   { fill: 'pasture', icon: 'grass' },
@@ -28,19 +37,41 @@ const FILLS = [
   { fill: 'rain', icon: 'weather-pouring' },
 ] as const;
 
+function noteOf(t: Translate, locations: readonly ShownLocation[], row: SheetRow): string {
+  if (row.state === 'open') return row.misgiving && !row.ticked ? t(`misgiving.${row.misgiving}`) : '';
+  if (row.state !== 'stay') return t(row.ticked ? 'day.logged' : 'day.takenBack');
+  return joinFacts(
+    t('stay.at', { location: byId(locations).get(row.stay.locationId)?.label ?? '' }),
+    row.ticked && row.earlierDays > 0 && t('stay.alsoEarlier', { count: row.earlierDays }),
+  );
+}
+
 interface Props {
   date: CalendarDate;
   only: string[] | null;
+  /** The place that a card asked to change. */
+  changing: { categoryId?: string; index: number } | null;
   onStep: (date: CalendarDate) => void;
 }
 
-function DaySheet({ date, only, onStep }: Props): ReactElement {
+function DaySheet({ date, only, changing, onStep }: Props): ReactElement {
   const t = useTranslate();
   const today = useToday();
   const { region } = useFarm();
   const { locations } = useRoster();
-  const { rows, fill, fillWith, choose, count, canSave, save } = useDaySheet(date, only);
-  const finish = useAction(async () => (await save()) && goBack());
+  const { rows, fill, fillWith, choose, changed, saving } = useDaySheet(date, only);
+  const { form, addLocation } = useNewLocation();
+  const { onUnsaved, onDone } = useScreenExit();
+  const unsaved = changed || form !== null;
+  useEffect(() => onUnsaved(unsaved), [onUnsaved, unsaved]);
+  const command = saving && saveDays(saving);
+  const finish = useAction(async () => command && (await change(command)) && onDone(null));
+  const step = async (next: CalendarDate): Promise<unknown> => (!changed || (await mayDiscard())) && onStep(next);
+  if (form) return form;
+
+  const open = (rows ?? []).filter(({ state }) => state === 'open');
+  const giveToAll = (place: Location): void =>
+    open.forEach((row) => choose(row, { ticked: open.length === 1, says: [legAt(region, row.category, date, place)] }));
   const pastureMonth = seasonOf(region, monthOf(date)) === 'summer';
   const day = dayTitle(t.language, date);
   return (
@@ -48,25 +79,20 @@ function DaySheet({ date, only, onStep }: Props): ReactElement {
       title={t('day.title')}
       context={date === today ? t('entry.todayIs', { day }) : day}
       onBack={goBack}
-      aside={<DayStepper date={date} onStep={onStep} />}
+      aside={<DayStepper date={date} onStep={(next) => void step(next)} />}
       footer={
         <>
-          <AppText tone="secondary" className="text-center">
-            {canSave ? t('entry.willSave', { count }) : t('day.nothing')}
-          </AppText>
-          <Button label={t('common.save')} disabled={!canSave} onPress={finish} />
+          <ForecastLine command={command} input={saving} otherwise={t('day.nothing')} />
+          <Button label={t('common.save')} disabled={!command} onPress={finish} />
         </>
       }
     >
       {locations.every(({ archived }) => archived) && (
         <Notice text={t('location.none')}>
-          <LinkButton
-            label={t('location.add')}
-            onPress={() => router.navigate('/locations/edit', { withAnchor: true })}
-          />
+          <LinkButton label={t('location.add')} onPress={() => addLocation(giveToAll)} />
         </Notice>
       )}
-      {rows?.some(({ state }) => state === 'open') && (
+      {open.length > 0 && (
         <Box className="flex-row flex-wrap gap-1.5">
           {FILLS.filter((one) => pastureMonth || one.fill !== 'rain').map((one) => (
             <Box key={one.fill} className="max-w-full grow basis-[5.5rem]">
@@ -81,14 +107,24 @@ function DaySheet({ date, only, onStep }: Props): ReactElement {
         </Box>
       )}
       <Box>
-        {rows?.map((row) => (
-          <SheetRowView
-            key={row.category.id}
-            row={row}
-            date={date}
-            onChoose={(choice) => choose(row.category.id, choice)}
-          />
-        ))}
+        {rows?.map((row) =>
+          row.state === 'exempt' ? (
+            <ExemptRow key={row.category.id} category={row.category} exemption={row.exemption} />
+          ) : (
+            <SheetRowView
+              key={row.category.id}
+              category={row.category}
+              date={date}
+              says={row.says}
+              ticked={row.ticked}
+              note={noteOf(t, locations, row)}
+              changingFirst={!row.chosen && changing?.categoryId === row.category.id ? changing.index : undefined}
+              addLocation={addLocation}
+              onTick={(ticked) => choose(row, { ticked })}
+              onSay={(says) => choose(row, { ticked: true, says })}
+            />
+          ),
+        )}
       </Box>
     </Screen>
   );
@@ -96,14 +132,23 @@ function DaySheet({ date, only, onStep }: Props): ReactElement {
 
 /** The whole farm for one date. The date stays what it was at midnight. */
 export function DayScreen(): ReactElement {
-  const params = useLocalSearchParams<{ date?: string; only?: string }>();
+  const params = useLocalSearchParams<Partial<Record<'date' | 'only' | 'change' | 'place', string>>>();
   const today = useToday();
   const { categories } = useRoster();
   const [opened] = useState(() => {
     const asked = dateOrNothing(params.date);
     return asked && asked <= today && asked >= earliestDate(today) ? asked : today;
   });
-  const [date, setDate] = useState(opened);
+  const [stepped, setStepped] = useState<CalendarDate | null>(null);
+  const date = stepped ?? opened;
   const named = categories.filter(({ id }) => params.only?.split(',').includes(id)).map(({ id }) => id);
-  return <DaySheet key={date} date={date} only={date === opened && named.length > 0 ? named : null} onStep={setDate} />;
+  return (
+    <DaySheet
+      key={date}
+      date={date}
+      only={date === opened && named.length > 0 ? named : null}
+      changing={stepped ? null : { categoryId: params.change, index: Number(params.place) || 0 }}
+      onStep={setStepped}
+    />
+  );
 }

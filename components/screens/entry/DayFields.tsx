@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 
 import { ManyChoices } from '@/components/Choices';
 import { DateField } from '@/components/DateField';
-import { Notice } from '@/components/Notice';
 import { Pair } from '@/components/Pair';
 import { SwitchRow } from '@/components/SwitchRow';
 import type { EntryFormState } from '@/src/hooks/useEntryForm';
@@ -11,7 +10,6 @@ import { useEntries } from '@/src/hooks/useRecords';
 import { useToday } from '@/src/hooks/useToday';
 import { useTranslate } from '@/src/hooks/useTranslate';
 import { weekdayOptions } from '@/src/i18n/dates';
-import { forecastText } from '@/src/i18n/phrases';
 import { isCalendarDate } from '@/src/rules/calendar';
 import { gapEnd, gapMonths } from '@/src/rules/forms/entryDefaults';
 import { owesEveryDay } from '@/src/rules/law/minimums';
@@ -22,13 +20,15 @@ interface Props {
   singleDay: boolean;
 }
 
-export function DayFields({ state: { form, plan, forecast }, singleDay }: Props): ReactElement {
+export function DayFields({ state: { form, plan }, singleDay }: Props): ReactElement {
   const t = useTranslate();
   const today = useToday();
   const first = useFormField(form.control, 'first');
   const last = useFormField(form.control, 'last');
   const extent = useFormField(form.control, 'extent');
   const weekdays = useFormField(form.control, 'weekdays');
+
+  const alsoLogged = useFormField(form.control, 'alsoLogged');
 
   const forgotten =
     !singleDay && first.value && isCalendarDate(first.value) && first.value < today ? first.value : null;
@@ -66,6 +66,7 @@ export function DayFields({ state: { form, plan, forecast }, singleDay }: Props)
       {extent.value === 'days' && (
         <ManyChoices compact label={t('entry.weekdays')} options={weekdayOptions(t.language)} {...weekdays} />
       )}
+      {extent.value === 'days' && <SwitchRow label={t('entry.alsoLogged')} {...alsoLogged} />}
       {!singleDay && mayStay && (
         <SwitchRow
           label={t('stay.switch')}
@@ -75,7 +76,6 @@ export function DayFields({ state: { form, plan, forecast }, singleDay }: Props)
           onChange={(on) => extent.onChange(on ? 'stay' : 'day')}
         />
       )}
-      {forecast && plan.categories.length > 0 && <Notice text={forecastText(t, forecast)} />}
     </>
   );
 }

@@ -1,6 +1,8 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 
 import { Button } from '@/components/Button';
+import { ForecastLine } from '@/components/ForecastLine';
 import { SaveFooter } from '@/components/SaveFooter';
 import { Screen } from '@/components/Screen';
 import { inlineExit, useUnsavedReport } from '@/src/hooks/useEditorExit';
@@ -12,12 +14,12 @@ import { spanText } from '@/src/i18n/phrases';
 import type { EntryInput } from '@/src/rules/forms/entryForm';
 import type { Entry } from '@/src/rules/records';
 
-import { DayFields } from './DayFields';
-import { DetailFields } from './DetailFields';
-import { TripFields } from './TripFields';
 import { ExemptionEditor } from '../exemption/ExemptionEditor';
 import { CategoryEditor } from '../herd/CategoryEditor';
 import { LocationEditor } from '../herd/LocationEditor';
+import { DayFields } from './DayFields';
+import { DetailFields } from './DetailFields';
+import { TripFields } from './TripFields';
 
 interface Props {
   values: EntryInput;
@@ -30,6 +32,11 @@ interface Props {
   aside?: (state: EntryFormState, entry?: Entry) => ReactNode;
 }
 
+function EntryForecast({ state: { form, plan, commandFor } }: { state: EntryFormState }): ReactElement {
+  const input = useWatch({ control: form.control }) as EntryInput;
+  return <ForecastLine command={commandFor(input)} input={[input, plan.span]} />;
+}
+
 export function EntryEditor({ values, entry, onUnsaved, onDone, onBack, lead, aside }: Props): ReactElement {
   const t = useTranslate();
   const today = useToday();
@@ -40,7 +47,8 @@ export function EntryEditor({ values, entry, onUnsaved, onDone, onBack, lead, as
   useUnsavedReport(form, { onUnsaved }, adding !== null);
 
   const exit = inlineExit((id) => {
-    if (id && adding === 'exemption') return onDone();
+    // The exemption takes the entry's place, unless that would lose something typed.
+    if (id && adding === 'exemption' && form.getValues(['note', 'start', 'end']).join('') === '') return onDone();
     if (id && adding === 'location') form.setValue('kind', null);
     if (id && adding === 'location') form.setValue('locationId', id);
     if (id && adding === 'category')
@@ -63,6 +71,7 @@ export function EntryEditor({ values, entry, onUnsaved, onDone, onBack, lead, as
       context={plan.dates.length === 0 ? ' ' : first === last ? day() : spanText(t, plan.span)}
       onBack={onBack}
       aside={aside?.(state, entry)}
+      summary={<EntryForecast state={state} />}
       footer={
         <SaveFooter control={form.control} onSave={state.save}>
           {entry && <Button look="caution" label={t('entry.delete')} onPress={state.remove} />}

@@ -33,19 +33,6 @@ function OpenedEditor({
   return opening === 'gone' ? <NotFoundScreen /> : <EntryEditor {...opening} {...editor} />;
 }
 
-/** The form for a category's earlier days, pushed from its card. */
-export function CatchUpScreen(): ReactElement {
-  const { onUnsaved, onDone } = useScreenExit();
-  return (
-    <OpenedEditor
-      params={useLocalSearchParams<Params>()}
-      onUnsaved={onUnsaved}
-      onDone={() => onDone(null)}
-      onBack={goBack}
-    />
-  );
-}
-
 /** A Timeline cell's entry, or a prefilled form. Cells are narrow, so it steps to the day before or after. */
 export function EntryScreen(): ReactElement {
   const params = useLocalSearchParams<Params>();

@@ -17,7 +17,7 @@ import type { CalendarDate, DateSpan } from '@/src/rules/calendar';
 import { exemptionForm, latestExemptDate } from '@/src/rules/forms/exemptionForm';
 import type { ExemptionInput, ExemptionValues } from '@/src/rules/forms/exemptionForm';
 import type { TrackedExemption } from '@/src/rules/herd/tracking';
-import { groundsOffered } from '@/src/rules/law/exemptions';
+import { groundsOffered, needsNote } from '@/src/rules/law/exemptions';
 import { earliestDate } from '@/src/rules/limits';
 import { readToday } from '@/src/shell/clock';
 
@@ -102,7 +102,12 @@ export function ExemptionEditor({ exit, ...opening }: ExemptionOpening & { exit:
         />
         <DateField label={t('entry.lastDay')} hint={absence ? t('exemption.openEnd') : undefined} {...days} {...last} />
       </Pair>
-      <TextField multiline label={t('form.note')} hint={t('form.optional')} {...note} />
+      <TextField
+        multiline
+        label={t('form.note')}
+        hint={needsNote(reason.value) ? undefined : t('form.optional')}
+        {...note}
+      />
     </EditorScreen>
   );
 }

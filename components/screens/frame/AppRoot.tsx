@@ -29,6 +29,7 @@ function Routes(): ReactElement {
         <Stack.Protected guard={hasFarm}>
           <Page name="(tabs)" />
           <Page name="paywall" />
+          <Page name="absence" />
         </Stack.Protected>
         <Stack.Protected guard={!hasFarm}>
           <Page name="onboarding" />

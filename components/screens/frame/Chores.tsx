@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 
 import { inspectMonths, tidyUp } from '@/src/actions/upkeep';
 import { useEntitlementCheck } from '@/src/hooks/useBilling';
+import { useBadgeCount } from '@/src/hooks/useFigures';
 import { useSnapshot } from '@/src/hooks/useRecords';
 import { useReminderPlanning } from '@/src/hooks/useReminders';
 import { useBackgroundSync } from '@/src/hooks/useSync';
@@ -19,6 +20,8 @@ export function Chores(): null {
   useEffect(() => (hasFarm ? host.protectRecords() : undefined), [hasFarm]);
   useEffect(() => void tidyUp(), [today]);
   useEffect(() => inspectMonths(), []);
+  const badge = useBadgeCount();
+  useEffect(() => host.showBadge(badge), [badge]);
   useBackgroundSync();
   useEntitlementCheck();
   useReminderPlanning(reminders);

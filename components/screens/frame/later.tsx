@@ -13,6 +13,10 @@ import { host } from '@/src/shell/host';
 // moves whatever two pieces share into the script that a browser must load first.
 type Parts = typeof import('./laterParts');
 
+type PartName = { [Name in keyof Parts]: Name extends Capitalize<Name> ? Name : never }[keyof Parts];
+
+export const laterParts = (): Promise<Parts> => import('./laterParts');
+
 const AFTER_FIRST_PAINT_MS = 150;
 const RETRY_MS = { first: 500, longest: 15_000 };
 
@@ -23,7 +27,7 @@ const piece = createStore<{ asked: boolean; parts: Parts | null; failed: boolean
 }));
 
 function tryToLoad(retryAfter: number): void {
-  import('./laterParts').then(
+  laterParts().then(
     (parts) => piece.setState({ parts, failed: false }),
     (error: unknown) => {
       console.warn(error);
@@ -58,7 +62,7 @@ export function whileInView(Part: ComponentType): ComponentType {
   };
 }
 
-export function later(screen: keyof Parts): ComponentType {
+export function later(screen: PartName): ComponentType {
   return whileInView(function LaterScreen(): ReactElement | null {
     const { parts, failed } = useStore(piece);
     useEffect(() => askForPiece(), []);
@@ -68,7 +72,7 @@ export function later(screen: keyof Parts): ComponentType {
 }
 
 /** For what the Dashboard can do without: until the piece arrives, outings can still be logged. */
-export function afterPaint(name: keyof Parts): ComponentType {
+export function afterPaint(name: PartName): ComponentType {
   return function LaterPart(): ReactElement | null {
     const Part = useStore(piece, ({ parts }) => parts)?.[name];
     useEffect(() => {

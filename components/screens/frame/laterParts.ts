@@ -2,7 +2,8 @@
 import '@/components/ToastView';
 
 export { SeasonCharts } from '../dashboard/SeasonCharts';
-export { CatchUpScreen, EntryScreen } from '../entry/EntryScreen';
+export { CatchUpScreen } from '../catchUp/CatchUpScreen';
+export { EntryScreen } from '../entry/EntryScreen';
 export { LogScreen } from '../entry/LogScreen';
 export { CategoryScreen, LocationScreen } from '../herd/EditorScreens';
 export { CategoriesScreen } from '../herd/CategoriesScreen';
@@ -15,7 +16,7 @@ export { TimelineScreen } from '../timeline/TimelineScreen';
 export { Chores } from './Chores';
 export { NotFoundScreen } from './NotFoundScreen';
 export { OnboardingScreen } from './OnboardingScreen';
-export { ExemptionScreen } from '../exemption/ExemptionScreen';
+export { AbsenceScreen, ExemptionScreen } from '../exemption/ExemptionScreen';
 export { DayScreen } from '../day/DayScreen';
 export { RescueGroup } from './RescueGroup';
-export { BrowserNotices } from '../dashboard/BrowserNotices';
+export { applyUpdate, offerProtection } from '@/src/actions/browser';

@@ -13,21 +13,26 @@ import { useFormField } from '@/src/hooks/useFormField';
 import { useRoster } from '@/src/hooks/useRecords';
 import { useToday } from '@/src/hooks/useToday';
 import { useTranslate } from '@/src/hooks/useTranslate';
+import { spanText } from '@/src/i18n/phrases';
 import type { ShownCategory } from '@/src/records/roster';
-import { yearOf } from '@/src/rules/calendar';
+import { addDays, dateIn, dayNumber, monthOf, yearOf } from '@/src/rules/calendar';
 import { categoryValuesOf } from '@/src/rules/forms/categoryValues';
 import { categoryForm, type CategoryInput } from '@/src/rules/forms/forms';
 import { namesTaken } from '@/src/rules/herd/names';
+import { journalBegins } from '@/src/rules/herd/tracking';
 import { canBeTethered, schemesOffered } from '@/src/rules/law/minimums';
 import { earliestDate } from '@/src/rules/limits';
 import { SPECIES, type Category, type Scheme, type Species } from '@/src/rules/records';
 import { readToday } from '@/src/shell/clock';
 
+import { ExemptionEditor } from '../exemption/ExemptionEditor';
+import { ExemptionList } from '../exemption/ExemptionList';
+import { CategoryPresets } from './CategoryPresets';
 import { ColourField } from './ColourField';
 import { MergeButton } from './MergeButton';
 import { MinimumFields } from './MinimumFields';
-import { ExemptionEditor, type ExemptionOpening } from '../exemption/ExemptionEditor';
-import { ExemptionList } from '../exemption/ExemptionList';
+import { StayEditor } from './StayEditor';
+import { StayList } from './StayList';
 
 const PRESETS = Object.values(CATEGORY_COLOURS);
 
@@ -42,6 +47,7 @@ function openingValues(category: ShownCategory | undefined, others: readonly Cat
     scheme: 'standard',
     pastMinimums: {},
     tethered: false,
+    onPaper: false,
     colour: unused ?? PRESETS[others.length % PRESETS.length],
     archived: false,
     since: null,
@@ -66,7 +72,9 @@ export function CategoryEditor({ category, exit }: { category?: ShownCategory; e
   const archived = useFormField(form.control, 'archived');
   const since = useFormField(form.control, 'since');
   const movedOn = useFormField(form.control, 'movedOn');
-  const [exempting, setExempting] = useState<ExemptionOpening | null>(null);
+  const onPaper = useFormField(form.control, 'onPaper');
+  const [cover, setCover] = useState<ReactElement | null>(null);
+  const backHere = inlineExit(() => setCover(null));
 
   // A slip of the thumb onto another species and back must not cost the minimum.
   const [schemeOf, remember] = useState<Partial<Record<Species, Scheme>>>({});
@@ -76,6 +84,12 @@ export function CategoryEditor({ category, exit }: { category?: ShownCategory; e
     species.onChange(chosen);
     scheme.onChange(schemeOf[chosen] ?? schemesOffered(chosen)[0]);
   };
+  const takePreset = (presetName: string, chosen: Species): void => {
+    name.onChange(presetName);
+    species.onChange(chosen);
+    scheme.onChange(schemesOffered(chosen)[0]);
+  };
+  const begins = category && (category.paperBefore ?? journalBegins(category));
   const pastDays = { min: earliestDate(today), max: today };
 
   return (
@@ -86,9 +100,10 @@ export function CategoryEditor({ category, exit }: { category?: ShownCategory; e
       exit={exit}
       store={(values) => storeCategory(values, category)}
       remove={category && ((saveForm) => offerToDeleteCategory(category, saveForm))}
-      cover={exempting && <ExemptionEditor {...exempting} exit={inlineExit(() => setExempting(null))} />}
+      cover={cover}
     >
-      <TextField label={t('form.name')} placeholder={t('category.example')} {...name} />
+      {!category && <CategoryPresets onPick={takePreset} />}
+      <TextField autoFocus={!category} label={t('form.name')} placeholder={t('category.example')} {...name} />
       <OneChoice
         label={t('category.species')}
         options={SPECIES.map((value) => ({ value, label: t(`species.${value}`) }))}
@@ -111,7 +126,22 @@ export function CategoryEditor({ category, exit }: { category?: ShownCategory; e
       {canBeTethered(species.value) && (
         <SwitchRow label={t('category.tethered')} hint={t('category.tetheredHint')} {...tethered} />
       )}
-      {category && <ExemptionList categoryId={category.id} onOpen={setExempting} />}
+      {category && (
+        <ExemptionList
+          categoryId={category.id}
+          onOpen={(opening) => setCover(<ExemptionEditor {...opening} exit={backHere} />)}
+        />
+      )}
+      {category && (
+        <StayList categoryId={category.id} onOpen={(stay) => setCover(<StayEditor stay={stay} exit={backHere} />)} />
+      )}
+      {!!begins && dayNumber(begins) > 1 && (
+        <SwitchRow
+          label={t('paper.switch')}
+          hint={spanText(t, { first: dateIn(monthOf(begins), 1), last: addDays(begins, -1) })}
+          {...onPaper}
+        />
+      )}
       <ColourField {...colour} />
       {category && <SwitchRow label={t('status.archived')} hint={t('category.archivedHint')} {...archived} />}
       {category && archived.value !== category.archived && (

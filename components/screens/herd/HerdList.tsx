@@ -10,6 +10,7 @@ import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
 import { useTranslate } from '@/src/hooks/useTranslate';
 import type { ShownCategory, ShownLocation } from '@/src/records/roster';
+import { sameName } from '@/src/rules/herd/names';
 
 import { MergeButton } from './MergeButton';
 
@@ -60,7 +61,7 @@ export function HerdList<R extends ShownCategory | ShownLocation>({
   const withMerge = (record: R): ReactElement => (
     <Fragment key={record.id}>
       {row(record)}
-      {record.label !== record.name && (
+      {!sameName(record.label, record.name) && (
         <Box className="py-1.5">
           <MergeButton record={record} />
         </Box>

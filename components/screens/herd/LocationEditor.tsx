@@ -13,13 +13,22 @@ import { useRoster } from '@/src/hooks/useRecords';
 import { useTranslate } from '@/src/hooks/useTranslate';
 import type { ShownLocation } from '@/src/records/roster';
 import { locationForm, type LocationInput } from '@/src/rules/forms/forms';
-import { namesTaken } from '@/src/rules/herd/names';
+import { compareText, namesTaken } from '@/src/rules/herd/names';
 import { LOCATION_TYPES, type Location } from '@/src/rules/records';
 
 import { MergeButton } from './MergeButton';
 
-function openingValues(location: Location | undefined): LocationInput {
-  if (!location) return { name: '', type: 'valley_pasture', altitudeM: '', areaAres: '', note: '', archived: false };
+function openingValues(location: Location | undefined, others: readonly Location[]): LocationInput {
+  const newest = [...others].sort((one, other) => compareText(one.updatedAt, other.updatedAt)).at(-1);
+  if (!location)
+    return {
+      name: '',
+      type: null,
+      altitudeM: String(newest?.altitudeM ?? ''),
+      areaAres: '',
+      note: '',
+      archived: false,
+    };
   const { name, type, altitudeM, areaAres, note, archived } = location;
   return { name, type, altitudeM: String(altitudeM), areaAres: String(areaAres ?? ''), note: note ?? '', archived };
 }
@@ -27,7 +36,7 @@ function openingValues(location: Location | undefined): LocationInput {
 export function LocationEditor({ location, exit }: { location?: ShownLocation; exit: EditorExit }): ReactElement {
   const t = useTranslate();
   const { locations } = useRoster();
-  const form = useCheckedForm(locationForm(namesTaken(locations, location)), openingValues(location));
+  const form = useCheckedForm(locationForm(namesTaken(locations, location)), openingValues(location, locations));
   const name = useFormField(form.control, 'name');
   const type = useFormField(form.control, 'type');
   const altitude = useFormField(form.control, 'altitudeM');
@@ -44,7 +53,7 @@ export function LocationEditor({ location, exit }: { location?: ShownLocation; e
       store={(values) => storeLocation(values, location)}
       remove={location && ((saveForm) => offerToDeleteLocation(location, saveForm))}
     >
-      <TextField label={t('form.name')} placeholder={t('location.example')} {...name} />
+      <TextField autoFocus={!location} label={t('form.name')} placeholder={t('location.example')} {...name} />
       <OneChoice
         label={t('location.type')}
         options={LOCATION_TYPES.map((value) => ({ value, label: t(`locationType.${value}`) }))}

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { AppText } from '@/components/AppText';
 import { Box } from '@/components/base/Box';
 import { Words } from '@/components/base/Words';
+import { Notice } from '@/components/Notice';
 import { Section } from '@/components/Section';
 import { StatusTag } from '@/components/StatusTag';
 import { useAfterPaint } from '@/src/hooks/useAfterPaint';
@@ -23,12 +24,18 @@ function Months({ months, name, facts, remarks }: CategoryReport): ReactElement 
         </Words>
       </Box>
       <Box>
-        {months.map(({ title, letters, figures }) => (
+        {months.map(({ title, letters, figures, total }) => (
           <Box key={title} className="border-t border-rule py-1">
             <Box className="flex-row flex-wrap items-center gap-x-2">
               <AppText className="grow">{title}</AppText>
               <AppText face="title">{countText(figures)}</AppText>
-              <StatusTag status={figures.status} />
+              {total ? (
+                <AppText size="small" tone="secondary">
+                  {total}
+                </AppText>
+              ) : (
+                <StatusTag status={figures.status} />
+              )}
             </Box>
             <Words fixed className={`${LETTERS} text-ink`}>
               {letters.join('')}
@@ -57,11 +64,16 @@ function DayLog({ name, log }: CategoryReport): ReactElement {
 }
 
 /** What the PDF will say. All but the first category come a frame later. */
-export function ReportPreview({ report: { facts, legend, locations, categories } }: { report: Report }): ReactElement {
+export function ReportPreview({
+  report: { result, missing, facts, legend, locations, categories },
+}: {
+  report: Report;
+}): ReactElement {
   const t = useTranslate();
   const whole = useAfterPaint(true, false);
   return (
     <>
+      {missing ? <Notice problem text={missing} /> : <AppText face="label">{result.join('\n')}</AppText>}
       <AppText size="small" tone="secondary">
         {[facts, legend, locations].filter(Boolean).join('\n')}
       </AppText>

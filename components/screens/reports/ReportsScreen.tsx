@@ -25,7 +25,7 @@ function Reports(): ReactElement {
   const { categories } = useRoster();
   const { period, setPeriod, categoryIds, setCategoryIds, report, waiting, print } = useReport();
   const today = useToday();
-  const confirm = useAction(() => confirmThroughToday(waiting.map(({ stay }) => stay)));
+  const confirm = useAction(() => confirmThroughToday(waiting));
   return (
     <Screen
       title={t('report.title')}

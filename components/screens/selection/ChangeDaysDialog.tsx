@@ -1,43 +1,33 @@
 import { useState, type ReactElement } from 'react';
 
 import { OneChoice, type Option } from '@/components/Choices';
+import { change } from '@/src/actions/change';
 import { agreesToKind } from '@/src/actions/entries';
-import { saveMend } from '@/src/actions/manyDays';
-import { useFarm, useRoster } from '@/src/hooks/useRecords';
+import { useRoster } from '@/src/hooks/useRecords';
 import { useTranslate } from '@/src/hooks/useTranslate';
-import { joinPhrases } from '@/src/i18n/phrases';
+import { forecastText } from '@/src/i18n/effects';
 import { kindOptions, reasonOptions } from '@/src/i18n/trips';
+import { mendEntries } from '@/src/records/commands/manyEntries';
 import { byId } from '@/src/records/roster';
-import { planMend, type Mend } from '@/src/rules/forms/mending';
+import type { Mend } from '@/src/rules/forms/mending';
 import { contradicts, reasonFits } from '@/src/rules/herd/outings';
 import { REASONS, type Entry } from '@/src/rules/records';
 
 import { DaysDialog, type DaysDialogProps } from './DaysDialog';
 
-interface Props extends DaysDialogProps {
-  seen: Entry[];
-  /** All of their months. */
-  entries: readonly Entry[];
-}
-
-export function ChangeDaysDialog({ seen, entries, onClose }: Props): ReactElement {
+export function ChangeDaysDialog({ seen, onClose }: DaysDialogProps & { seen: Entry[] }): ReactElement {
   const t = useTranslate();
-  const { region } = useFarm();
   const roster = useRoster();
   const [mend, setMend] = useState<Mend>({});
-  const { changed, doubles } = planMend(seen, mend, { region, ...roster, entries });
   const [categories, locations] = [byId(roster.categories), byId(roster.locations)];
 
-  const unfit = changed.some(
-    ({ outing: { reason, categoryId } }) =>
-      reason && !reasonFits(reason, categories.get(categoryId)?.species ?? 'other'),
+  const wanted = seen.map((entry) => ({ ...entry, ...mend }));
+  const unfit = wanted.some(
+    ({ reason, categoryId }) => reason && !reasonFits(reason, categories.get(categoryId)?.species ?? 'other'),
   );
-  const odd = changed.find(
-    ({ outing }) => mend.kind && contradicts(locations.get(outing.locationId)?.type ?? 'other', outing.kind),
-  )?.outing;
-  const save = async (): Promise<boolean> =>
-    (!odd || (await agreesToKind(locations.get(odd.locationId), odd.kind))) && saveMend(seen, mend);
-  const noted = doubles.filter(({ note }) => note).length;
+  const odd = wanted.find(
+    ({ locationId, kind }) => mend.kind && contradicts(locations.get(locationId)?.type ?? 'other', kind),
+  );
 
   function field<F extends keyof Mend>(
     name: F,
@@ -68,12 +58,13 @@ export function ChangeDaysDialog({ seen, entries, onClose }: Props): ReactElemen
     <DaysDialog
       title={t('select.changeTitle', { count: seen.length })}
       cells={seen}
-      forecast={joinPhrases(
-        t('select.willChange', { count: changed.length }),
-        doubles.length > 0 && t('select.willDrop', { count: doubles.length }),
-        noted > 0 && t('select.dropsNotes', { count: noted }),
-      )}
-      save={!unfit && changed.length + doubles.length > 0 ? save : null}
+      command={!unfit && Object.keys(mend).length > 0 ? mendEntries(seen, mend) : null}
+      input={mend}
+      otherwise={t('day.nothing')}
+      describe={(_t, effect) => forecastText(t, effect, 'doubles')}
+      save={async (command) =>
+        (!odd || (await agreesToKind(locations.get(odd.locationId), odd.kind))) && change(command)
+      }
       onClose={onClose}
     >
       {field('categoryId', t('entry.category'), offered(roster.categories))}

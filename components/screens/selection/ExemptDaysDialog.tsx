@@ -5,11 +5,11 @@ import { TextField } from '@/components/TextField';
 import { saveExemptions } from '@/src/actions/exemptions';
 import { useRoster } from '@/src/hooks/useRecords';
 import { useTranslate } from '@/src/hooks/useTranslate';
+import { addExemptions } from '@/src/records/commands/exemptions';
 import { runsOf } from '@/src/rules/calendar';
 import { note as noteField } from '@/src/rules/forms/formFields';
-import type { Cell } from '@/src/rules/forms/selection';
-import { groundFits, groundsOffered } from '@/src/rules/law/exemptions';
-import type { Ground } from '@/src/rules/records';
+import { groundFits, groundsOffered, needsNote } from '@/src/rules/law/exemptions';
+import type { Cell, Ground } from '@/src/rules/records';
 
 import { DaysDialog, type DaysDialogProps } from './DaysDialog';
 
@@ -28,17 +28,20 @@ export function ExemptDaysDialog({ cells, onClose }: DaysDialogProps & { cells: 
   const species = categories.map((category) => category.species);
   const unfit = reason !== null && species.some((one) => !groundFits(reason, one));
   const note = noteField.safeParse(typed);
+  const noteProblem = note.success
+    ? needsNote(reason) && !note.data && t('problem.noteMissing')
+    : t('problem.noteTooLong');
+  const all = reason && !unfit && !noteProblem ? runs.map((run) => ({ ...run, reason, note: note.data ?? null })) : [];
 
   return (
     <DaysDialog
       title={t('select.exemptTitle', { count: cells.length })}
       cells={cells}
-      forecast={reason ? t('select.willExempt', { count: runs.length }) : t('problem.groundMissing')}
-      save={
-        reason && !unfit && note.success
-          ? () => saveExemptions(runs.map((run) => ({ ...run, reason, note: note.data })))
-          : null
-      }
+      command={all.length > 0 ? addExemptions(all) : null}
+      input={all}
+      otherwise={reason ? undefined : t('problem.groundMissing')}
+      describe={(_t, { exemptions }) => t('select.willExempt', { count: exemptions })}
+      save={() => saveExemptions(all)}
       onClose={onClose}
     >
       <OneChoice
@@ -51,8 +54,8 @@ export function ExemptDaysDialog({ cells, onClose }: DaysDialogProps & { cells: 
       <TextField
         multiline
         label={t('form.note')}
-        hint={t('form.optional')}
-        error={note.success ? undefined : t('problem.noteTooLong')}
+        hint={needsNote(reason) ? undefined : t('form.optional')}
+        error={noteProblem || undefined}
         value={typed}
         onChange={setTyped}
       />

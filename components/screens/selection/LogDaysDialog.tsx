@@ -1,17 +1,17 @@
 import { useState, type ReactElement } from 'react';
 
 import { OneChoice } from '@/components/Choices';
-import { agreesToKind, saveEntries } from '@/src/actions/entries';
-import { useEntries, useFarm, useRoster } from '@/src/hooks/useRecords';
+import { SwitchRow } from '@/components/SwitchRow';
+import { change } from '@/src/actions/change';
+import { agreesToKind } from '@/src/actions/entries';
+import { useFarm, useRoster } from '@/src/hooks/useRecords';
 import { useTranslate } from '@/src/hooks/useTranslate';
-import { forecastText } from '@/src/i18n/phrases';
 import { kindOptions, reasonOptions } from '@/src/i18n/trips';
 import { logSpan } from '@/src/records/commands/entries';
-import { earlier, later, monthsOf } from '@/src/rules/calendar';
+import { earlier, later } from '@/src/rules/calendar';
 import { kindFor } from '@/src/rules/forms/entryForm';
-import type { Cell } from '@/src/rules/forms/selection';
-import { countsOn, expandPlan, planSpan, reasonFits, reasonsOffered } from '@/src/rules/herd/outings';
-import type { Kind, Reason } from '@/src/rules/records';
+import { countsOn, expandPlan, reasonFits, reasonsOffered } from '@/src/rules/herd/outings';
+import type { Cell, Kind, Reason } from '@/src/rules/records';
 
 import { DaysDialog, type DaysDialogProps } from './DaysDialog';
 
@@ -19,7 +19,7 @@ export function LogDaysDialog({ cells, onClose }: DaysDialogProps & { cells: Cel
   const t = useTranslate();
   const { region } = useFarm();
   const roster = useRoster();
-  const entries = useEntries(monthsOf(cells));
+  const [alsoLogged, setAlsoLogged] = useState(false);
   const [locationId, setLocationId] = useState<string | null>(null);
   const [picked, pick] = useState<Kind | null>(null);
   const [reason, setReason] = useState<Reason | null>(null);
@@ -41,15 +41,15 @@ export function LogDaysDialog({ cells, onClose }: DaysDialogProps & { cells: Cel
   const outings = details
     ? herds.flatMap((herd) => expandPlan(region, { ...details, categories: [herd.category], dates: herd.dates }))
     : [];
-  const plan = planSpan(outings, entries ?? [], roster.categories);
-  const ready = kind && !unfit && plan.fresh.length + plan.excused.length > 0;
 
   return (
     <DaysDialog
       title={t('select.logTitle', { count: cells.length })}
       cells={cells}
-      forecast={!location ? t('problem.locationMissing') : !kind ? t('problem.kindMissing') : forecastText(t, plan)}
-      save={ready ? async () => (await agreesToKind(location, kind)) && saveEntries(logSpan(outings)) : null}
+      command={details && !unfit ? logSpan(outings, alsoLogged) : null}
+      input={[details, alsoLogged]}
+      otherwise={!location ? t('problem.locationMissing') : !kind ? t('problem.kindMissing') : undefined}
+      save={async (command) => !!kind && (await agreesToKind(location, kind)) && change(command)}
       onClose={onClose}
     >
       <OneChoice
@@ -71,6 +71,7 @@ export function LogDaysDialog({ cells, onClose }: DaysDialogProps & { cells: Cel
           onChange={setReason}
         />
       )}
+      <SwitchRow label={t('entry.alsoLogged')} value={alsoLogged} onChange={setAlsoLogged} />
     </DaysDialog>
   );
 }

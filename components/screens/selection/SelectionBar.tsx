@@ -1,21 +1,22 @@
 import { useState, type ReactElement } from 'react';
-import { ScrollView, useWindowDimensions } from 'react-native';
 
 import { ActionTile } from '@/components/ActionTile';
 import { AppText } from '@/components/AppText';
 import { Box } from '@/components/base/Box';
+import { Bounded } from '@/components/Bounded';
 import { Chip } from '@/components/Chip';
 import { offerToDeleteEntries } from '@/src/actions/manyDays';
 import { stopSelecting } from '@/src/actions/timeline';
 import { useAction } from '@/src/hooks/useAction';
-import { useEntries } from '@/src/hooks/useRecords';
+import { useEntries, useSnapshot } from '@/src/hooks/useRecords';
 import { useToday } from '@/src/hooks/useToday';
 import { useTranslate } from '@/src/hooks/useTranslate';
 import { joinFacts } from '@/src/i18n/phrases';
+import { isStayedIn } from '@/src/records/commands/entryRecords';
 import { monthsOf } from '@/src/rules/calendar';
-import { cellsOf, selectedEntries, type Cell, type SelectedDays, type Selection } from '@/src/rules/forms/selection';
+import { cellsOf, selectedEntries, type SelectedDays, type Selection } from '@/src/rules/forms/selection';
 import { earliestDate } from '@/src/rules/limits';
-import type { Entry } from '@/src/rules/records';
+import type { Cell, Entry } from '@/src/rules/records';
 
 import { ChangeDaysDialog } from './ChangeDaysDialog';
 import { ExemptDaysDialog } from './ExemptDaysDialog';
@@ -23,15 +24,11 @@ import { LogDaysDialog } from './LogDaysDialog';
 import { PickingFields, RangeDialog } from './RangeDialog';
 
 /** Each dialog keeps what was counted when it opened, whatever sync brings meanwhile. */
-type Step =
-  | { step: 'range' }
-  | { step: 'log' | 'exempt'; cells: Cell[] }
-  | { step: 'change'; entries: Entry[]; all: readonly Entry[] };
+type Step = { step: 'range' } | { step: 'log' | 'exempt'; cells: Cell[] } | { step: 'change'; entries: Entry[] };
 
 export function SelectionBar({ selection, days }: { selection: Selection; days: SelectedDays }): ReactElement {
   const t = useTranslate();
   const today = useToday();
-  const { height } = useWindowDimensions();
   const cells = cellsOf(days);
   const all = useEntries(monthsOf(cells));
   const entries = all ? selectedEntries(selection, days, all) : [];
@@ -39,11 +36,12 @@ export function SelectionBar({ selection, days }: { selection: Selection; days: 
   const past = cells.filter(({ date }) => date <= today && date >= earliest);
   const [open, setOpen] = useState<Step | null>(null);
   const close = (saved: boolean): void => (saved ? stopSelecting() : setOpen(null));
-  const remove = useAction(async () => close(await offerToDeleteEntries(entries)));
+  const snapshot = useSnapshot((whole) => whole);
+  const stayedIn = cells.filter((cell) => isStayedIn(snapshot, cell));
+  const remove = useAction(async () => close(await offerToDeleteEntries(entries, stayedIn)));
 
   return (
-    // With large text the bar scrolls, so that it leaves room for the days.
-    <ScrollView style={{ maxHeight: height * 0.28 }} contentContainerStyle={{ gap: 8 }}>
+    <Bounded>
       <Box className="flex-row flex-wrap items-center gap-1.5">
         <PickingFields />
         <Chip label={t('select.more')} onPress={() => setOpen({ step: 'range' })} />
@@ -62,19 +60,19 @@ export function SelectionBar({ selection, days }: { selection: Selection; days: 
         <ActionTile
           label={t('select.change')}
           disabled={entries.length === 0}
-          onPress={() => setOpen({ step: 'change', entries, all: all ?? [] })}
+          onPress={() => setOpen({ step: 'change', entries })}
         />
         <ActionTile
           label={t('select.exempt')}
           disabled={cells.length === 0}
           onPress={() => setOpen({ step: 'exempt', cells })}
         />
-        <ActionTile label={t('common.delete')} disabled={entries.length === 0} onPress={remove} />
+        <ActionTile label={t('common.delete')} disabled={entries.length + stayedIn.length === 0} onPress={remove} />
       </Box>
       {open?.step === 'range' && <RangeDialog selection={selection} onClose={() => setOpen(null)} />}
       {open?.step === 'log' && <LogDaysDialog cells={open.cells} onClose={close} />}
-      {open?.step === 'change' && <ChangeDaysDialog seen={open.entries} entries={open.all} onClose={close} />}
+      {open?.step === 'change' && <ChangeDaysDialog seen={open.entries} onClose={close} />}
       {open?.step === 'exempt' && <ExemptDaysDialog cells={open.cells} onClose={close} />}
-    </ScrollView>
+    </Bounded>
   );
 }

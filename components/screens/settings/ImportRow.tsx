@@ -7,7 +7,8 @@ import { Group } from '@/components/Group';
 import { Notice } from '@/components/Notice';
 import { SwitchRow } from '@/components/SwitchRow';
 import { ValueRow } from '@/components/ValueRow';
-import { pickBackup, takeBackup, type CheckedBackup, type ImportChoices } from '@/src/actions/backup';
+import { pickBackup, takeBackup, type CheckedBackup } from '@/src/actions/backup';
+import type { ImportChoices } from '@/src/backup/mergeBackup';
 import { reportFailedFile } from '@/src/feedback/failures';
 import { useAction } from '@/src/hooks/useAction';
 import { useProgress } from '@/src/hooks/useProgress';
@@ -23,6 +24,7 @@ function ImportDialog({
 }: CheckedBackup & { onClose: (choices: ImportChoices | null) => void }): ReactElement {
   const t = useTranslate();
   const [bringBack, setBringBack] = useState(false);
+  const [takeBack, setTakeBack] = useState(false);
   const [takeRegion, setTakeRegion] = useState(true);
   return (
     <DialogFrame title={t('backup.import')} onClose={() => onClose(null)}>
@@ -38,6 +40,13 @@ function ImportDialog({
             onChange={setTakeRegion}
           />
         )}
+        {preview.changedHere > 0 && (
+          <SwitchRow
+            label={t('backup.takeBack', { count: preview.changedHere })}
+            value={takeBack}
+            onChange={setTakeBack}
+          />
+        )}
         {preview.deletedHere > 0 && (
           <SwitchRow
             label={t('backup.bringBack', { count: preview.deletedHere })}
@@ -47,7 +56,7 @@ function ImportDialog({
         )}
       </Group>
       {preview.namesakes.length > 0 && <Notice text={t('backup.merges', { names: preview.namesakes.join(', ') })} />}
-      <Button label={t('backup.confirm')} onPress={() => onClose({ bringBack, keepRegion: !takeRegion })} />
+      <Button label={t('backup.confirm')} onPress={() => onClose({ bringBack, takeBack, keepRegion: !takeRegion })} />
       <Button look="outline" label={t('common.cancel')} onPress={() => onClose(null)} />
     </DialogFrame>
   );

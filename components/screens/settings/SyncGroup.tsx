@@ -19,6 +19,7 @@ import { syncNow, useSyncCode, useSyncStatus } from '@/src/hooks/useSync';
 import { useTranslate } from '@/src/hooks/useTranslate';
 import { instantTitle } from '@/src/i18n/dates';
 import { groupedNumber, joinFacts, joinPhrases } from '@/src/i18n/phrases';
+import { lacksRecords } from '@/src/records/completeness';
 import type { SyncLink } from '@/src/records/documents';
 import { queries } from '@/src/shell/queries';
 import { totalOf } from '@/src/sync/pending';
@@ -73,7 +74,7 @@ function SyncStatus({ link, onStep }: { link: SyncLink; onStep: (step: AccountSt
         </Notice>
       )}
       {!!error && !HAS_OWN_NOTICE.includes(problemOf(error)) && <Notice text={syncErrorText(t, error)} />}
-      {link.behind && <Notice text={t('notice.behind')} />}
+
       <ValueRow
         label={t('sync.last')}
         value={running && !error ? busy : link.lastSyncAt ? instantTitle(link.lastSyncAt) : t('sync.never')}
@@ -99,8 +100,10 @@ export function SyncGroup(): ReactElement {
   const t = useTranslate();
   const link = useSnapshot(({ local }) => local.link);
   const [dialog, setDialog] = useState<AccountStep | null>(null);
+  const partial = useSnapshot(lacksRecords);
   return (
     <>
+      {partial && <Notice text={t('notice.behind')} />}
       {!link && (
         <Group>
           <ListRow ruled={false} icon="cloud-off-outline" title={t('sync.off')} detail={t('sync.offAbout')} />

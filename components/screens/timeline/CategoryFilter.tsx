@@ -4,7 +4,7 @@ import { ScrollView, View } from 'react-native';
 import { Box } from '@/components/base/Box';
 import { Chip } from '@/components/Chip';
 import { IconButton } from '@/components/IconButton';
-import { timelineView } from '@/src/actions/timeline';
+import { filterTo } from '@/src/actions/timeline';
 import { useTranslate } from '@/src/hooks/useTranslate';
 import type { ShownCategory } from '@/src/records/roster';
 
@@ -42,14 +42,7 @@ export function CategoryFilter({
       </Box>
     );
   const chip = ({ id, label, colour }: { id: string | null; label: string; colour?: string }): ReactElement => (
-    <Chip
-      key={id}
-      role="radio"
-      label={label}
-      colour={colour}
-      selected={id === chosen}
-      onPress={() => timelineView.setState({ categoryId: id })}
-    />
+    <Chip key={id} role="radio" label={label} colour={colour} selected={id === chosen} onPress={() => filterTo(id)} />
   );
 
   return (

@@ -14,10 +14,10 @@ import { byDateAndTime } from '@/src/rules/herd/outings';
 import { overlaps } from '@/src/rules/law/exemptions';
 import type { Entry } from '@/src/rules/records';
 
-import { cellsOfRow, pressCell, type MonthRow } from './cells';
+import { ExemptionRow } from '../exemption/ExemptionList';
+import { cellsOfRow, marksBeneath, pressCell, type MonthRow } from './cells';
 import { DayCells } from './DayCells';
 import { RowTitle } from './MonthGrid';
-import { ExemptionRow } from '../exemption/ExemptionList';
 
 const LABEL = 'text-center text-[13px] leading-[18px]';
 const COLUMNS = [0, 1, 2, 3, 4, 5, 6];
@@ -30,6 +30,7 @@ export function MonthCalendar({ row, width }: { row: MonthRow; width: number }):
   const { month, marks } = row.figures;
   const dates = datesOfMonth(month);
   const cells = cellsOfRow(t, row, today);
+  const beneath = marksBeneath(row);
   const offset = weekdayOf(dates[0]);
   const pitch = Math.min(width, WIDEST) / 7;
   // The index of each week's Monday, which may lie before the 1st.
@@ -50,7 +51,7 @@ export function MonthCalendar({ row, width }: { row: MonthRow; width: number }):
         {mondays.map((monday) => {
           const from = Math.max(0, monday);
           return (
-            <Box key={monday} className="relative h-[50px] border-t border-rule pt-0.5">
+            <Box key={monday} className="relative h-[52px] border-t border-rule pt-0.5">
               <Box aria-hidden className="flex-row">
                 {COLUMNS.map((column) => (
                   <Box key={column} className="flex-1 items-center">
@@ -70,6 +71,7 @@ export function MonthCalendar({ row, width }: { row: MonthRow; width: number }):
                   pitch={pitch}
                   size={18}
                 />
+                {beneath && <DayMarks marks={beneath.slice(from, monday + 7)} elapsed={0} pitch={pitch} size={8} />}
               </Box>
               <DayCells
                 cells={COLUMNS.map((column) => cells[monday + column] ?? { name: '' })}

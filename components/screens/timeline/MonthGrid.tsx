@@ -13,7 +13,7 @@ import { countText, joinFacts, loweredText, programmeText } from '@/src/i18n/phr
 import { dateIn, datesOfMonth, daysInMonth, shortDate, weekdayOf, type Month } from '@/src/rules/calendar';
 import { hasMinimum } from '@/src/rules/law/monthStatus';
 
-import { cellsOfRow, pressCell, pressHeading, type MonthRow } from './cells';
+import { cellsOfRow, marksBeneath, pressCell, pressHeading, type MonthRow } from './cells';
 import { DayCells } from './DayCells';
 
 const SATURDAY = 5;
@@ -104,12 +104,14 @@ function GridRow({ width, ...row }: MonthRow & { width: number }): ReactElement 
   const today = useToday();
   const { marks, month } = row.figures;
   const pitch = width / marks.length;
+  const beneath = marksBeneath(row);
   const elapsed = datesOfMonth(month).filter((date) => date <= today).length;
   return (
     <Box className="on-demand relative border-t border-rule pt-1.5">
       <RowTitle {...row} />
       <Box className="relative h-[36px] justify-center">
         <DayMarks marks={marks} elapsed={elapsed} pitch={pitch} size={Math.min(18, pitch - 1.75)} />
+        {beneath && <DayMarks marks={beneath} elapsed={0} pitch={pitch} size={8} />}
         <DayCells
           cells={cellsOfRow(t, row, today)}
           onPress={(index) => pressCell(row.category, dateIn(month, index + 1))}

@@ -12,7 +12,7 @@ import { Chip } from '@/components/Chip';
 import { DayMarks } from '@/components/DayMarks';
 import { Screen } from '@/components/Screen';
 import { LAYOUT } from '@/constants/theme';
-import { select, stopSelecting, timelineView } from '@/src/actions/timeline';
+import { select, showMonth, stopSelecting, timelineView } from '@/src/actions/timeline';
 import { useFarm, useRoster } from '@/src/hooks/useRecords';
 import { useTimeline } from '@/src/hooks/useTimeline';
 import { useToday } from '@/src/hooks/useToday';
@@ -20,17 +20,17 @@ import { useTranslate } from '@/src/hooks/useTranslate';
 import { markText, seasonText } from '@/src/i18n/phrases';
 import { entriesOfCategory, figuresIn } from '@/src/records/figures';
 import type { Snapshot } from '@/src/records/snapshot';
-import { addMonths, type CalendarDate, type Month } from '@/src/rules/calendar';
+import { addMonths, type CalendarDate } from '@/src/rules/calendar';
 import { NOTHING_SELECTED, selectedDays } from '@/src/rules/forms/selection';
 import { hasMinimum, type DayMark } from '@/src/rules/law/monthStatus';
 
+import { SelectionBar } from '../selection/SelectionBar';
 import { CategoryFilter } from './CategoryFilter';
 import type { MonthRow } from './cells';
 import { MonthCalendar, MonthRemarks } from './MonthCalendar';
 import { DayHeadings, MonthGrid } from './MonthGrid';
 import { MonthHeader } from './MonthHeader';
 import { monthSwipe } from './swipe';
-import { SelectionBar } from '../selection/SelectionBar';
 
 const LEGEND: DayMark[] = [
   'pasture',
@@ -40,6 +40,8 @@ const LEGEND: DayMark[] = [
   'exempt',
   'not_on_farm',
   'unconfirmed',
+  'stayed_in',
+  'paper',
   'none',
 ];
 const NO_DAYS: ReadonlySet<CalendarDate> = new Set();
@@ -59,8 +61,6 @@ function Legend(): ReactElement {
     </Box>
   );
 }
-
-const goTo = (month: Month): void => timelineView.setState({ month });
 
 function useGridWidth(): number {
   const { left, right } = useSafeAreaInsets();
@@ -91,7 +91,7 @@ export function TimelineScreen(): ReactElement {
       !row.category.archived || row.category.id === categoryId || hasMinimum(row.figures) || entriesOf(row).length > 0,
   );
   const chosen = rows.find(({ category }) => category.id === categoryId);
-  const turn = (by: number): void => goTo(addMonths(timelineView.getState().month ?? wanted, by));
+  const turn = (by: number): void => showMonth(addMonths(timelineView.getState().month ?? wanted, by));
 
   return (
     <GestureHandlerRootView>
@@ -110,7 +110,7 @@ export function TimelineScreen(): ReactElement {
         }
         pinned={
           <>
-            <MonthHeader month={month} onTurn={turn} onPick={goTo} />
+            <MonthHeader month={month} onTurn={turn} onPick={showMonth} />
             {rows.length > 0 && (
               <CategoryFilter categories={rows.map(({ category }) => category)} chosen={chosen?.category.id ?? null} />
             )}

@@ -4,13 +4,12 @@ import { monthsFrom } from '@/src/rules/calendar';
 import { categoryValuesOf } from '@/src/rules/forms/categoryValues';
 import { outingOf } from '@/src/rules/herd/outings';
 import { COWS, entry, everyDay, exemption, farmWith, tracked } from '@/src/testing/fixtures';
-import { allEntries, journalWith, testPlatform } from '@/src/testing/testDevice';
+import { allEntries, journalWith, rosterOn, saveWith, testPlatform } from '@/src/testing/testDevice';
 
 import { figuresIn } from '../figures';
-import { rosterOf } from '../roster';
 import { addCategory, archiveCategory, changeCategory } from './categories';
 import { logOutings } from './entries';
-import { undoable, undoChange } from './undo';
+import { undoChange } from './undo';
 
 const TODAY = '2027-05-20';
 const SUMMER = everyDay('2026-05-01', '2026-10-31');
@@ -20,7 +19,7 @@ async function setUp(records) {
   const journal = await journalWith(farmWith({ categories: [NEWCOMER], ...records }), {
     platform: testPlatform({ now: () => Date.parse(`${TODAY}T08:00:00Z`) }),
   });
-  const shown = () => rosterOf(journal.snapshot, '').categories.at(-1);
+  const shown = () => rosterOn(journal).categories.at(-1);
   const save = (changes, opened = shown()) =>
     journal.run(changeCategory(opened, { ...categoryValuesOf(opened, 2027), ...changes }));
   const statuses = async (first, last = first) => {
@@ -39,7 +38,7 @@ describe('archiving', () => {
     await journal.run(archiveCategory(shown(), true, '2026-10-31'));
     expect(await statuses('2026-05', '2027-04')).toEqual(expected);
     await journal.run(archiveCategory(shown(), false, TODAY));
-    expect(await statuses('2026-05', '2027-05')).toEqual([...expected, 'at_risk']);
+    expect(await statuses('2026-05', '2027-05')).toEqual([...expected, 'on_track']);
   });
 
   test('and restoring on the same day leave no trace', async () => {
@@ -114,9 +113,9 @@ test('a form writes only what its user changed', async () => {
 test('an entry before the animals came asks first, moves that day, and one Undo takes back both', async () => {
   const { journal, shown, absences } = await setUp({ categories: [] });
   await journal.run(addCategory({ ...categoryValuesOf(tracked(NEWCOMER), 2026), since: '2027-05-18' }));
-  const log = undoable(logOutings([outingOf(entry('2027-05-10', { categoryId: shown().id }))]));
-  await expect(journal.run(log)).rejects.toThrow('absent');
-  const { undo } = await journal.run(log, { absent: 'move' });
+  const log = logOutings([outingOf(entry('2027-05-10', { categoryId: shown().id }))]);
+  await expect(saveWith(journal, log)).rejects.toThrow('absent');
+  const { undo } = await saveWith(journal, log, { absent: 'move' });
   expect(absences()).toEqual([[null, '2027-05-09']]);
   await journal.run(undoChange(undo));
   expect([absences(), await allEntries(journal)]).toEqual([[[null, '2027-05-17']], []]);
@@ -124,5 +123,5 @@ test('an entry before the animals came asks first, moves that day, and one Undo 
 
 test('an entry during a sickness asks nothing', async () => {
   const { journal } = await setUp({ exemptions: [exemption('sickness', '2027-05-01', '2027-05-15')] });
-  expect(await journal.run(logOutings([outingOf(entry('2027-05-10'))]))).toBe(1);
+  expect((await saveWith(journal, logOutings([outingOf(entry('2027-05-10'))]))).effect.added).toHaveLength(1);
 });

@@ -1,108 +1,97 @@
-import { addDays, earlier, yearOf, type CalendarDate } from '@/src/rules/calendar';
+import { addDays, yearOf, type CalendarDate } from '@/src/rules/calendar';
 import { categoryValuesOf, chosenMinimums } from '@/src/rules/forms/categoryValues';
 import { changedFields } from '@/src/rules/forms/changes';
 import type { CategoryValues } from '@/src/rules/forms/forms';
-import { firstYearOf } from '@/src/rules/herd/tracking';
-import { isDeparture } from '@/src/rules/law/exemptions';
-import { canBeTethered, enrol, schemeIn } from '@/src/rules/law/minimums';
+import { sameName } from '@/src/rules/herd/names';
+import { assumedDeparture } from '@/src/rules/herd/presence';
+import { firstYearOf, journalBegins } from '@/src/rules/herd/tracking';
+import { canBeTethered, neighboursOf } from '@/src/rules/law/minimums';
 import { exceedsFreeTier } from '@/src/rules/limits';
-import { NEVER, type Category, type Instant, type Row } from '@/src/rules/records';
+import { dismissalOf, type Concern } from '@/src/rules/planning/attention';
+import { NEVER, type Category, type Instant, type Records, type Row } from '@/src/rules/records';
 
-import { keyOf, rowKey } from '../documents';
+import { rowKey } from '../documents';
 import type { Draft } from '../draft';
+import { factsAbout, minimumName, minimumYear, stated } from '../facts';
 import type { Command } from '../journal';
+import { mergesOf, survivorOf } from '../merges';
 import { Objection } from '../objection';
-import { plainCategory, type ShownCategory } from '../roster';
+import type { ShownCategory } from '../roster';
 import { hasPremium } from '../snapshot';
-import { addAbsence } from './exemptions';
-import { findCategory, requireFarm } from './guards';
-import { followCategory, membersOf, restoreOutlived } from './members';
-import { closeStay } from './stays';
+import { findCategory, requireCategory, requireFarm } from './guards';
+import { followCategory, restoreOutlived } from './members';
+import { addAbsence, recordMove } from './moves';
 
-/** Another tab or device may have changed, merged or deleted the category since the screen showed it. */
-function latestCategory(draft: Draft, shown: ShownCategory): ShownCategory {
-  requireFarm(draft);
-  const category = findCategory(draft, shown.id) ?? shown;
-  return category.name ? category : { ...category, name: shown.name };
+type Fields = Partial<Records['category']>;
+
+/** Gives the record's new stamp. One that has been purged is made again from what the screen showed. */
+function writeCategory(draft: Draft, shown: ShownCategory, changes: Fields): Instant {
+  const { id, name, species, headCount, colour, createdAt } = shown;
+  const stored = draft.stored('category', id) ?? { id, name, species, headCount, colour, createdAt };
+  const renamed = changes.name && !sameName(changes.name, stored.name) && { renamed: true };
+  draft.editOrStandIn('category', { ...stored, deleted: false, ...changes, ...renamed });
+  return draft.stored('category', id)?.updatedAt ?? NEVER;
 }
 
-/** Gives the record's new stamp. */
-function writeCategory(draft: Draft, category: ShownCategory, changes: Partial<Category>): Instant {
-  const stored = draft.row(keyOf('category', category.id))?.record;
-  // A recovered category shows the month of its first entry in place of its creation.
-  const createdAt = stored && 'createdAt' in stored ? stored.createdAt : category.createdAt;
-  draft.editOrStandIn('category', { ...plainCategory(category), createdAt, ...changes });
-  return draft.row(keyOf('category', category.id))?.record.updatedAt ?? NEVER;
-}
-
-/** Saving a category that has been deleted keeps it, with all that went with it. */
+/**
+ * Another tab or device may have changed, merged or deleted the category since the screen showed it.
+ * Saving one that has been deleted keeps it as it was shown, with all that went with it.
+ */
 async function keptCategory(draft: Draft, shown: ShownCategory): Promise<ShownCategory> {
-  if (findCategory(draft, shown.id)?.recovered ?? true) {
-    writeCategory(draft, latestCategory(draft, shown), {});
-    await restoreOutlived(draft);
-  }
-  return latestCategory(draft, shown);
+  const found = findCategory(draft, shown.id);
+  if (found && !found.recovered) return found;
+  const id = survivorOf(mergesOf(draft.head).category, shown.id);
+  const stamp = writeCategory(draft, { ...shown, id }, {});
+  await restoreOutlived(draft);
+  if (shown.recovered && stamp !== NEVER && !requireCategory(draft, id).archived)
+    draft.edit('exemption', { ...assumedDeparture(id, NEVER), herd: shown.memberIds });
+  return requireCategory(draft, id);
 }
 
 /** Gives the id. */
 export const addCategory =
   (values: CategoryValues): Command<string> =>
   (draft) => {
-    requireFarm(draft);
     const existing = draft.roster.categories.filter(({ recovered }) => !recovered).length;
     if (exceedsFreeTier('categories', existing, 1, hasPremium(draft.snapshot)))
       throw new Objection({ cause: 'limit', list: 'categories' });
-    const { name, species, headCount, countsTowardMinimum, tethered, colour, since } = values;
-    const id = draft.freshId();
-    draft.edit('category', {
-      id,
-      name,
-      species,
-      headCount,
-      countsTowardMinimum,
-      minimums: chosenMinimums(values, yearOf(draft.today)),
-      tethered: tethered && canBeTethered(species),
-      colour,
-      archived: false,
-      createdAt: draft.now,
-      deleted: false,
-    });
+    const { name, species, headCount, tethered, colour, since } = values;
+    const id = draft.add('category', { name, species, headCount, colour });
+    for (const [year, scheme] of Object.entries(chosenMinimums(values, yearOf(draft.today))))
+      draft.state(minimumName(year), id, scheme);
+    draft.state('tethered', id, tethered && canBeTethered(species));
     if (since) addAbsence(draft, id, { first: null, last: addDays(since, -1) });
     return id;
   };
 
-/** `day` is the animals' last one on the farm. No month before it changes. */
-function recordDeparture(draft: Draft, category: ShownCategory, day: CalendarDate): void {
-  const first = addDays(day, 1);
-  const recorded = category.exemptions.filter(isDeparture);
-  if (recorded.length === 0) addAbsence(draft, category.id, { first, last: null });
-  for (const departure of recorded)
-    draft.edit('exemption', { ...departure, first: departure.first && earlier(departure.first, first) });
-  for (const stay of category.stays.filter(({ last }) => last === null))
-    closeStay(draft, stay, day, stay.confirmedThrough);
-}
-
-/** `day` is the one on which they came back. */
-function recordReturn(draft: Draft, category: ShownCategory, day: CalendarDate): void {
-  const last = addDays(day, -1);
-  for (const departure of category.exemptions.filter(isDeparture)) {
-    const wereAway = departure.first === null || departure.first <= last;
-    if (!departure.assumed) draft.edit('exemption', { ...departure, ...(wereAway ? { last } : { deleted: true }) });
-    else if (wereAway) addAbsence(draft, category.id, { first: departure.first, last });
-  }
-}
-
-function recordMove(draft: Draft, category: ShownCategory, archived: boolean, day: CalendarDate): void {
-  if (archived !== category.archived) (archived ? recordDeparture : recordReturn)(draft, category, day);
-}
-
 export const archiveCategory =
   (shown: ShownCategory, archived: boolean, day: CalendarDate): Command<void> =>
-  async (draft) => {
-    const category = await keptCategory(draft, shown);
-    writeCategory(draft, category, { archived });
-    recordMove(draft, category, archived, day);
-  };
+  async (draft) =>
+    recordMove(draft, await keptCategory(draft, shown), archived, day);
+
+function writeMinimums(draft: Draft, category: ShownCategory, chosen: Category['minimums']): void {
+  const { leadId, minimums } = category;
+  const thisYear = yearOf(draft.today);
+  const known = factsAbout(draft.head, leadId);
+  const firstYear = Math.min(firstYearOf(category), ...Object.keys(minimums).map(Number));
+  // The farmer has not touched these years, so whatever another device says of them wins.
+  for (const [year, scheme] of Object.entries(neighboursOf(minimums, chosen, firstYear, thisYear)))
+    if (!known.has(minimumName(year))) draft.followUp('fact', stated(minimumName(year), leadId, scheme));
+  for (const [year, scheme] of Object.entries(chosen)) draft.state(minimumName(year), leadId, scheme);
+  // Only a wrong clock has named a year to come.
+  for (const [name, { id }] of thisYear in chosen ? known : [])
+    if (Number(minimumYear(name)) > thisYear) draft.amend('fact', id, { deleted: true });
+}
+
+function writeOnPaper(draft: Draft, category: ShownCategory, onPaper: boolean): void {
+  draft.state('paperBefore', category.leadId, onPaper ? journalBegins(category) : null);
+}
+
+/** The days of its first month before each one's journal begins are on paper. */
+export const markOnPaper =
+  (categoryIds: readonly string[]): Command<void> =>
+  (draft) =>
+    categoryIds.forEach((id) => writeOnPaper(draft, requireCategory(draft, id), true));
 
 /** Writes only what the user changed since the form showed the category. Gives the id. */
 export const changeCategory =
@@ -111,37 +100,38 @@ export const changeCategory =
     const category = await keptCategory(draft, shown);
     const year = yearOf(draft.today);
     const opened = categoryValuesOf(shown, year);
-    const { scheme: _s, pastMinimums: _p, since: _d, movedOn: _m, ...fields } = changedFields(opened, values);
-    const chosen = changedFields(chosenMinimums(opened, year), chosenMinimums(values, year)) as Category['minimums'];
-    if (Object.keys({ ...fields, ...chosen }).length === 0) return category.id;
-
-    const minimums =
-      Object.keys(chosen).length > 0
-        ? enrol(category.minimums, chosen, firstYearOf(category), year)
-        : category.minimums;
-    const { species, tethered = false, archived } = { ...category, ...fields };
-    writeCategory(draft, category, {
-      ...fields,
-      minimums,
-      countsTowardMinimum: schemeIn(minimums, Infinity) !== 'none',
-      tethered: tethered && canBeTethered(species),
+    const fieldsOf = ({ name, species, headCount, colour }: CategoryValues): Fields => ({
+      name,
+      species,
+      headCount,
+      colour,
     });
-    recordMove(draft, category, archived, values.movedOn ?? draft.today);
+    const fields = changedFields(fieldsOf(opened), fieldsOf(values));
+    const chosen = changedFields(chosenMinimums(opened, year), chosenMinimums(values, year)) as Category['minimums'];
+    const { tethered, onPaper, archived } = changedFields(opened, values);
+
+    if (Object.keys(fields).length > 0) writeCategory(draft, category, fields);
+    if (Object.keys(chosen).length > 0) writeMinimums(draft, category, chosen);
+    if (tethered !== undefined) for (const id of category.memberIds) draft.state('tethered', id, tethered);
+    if (onPaper !== undefined) writeOnPaper(draft, category, onPaper);
+    if (archived !== undefined) await recordMove(draft, category, archived, values.movedOn ?? draft.today);
     return category.id;
   };
 
 /** Takes those of its members that are still as the user saw them. Any others keep it, as archived. */
 export const deleteCategory =
-  (shown: ShownCategory, seen?: readonly Row[]): Command<void> =>
+  (shown: ShownCategory, seen: readonly Row[]): Command<void> =>
   async (draft) => {
-    const category = latestCategory(draft, shown);
-    const stamps = new Map(
-      (seen ?? (await membersOf(shown.id)(draft))).map((row) => [rowKey(row), row.record.updatedAt]),
-    );
-    const members = await membersOf(category.id)(draft);
-    // Should it have been merged meanwhile, the other one stays.
-    const own = category.id === shown.id ? category : { ...shown, mergedInto: category.id };
-    const deletedWith = writeCategory(draft, own, { deleted: true });
-    for (const row of members.filter((one) => stamps.get(rowKey(one)) === one.record.updatedAt))
-      followCategory(draft, row, { deleted: true, deletedWith });
+    requireFarm(draft);
+    const stamps = new Map(seen.map((row) => [rowKey(row), row.record.updatedAt]));
+    const rows = await draft.find([...stamps.keys()]);
+    const deletedWith = writeCategory(draft, shown, { deleted: true });
+    for (const row of rows)
+      if (row && stamps.get(rowKey(row)) === row.record.updatedAt)
+        followCategory(draft, row, { deleted: true, deletedWith });
   };
+
+export const dismissNotices =
+  (concerns: readonly Concern<ShownCategory, 'lastMonth'>[]): Command<void> =>
+  (draft) =>
+    concerns.forEach(({ category, figures }) => draft.state('dismissed', category.id, dismissalOf(figures)));

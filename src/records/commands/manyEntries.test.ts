@@ -6,11 +6,11 @@ import { outingOf } from '@/src/rules/herd/outings';
 import { COWS, entry, everyDay, farmWith, HEIFERS, IN_YARD, location, MEADOW, YARD } from '@/src/testing/fixtures';
 import { MemoryServer } from '@/src/testing/memoryServer';
 import { devicesOn } from '@/src/testing/syncedDevices';
-import { allEntries, journalWith } from '@/src/testing/testDevice';
+import { allEntries, journalWith, saveWith } from '@/src/testing/testDevice';
 
 import { changeEntry, logOutings } from './entries';
 import { deleteEntries, mendEntries } from './manyEntries';
-import { undoable, undoChange } from './undo';
+import { undoChange } from './undo';
 
 const NIGHT = location('night', 'Night pasture');
 const farm = (entries) => farmWith({ categories: [COWS, HEIFERS], locations: [MEADOW, YARD, NIGHT], entries });
@@ -30,7 +30,8 @@ test.each([
   await phone.journal.run(logOutings([outingOf(entry('2026-07-02', IN_YARD))]));
   await phone.journal.run(changeEntry(seen[2], { ...outingOf(seen[2]), note: 'Seen by the vet' }));
 
-  expect(await phone.journal.run(command(seen))).toBe(2);
+  const { changed, removed } = (await saveWith(phone.journal, command(seen))).effect;
+  expect(changed.length + removed.length).toBe(2);
   expect(await lines(phone.journal)).toEqual(expect.arrayContaining(['cows 07-02 yard', 'cows 07-03 meadow']));
 });
 
@@ -38,7 +39,7 @@ test('a new location brings its type, and a reason stays only where it counts', 
   const journal = await journalWith(farm(everyDay('2026-04-30', '2026-05-01')));
   await journal.run(mendEntries(await allEntries(journal), { locationId: YARD.id, reason: 'heavy_rain' }));
   expect(await lines(journal)).toEqual(['cows 04-30 yard', 'cows 05-01 yard heavy_rain']);
-  await journal.run(mendEntries(await allEntries(journal), { locationId: MEADOW.id }));
+  await journal.run(mendEntries(await allEntries(journal), { locationId: MEADOW.id }), { otherKind: 'retype' });
   expect((await allEntries(journal)).map(({ kind, reason }) => [kind, reason])).toEqual(
     Array(2).fill(['pasture', null]),
   );
@@ -69,7 +70,7 @@ test('whatever is changed, no day loses its outing, nothing is doubled, and Undo
     fc.asyncProperty(farms, mends, async ([all, chosen], mend) => {
       const journal = await journalWith(farm(all));
       const before = await lines(journal);
-      const { undo } = await journal.run(undoable(mendEntries(chosen, mend)));
+      const { undo } = await saveWith(journal, mendEntries(chosen, mend), { otherKind: 'retype' });
 
       const after = await allEntries(journal);
       const places = after.map(({ categoryId, date, locationId }) => [categoryId, date, locationId].join());

@@ -1,18 +1,21 @@
-import { isDeleted, isLive, isTombstone } from '@/src/rules/records';
-import type { Category, Entry, Exemption, Follower, Instant, Row, Stay } from '@/src/rules/records';
+import { later } from '@/src/rules/calendar';
+import { isAbsence } from '@/src/rules/law/exemptions';
+import { isDeleted, isLive, isTombstone, NEVER } from '@/src/rules/records';
+import type { Exemption, Follower, Instant, Records, Row } from '@/src/rules/records';
 
 import { keyOf, rowKey } from '../documents';
 import type { Draft } from '../draft';
+import { factsAbout, minimumYear } from '../facts';
 import { rowOf } from '../format/tables';
 import type { Command } from '../journal';
 import { mergesOf, survivorOf } from '../merges';
-import { followUpStamp } from '../stamps';
-import { monthsOfCategory } from '../usage';
+import { deletedAt, followUpStamp } from '../stamps';
+import { monthsUsing } from '../usage';
 
 // A category's records go with it by follow-ups, which lose to whatever another device did to them.
 // Where the category itself wins against its delete, they all come back.
 
-type Member = Entry | Exemption | Stay | Category;
+type Belonging = Records['entry' | 'stayedIn' | 'exemption' | 'stay' | 'category'];
 
 /** The category that a record would be deleted with. */
 function ownerOf(draft: Draft, { table, record }: Row): string | null {
@@ -25,11 +28,11 @@ function ownerOf(draft: Draft, { table, record }: Row): string | null {
 export const followCategory = (draft: Draft, { table, record }: Row, state: Follower & { deleted: boolean }): void =>
   draft.followUp(table, { ...record, ...state });
 
-/** All that a delete would take now: entries, exemptions, stays, and the categories merged into it. */
+/** All that a delete would take now: entries, "stayed in", exemptions, stays, and the categories merged into it. */
 export const membersOf =
   (id: string): Command<Row[]> =>
   async (draft) => {
-    const rows = await draft.rowsWith(monthsOfCategory(draft.snapshot, id));
+    const rows = await draft.rowsWith(monthsUsing(draft.snapshot, 'category', id));
     return rows.filter((row) => !isDeleted(row.record) && ownerOf(draft, row) === id);
   };
 
@@ -67,11 +70,28 @@ export function restoreAgainstPurge(draft: Draft, incoming: Row): boolean {
   const { record: tombstone } = incoming;
   const local = isTombstone(tombstone) && tombstone.deletedWith ? draft.row(rowKey(incoming)) : undefined;
   if (!local || local.record.updatedAt > tombstone.updatedAt) return false;
-  const { deletedWith, ...record } = local.record as Member;
+  const { deletedWith, ...record } = local.record as Belonging;
   const owner = ownerOf(draft, local);
   if (!owner || (record.deleted && !deletedWith) || !outlives(draft, local, owner, (tombstone as Follower).deletedWith))
     return false;
   draft.put(rowOf(local.table, { ...record, deleted: false, updatedAt: followUpStamp(tombstone) }));
   draft.remember('returned', [owner]);
+  return true;
+}
+
+/** A minimum, tethering or departure given after a category's delete is an edit of it too, and keeps it. True if it did. */
+export function keepAgainstDelete(draft: Draft, { table, record }: Row): boolean {
+  const own = table === 'category' && record.deleted && draft.stored(table, record.id);
+  if (!own || own.deleted || own.updatedAt > record.updatedAt || mergesOf(draft.head).category.has(own.id))
+    return false;
+  const edits = [
+    ...[...factsAbout(draft.head, own.id)].flatMap(([name, fact]) =>
+      name === 'tethered' || minimumYear(name) ? fact : [],
+    ),
+    ...draft.head.exemptions.filter(isLive<Exemption>).filter((one) => one.categoryId === own.id && isAbsence(one)),
+  ];
+  const updatedAt = edits.map((edit) => edit.updatedAt).reduce(later, NEVER);
+  if (updatedAt <= deletedAt(record)) return false;
+  draft.put({ table: 'category', record: { ...own, updatedAt } });
   return true;
 }

@@ -1,162 +1,175 @@
-import { addDays, daysBetween, earlier, later, monthOf, monthsFrom, type CalendarDate } from '@/src/rules/calendar';
-import { quickOuting } from '@/src/rules/herd/outings';
-import {
-  belongsTo,
-  confirmedAfter,
-  reachOf,
-  stayEntryId,
-  unconfirmedDays,
-  unconfirmedMonths,
-} from '@/src/rules/herd/stays';
-import { covers } from '@/src/rules/law/exemptions';
+import { addDays, datesFrom, later, monthsOf, spanOf, type CalendarDate } from '@/src/rules/calendar';
+import { changedFields } from '@/src/rules/forms/changes';
+import { kindAt } from '@/src/rules/herd/outings';
+import { isAtStay, MOST_DAYS_UNASKED, stayOn } from '@/src/rules/herd/stays';
+import type { TrackedStay } from '@/src/rules/herd/tracking';
+import { covers, exemptionOn } from '@/src/rules/law/exemptions';
 import type { Entry, Outing, Stay } from '@/src/rules/records';
 
-import { keyOf, PURGED } from '../documents';
 import type { Draft } from '../draft';
+import { entriesOfCell } from '../figures';
 import type { Command } from '../journal';
-import { makeRoomFor } from './exemptions';
-import { requireCategory, requireFarm, requirePlaces, requireRoomForEntries } from './guards';
+import type { StayChange } from '../objection';
+import { removeEntries } from './entryRecords';
+import { gone, requireCategory, requireLocation, requirePlaces } from './guards';
+import { applyMend } from './manyEntries';
+import { confirmEnded, confirmOffers, entriesAtStay, findStay, offersOf, writeStay } from './stayRecords';
 
-// A confirmation raises a stay's stamp by 1 ms a day, so the one that reaches further wins. An end lies beyond any of them.
-const END_STEP_MS = 60_000;
+const requireStay = (draft: Draft, id: string): TrackedStay => findStay(draft, id) ?? gone('stay');
 
-type Details = Pick<Outing, 'start' | 'end' | 'note' | 'source'>;
-
-const findStay = (draft: Draft, id: string): Stay | undefined =>
-  draft.roster.categories.flatMap(({ stays }) => stays).find((stay) => stay.id === id);
-
-/** Writes a stay's entry for one day. Its month and the tombstones must have been read. */
-function confirmDay(draft: Draft, stay: Stay, date: CalendarDate, details?: Details): Entry | null {
-  const id = stayEntryId(stay, date);
-  const known = draft.row(keyOf('entry', id))?.record as Partial<Entry> | undefined;
-  // The user has given that entry to another category.
-  if (known && !known.deleted) return null;
-  const createdAt = known?.createdAt ?? draft.now;
-  const entry = { id, ...quickOuting(stay, date), ...details, createdAt, updatedAt: createdAt, deleted: false };
-  draft.followUp('entry', entry);
-  return entry;
-}
-
-/** Gives the entries that it wrote. */
-export async function confirmStay(
-  draft: Draft,
-  stayId: string,
-  through: CalendarDate,
-  details?: Details,
-): Promise<Entry[]> {
-  const stay = findStay(draft, stayId);
-  if (!stay || stay.confirmedThrough >= reachOf(stay, through)) return [];
-  await draft.load([PURGED]);
-  const entries = await draft.entriesIn(unconfirmedMonths([stay], through));
-  const days = unconfirmedDays(requireCategory(draft, stay.categoryId), stay, entries, through);
-  const confirmedThrough = reachOf(stay, through);
-  const steps = Math.min(END_STEP_MS / 2, 2 * daysBetween(stay.confirmedThrough, confirmedThrough));
-  draft.followUp('stay', { ...stay, confirmedThrough }, steps);
-  return days.flatMap((date) => confirmDay(draft, stay, date, details) ?? []);
-}
-
-/** Confirms only the stays that the user was shown. Gives how many entries it wrote. */
+/** Confirms only the stays that the user was shown. */
 export const confirmStays =
-  (stayIds: readonly string[], through: CalendarDate): Command<number> =>
+  (stayIds: readonly string[], through: CalendarDate): Command<void> =>
   async (draft) => {
-    requireFarm(draft);
-    for (const id of stayIds) await confirmStay(draft, id, earlier(through, draft.today));
-    requireRoomForEntries(draft);
-    return draft.entriesAdded;
+    const offers = await offersOf(draft, stayIds, through);
+    const waiting = offers.filter(({ days }) => days.length > MOST_DAYS_UNASKED);
+    if (waiting.length > 0) draft.ask({ cause: 'longStay', waiting, answers: ['confirm'] });
+    confirmOffers(draft, offers);
   };
 
-/** The animals were not at the stay's place that day. The deleted entry tells that to a device that confirms the day later. */
-export async function takeOutDays(draft: Draft, stay: Stay, dates: readonly CalendarDate[]): Promise<void> {
-  await draft.load([PURGED]);
-  const own = (await draft.entriesIn([...new Set(dates.map(monthOf))])).filter((entry) => belongsTo(stay, entry));
-  for (const date of dates.filter((one) => covers(stay, one))) {
-    const confirmed = own.find((entry) => entry.date === date);
-    const entry = confirmed ?? (date > stay.confirmedThrough ? confirmDay(draft, stay, date) : null);
-    if (entry) draft.edit('entry', { ...entry, deleted: true });
-  }
-}
-
-export const entriesPast = async (draft: Draft, stay: Stay, day: CalendarDate): Promise<Entry[]> =>
-  confirmedAfter(stay, await draft.entriesIn(monthsFrom(monthOf(day), monthOf(draft.today))), day);
-
-/** Ends it without confirming anything. One that would end before it began is deleted. */
-export function closeStay(draft: Draft, stay: Stay, last: CalendarDate, confirmedThrough: CalendarDate): void {
-  const changes = last < stay.first ? { deleted: true } : { last, confirmedThrough };
-  draft.edit('stay', { ...stay, ...changes }, END_STEP_MS);
+/** What was confirmed for a stay after a day, also by a device that had not heard of its end. */
+async function confirmedAfter(draft: Draft, stay: TrackedStay, day: CalendarDate): Promise<Entry[]> {
+  const others = requireCategory(draft, stay.categoryId).stays.filter(({ id }) => id !== stay.id);
+  const after = { ...stay, first: later(stay.first, addDays(day, 1)), last: null };
+  return (await entriesAtStay(draft, after)).filter(
+    (entry) => entry.stayId && !others.some((other) => isAtStay(other, entry)),
+  );
 }
 
 /** Confirms through the last day. What was confirmed after it is removed or kept. */
-export async function finishStay(
-  draft: Draft,
-  stayId: string,
-  last: CalendarDate,
-  rest: 'remove' | 'keep',
-): Promise<void> {
-  const stay = findStay(draft, stayId);
-  if (!stay) return;
-  // The end is written first, so that its undo is an edit too.
-  closeStay(draft, stay, last, stay.confirmedThrough);
-  await confirmStay(draft, stayId, last);
-  const beyond = await entriesPast(draft, stay, last);
-  if (rest === 'remove') for (const entry of beyond) draft.edit('entry', { ...entry, deleted: true });
-  // Entries past both the last day and this mark are those of a device that had not heard of the end.
-  const mark = rest === 'keep' ? beyond.map(({ date }) => date).reduce(later, last) : last;
-  const ended = findStay(draft, stayId);
-  if (ended && ended.confirmedThrough !== mark) draft.followUp('stay', { ...ended, confirmedThrough: mark });
-}
-
-export const endStay =
-  (stayId: string, last: CalendarDate, rest: 'remove' | 'keep'): Command<number> =>
+export const endStays =
+  (stayIds: readonly string[], last: CalendarDate): Command<void> =>
   async (draft) => {
-    requireFarm(draft);
-    await finishStay(draft, stayId, last, rest);
-    requireRoomForEntries(draft);
-    return 1;
+    const stays = stayIds.map((id) => requireStay(draft, id));
+    const beyond: Entry[][] = [];
+    for (const stay of stays) beyond.push(await confirmedAfter(draft, stay, last));
+    const outings = beyond.flat();
+    const rest = outings.length > 0 && draft.ask({ cause: 'pastEnd', outings, last, answers: ['remove', 'keep'] });
+    if (rest === 'remove') removeEntries(draft, outings);
+    stays.forEach((stay, at) => writeStay(draft, stay, { last }, rest === 'keep' ? beyond[at] : []));
+    await confirmEnded(draft, stays);
   };
 
-/** Outings somewhere else during a stay are for those days only, or the stay has ended: the user says which. */
-export async function leaveStaysFor(draft: Draft, outings: readonly Outing[]): Promise<void> {
-  const clashes = draft.roster.categories
-    .flatMap(({ stays }) => stays.filter(({ last }) => last === null))
-    .flatMap((stay) => {
-      const elsewhere = outings.filter(
-        ({ categoryId, locationId, date }) =>
-          categoryId === stay.categoryId && locationId !== stay.locationId && covers(stay, date),
-      );
-      return elsewhere.length > 0 ? [{ stay, elsewhere }] : [];
-    });
-  if (clashes.length === 0) return;
-  const answer = draft.ask({
-    cause: 'stay',
-    stays: clashes.map(({ stay }) => stay),
-    outings: clashes.flatMap(({ elsewhere }) => elsewhere),
-  });
-  for (const { stay, elsewhere } of clashes) {
-    const dates = elsewhere.map(({ date }) => date).sort();
-    if (answer === 'ended') await finishStay(draft, stay.id, addDays(dates[0], -1), 'remove');
-    else await takeOutDays(draft, stay, dates);
-  }
+/** The animals are at `locationId` from this day on. */
+async function endBefore(
+  draft: Draft,
+  stay: TrackedStay,
+  { date, locationId }: Pick<Outing, 'date' | 'locationId'>,
+): Promise<void> {
+  const last = addDays(date, -1);
+  const beyond = locationId === stay.locationId ? [] : await confirmedAfter(draft, stay, last);
+  removeEntries(
+    draft,
+    beyond.filter((entry) => isAtStay(stay, entry)),
+  );
+  writeStay(draft, stay, { last });
 }
 
-/** Each outing is the first day of a stay, which is logged through today and ends the category's stay before it. */
+/** Outings somewhere else during a running stay take its place on those days, come on top of it, or end it. Gives those that ended. */
+export async function leaveStaysFor(draft: Draft, all: readonly Outing[]): Promise<Stay[]> {
+  const clashes = draft.roster.categories.flatMap((category) =>
+    category.stays
+      .filter(({ last }) => last === null)
+      .map((stay) => ({
+        stay,
+        elsewhere: all.filter(
+          ({ categoryId, locationId, date }) =>
+            categoryId === category.id && locationId !== stay.locationId && stayOn(category, date) === stay,
+        ),
+      }))
+      .filter(({ elsewhere }) => elsewhere.length > 0),
+  );
+  if (clashes.length === 0) return [];
+  const stays = clashes.map(({ stay }) => stay);
+  const outings = clashes.flatMap(({ elsewhere }) => elsewhere);
+  const journal = await draft.outcome(monthsOf(outings));
+  const confirmed = clashes.flatMap(({ stay, elsewhere }) =>
+    elsewhere
+      .flatMap((outing) => entriesOfCell(journal, outing))
+      .filter((entry) => entry.stayId && isAtStay(stay, entry)),
+  );
+  const answer = draft.ask({
+    cause: 'elsewhere',
+    stays,
+    outings,
+    answers: confirmed.length > 0 ? ['day_only', 'as_well', 'ended'] : ['day_only', 'ended'],
+  });
+  if (answer === 'day_only') removeEntries(draft, confirmed);
+  if (answer !== 'ended') return [];
+  for (const { stay, elsewhere } of clashes)
+    await endBefore(draft, stay, { ...elsewhere[0], date: spanOf(elsewhere).first });
+  return stays;
+}
+
+/** Each outing is the first day of a stay, which is confirmed through today and ends the stays that it would overlap. */
 export const beginStays =
-  (firstDays: readonly Outing[]): Command<number> =>
+  (firstDays: readonly Outing[]): Command<void> =>
   async (draft) => {
     const outings = requirePlaces(draft, firstDays);
-    makeRoomFor(draft, outings);
-    let written = 0;
-    for (const { categoryId, locationId, kind, date, start, end, note, source } of outings) {
-      const dayBefore = addDays(date, -1);
-      const open = requireCategory(draft, categoryId).stays.filter(({ last }) => last === null);
-      const logged = open.filter((stay) => stay.confirmedThrough >= date);
-      if (logged.length > 0) draft.ask({ cause: 'stay', stays: logged, outings, replacing: true });
-      for (const stay of open) await finishStay(draft, stay.id, dayBefore, 'remove');
+    const overlapped = outings.flatMap((outing) =>
+      requireCategory(draft, outing.categoryId)
+        .stays.filter(({ last }) => last === null || last >= outing.date)
+        .map((stay) => ({ stay, outing })),
+    );
+    const stays = overlapped.map(({ stay }) => stay);
+    if (stays.length > 0) draft.ask({ cause: 'elsewhere', stays, outings, answers: ['ended'] });
+    // One that began later somewhere else, and is over, keeps its days.
+    for (const { stay, outing } of overlapped)
+      if (stay.last === null || stay.first <= outing.date || stay.locationId === outing.locationId)
+        await endBefore(draft, stay, outing);
 
-      const id = draft.freshId();
-      const span = { first: date, last: null, confirmedThrough: dayBefore };
-      draft.edit('stay', { id, categoryId, locationId, kind, ...span, createdAt: draft.now, deleted: false });
-      written += (await confirmStay(draft, id, draft.today, { start, end, note, source })).length;
+    const ids = outings.map(({ categoryId, locationId, kind, date }) =>
+      draft.add('stay', { categoryId, locationId, kind, first: date }),
+    );
+    const offers = await offersOf(draft, ids);
+    for (const { categoryId, date, start, end, note, source } of outings) {
+      const own = offers.filter(({ category }) => category.id === categoryId);
+      const days = datesFrom(date, draft.today);
+      const exempt = days.filter((day) => exemptionOn(requireCategory(draft, categoryId), day)).length;
+      confirmOffers(draft, own, { start, end, note, source });
+      draft.skipped.exempt += exempt;
+      draft.skipped.logged += days.length - exempt - (own[0]?.days.length ?? 0);
     }
-    requireRoomForEntries(draft);
-    return written;
+    await confirmEnded(draft, stays);
   };
+
+export type StayFacts = Pick<Stay, 'categoryId' | 'locationId' | 'first' | 'last'>;
+
+async function askToTakeAlong(draft: Draft, stay: TrackedStay, change: StayChange): Promise<void> {
+  const next = { ...stay, ...change };
+  const entries = await entriesAtStay(draft, stay);
+  const outside = entries.filter(({ date }) => next.deleted || !covers(next, date));
+  const moving = entries.filter((entry) => !next.deleted && covers(next, entry.date) && !isAtStay(next, entry));
+  const outings = [...outside, ...moving];
+  const stays = requireCategory(draft, next.categoryId).stays.filter(
+    (other) => !next.deleted && other.id !== stay.id && (covers(other, next.first) || covers(next, other.first)),
+  );
+  const answer =
+    outings.length + stays.length > 0 &&
+    draft.ask({ cause: 'stayChanged', outings, stays, answers: outings.length > 0 ? ['along', 'alone'] : ['alone'] });
+  if (answer === 'along') {
+    const { categoryId, locationId, kind } = next;
+    removeEntries(draft, outside);
+    await applyMend(draft, moving, change.locationId ? { categoryId, locationId, kind } : { categoryId });
+  }
+  writeStay(draft, stay, change, answer === 'alone' ? outside : []);
+}
+
+/** Writes only what the user changed since the form showed the stay. Days that it gains are offered, not confirmed. */
+export const changeStay =
+  (shown: Stay, facts: StayFacts): Command<void> =>
+  async (draft) => {
+    const stay = requireStay(draft, shown.id);
+    const change: StayChange = changedFields<StayFacts>(shown, facts);
+    if (change.categoryId) change.categoryId = requireCategory(draft, change.categoryId).id;
+    if (change.locationId) {
+      const { id, type } = requireLocation(draft, change.locationId);
+      Object.assign(change, { locationId: id, kind: kindAt(type, stay.kind === 'pasture') });
+    }
+    if (Object.keys(change).length > 0) await askToTakeAlong(draft, stay, change);
+  };
+
+export const deleteStay =
+  (shown: Stay): Command<void> =>
+  (draft) =>
+    askToTakeAlong(draft, requireStay(draft, shown.id), { deleted: true });

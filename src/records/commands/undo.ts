@@ -1,17 +1,18 @@
+import { sameFields } from '@/src/rules/forms/changes';
+
 import { rowKey } from '../documents';
 import type { Undo } from '../draft';
 import type { Command } from '../journal';
 import { requireFarm } from './guards';
 
-export const undoable =
-  <T>(command: Command<T>): Command<{ result: T; undo: Undo }> =>
-  async (draft) => ({ result: await command(draft), undo: draft.undo });
-
-/** A new change, so that it reaches devices that have the first one already. */
+/** Puts back each record that is still as the change left it. To another device that is an edit like any other. */
 export const undoChange =
   (undo: Undo): Command<void> =>
   async (draft) => {
     requireFarm(draft);
-    await draft.find(undo.map(({ row }) => rowKey(row)));
-    for (const { row, followUp } of undo) draft[followUp ? 'followUp' : 'edit'](row.table, row.record);
+    const current = await draft.find(undo.map(({ after }) => rowKey(after)));
+    undo.forEach(({ before, after }, at) => {
+      const record = current[at]?.record;
+      if (record && sameFields(record, after.record)) draft.edit(before.table, before.record);
+    });
   };

@@ -16,7 +16,8 @@ const MIGRATIONS: readonly ((connection: IDBPDatabase<Layout>) => void)[] = [
     connection.createObjectStore('documents');
     connection.createObjectStore('revision');
   },
-  // Format 2 changes documents only. The version rises so that an earlier release cannot write to them.
+  // Formats 2 and 3 change documents only. The version rises so that an earlier release cannot write to them.
+  () => undefined,
   () => undefined,
 ];
 

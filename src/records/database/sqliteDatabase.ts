@@ -14,7 +14,8 @@ const MIGRATIONS: readonly string[] = [
   `CREATE TABLE documents (key TEXT PRIMARY KEY, body TEXT NOT NULL);
    CREATE TABLE revision (value INTEGER NOT NULL);
    INSERT INTO revision VALUES (0);`,
-  // Format 2 changes documents only. The version rises so that an earlier release cannot write to them.
+  // Formats 2 and 3 change documents only. The version rises so that an earlier release cannot write to them.
+  '',
   '',
 ];
 

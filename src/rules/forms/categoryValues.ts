@@ -16,6 +16,7 @@ export function categoryValuesOf(category: TrackedCategory, year: number): Categ
     scheme: scheme === 'none' ? schemesOffered(species)[0] : scheme,
     pastMinimums: Object.fromEntries(pastYears.map((past) => [past, schemeIn(minimums, past)])),
     tethered,
+    onPaper: !!category.paperBefore,
     colour,
     archived,
     since: null,

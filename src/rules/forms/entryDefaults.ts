@@ -4,6 +4,7 @@ import { kindAt, lastSaved } from '../herd/outings';
 import { stayOn } from '../herd/stays';
 import type { TrackedCategory } from '../herd/tracking';
 import { recentMonths, type Habits } from '../planning/predictions';
+import { EVERY_WEEKDAY } from '../planning/usualDays';
 import type { Entry, Location } from '../records';
 import type { EntryInput } from './entryForm';
 
@@ -13,8 +14,6 @@ export interface Prefill {
   date?: CalendarDate;
   until?: CalendarDate;
 }
-
-export const EVERY_WEEKDAY = [0, 1, 2, 3, 4, 5, 6];
 
 /** The months that `blankEntry` reads. `lastUsed` is the latest month with an entry. */
 export function prefillMonths({ date }: Prefill, today: CalendarDate, lastUsed: Month | undefined): Month[] {
@@ -42,7 +41,7 @@ export function blankEntry(
   };
   const given = categories.filter(({ id }) => categoryIds.includes(id));
   const ofGiven = entries.filter(({ categoryId }) => categoryId === given[0]?.id);
-  const last = lastSaved(ofGiven.length > 0 ? ofGiven : entries);
+  const last = lastSaved((ofGiven.length > 0 ? ofGiven : entries).filter((entry) => entry.date <= today));
   const stay = given[0] && stayOn(given[0], date ?? today);
   const neighbour = date ? nearest(ofGiven, date) : undefined;
   const severalDays = until !== undefined && until !== date;
@@ -51,6 +50,7 @@ export function blankEntry(
     last: severalDays ? until : null,
     extent: severalDays ? 'days' : 'day',
     weekdays: EVERY_WEEKDAY,
+    alsoLogged: false,
     categoryIds:
       given.length > 0
         ? given.map(({ id }) => id)
@@ -71,6 +71,7 @@ export function filledEntry(entry: Entry, location: Location | undefined): Entry
     last: null,
     extent: 'day',
     weekdays: EVERY_WEEKDAY,
+    alsoLogged: false,
     categoryIds: [entry.categoryId],
     locationId: entry.locationId,
     kind: followsLocation ? null : entry.kind,

@@ -15,13 +15,15 @@ const time = z.pipe(
 );
 
 const entryFields = z.object({
-  /** Null stands for today, so that a form left open overnight logs the day of the tap. */
+  /** Null stands for today, so that a form left untouched overnight turns with the day. */
   first: z.nullable(z.string()),
   last: z.nullable(z.string()),
   /** A stay reaches through today and stays open. */
   extent: z.enum(['day', 'days', 'stay']),
   /** Of several days, those to log. 0 is Monday. */
   weekdays: z.array(z.number()),
+  /** Of several days, also those that have an entry or a "stayed in". */
+  alsoLogged: z.boolean(),
   categoryIds: z.array(z.string()),
   locationId: z.string(),
   /** Null while the kind follows the location. */
@@ -34,7 +36,7 @@ const entryFields = z.object({
 
 export type EntryInput = z.input<typeof entryFields>;
 export type EntryValues = z.output<typeof entryFields>;
-type Choices = Omit<EntryInput, 'start' | 'end' | 'note'>;
+type Choices = Omit<EntryInput, 'alsoLogged' | 'start' | 'end' | 'note'>;
 
 export interface Surroundings<C extends Category = Category> {
   region: Region;

@@ -1,7 +1,7 @@
 import * as z from 'zod/mini';
 
 import { addYears, isCalendarDate, type CalendarDate } from '../calendar';
-import { groundFits } from '../law/exemptions';
+import { groundFits, needsNote } from '../law/exemptions';
 import { earliestDate, LIMITS } from '../limits';
 import { GROUNDS, type Category, type OpenSpan } from '../records';
 import { across, emptyAsNull, note, type FieldProblem } from './formFields';
@@ -28,7 +28,7 @@ export const exemptionForm = (
   kept?: OpenSpan,
 ): z.ZodMiniType<ExemptionValues, ExemptionInput> =>
   exemptionFields.check(
-    across<ExemptionValues>(({ categoryIds, reason, first, last }) => {
+    across<ExemptionValues>(({ categoryIds, reason, first, last, note: typed }) => {
       const chosen = categories.filter(({ id }) => categoryIds.includes(id));
       const mayBeOpen = reason === 'not_on_farm' && (!!first || !!last);
       const problemOf = (day: string | null, before: string | null | undefined): FieldProblem | null => {
@@ -45,6 +45,7 @@ export const exemptionForm = (
           'reason',
           reason ? chosen.some(({ species }) => !groundFits(reason, species)) && 'reasonUnfit' : 'groundMissing',
         ],
+        ['note', needsNote(reason) && !typed && 'noteMissing'],
         ['first', ofFirst],
         ['last', problemOf(last, kept?.last) ?? (inWrongOrder && 'lastBeforeFirst')],
       ];

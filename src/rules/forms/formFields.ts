@@ -1,7 +1,7 @@
 import * as z from 'zod/mini';
 
 import { isCalendarDate, type CalendarDate } from '../calendar';
-import { sameName } from '../herd/names';
+import { nameKey, sameName } from '../herd/names';
 import { earliestDate, LIMITS } from '../limits';
 
 /** Each schema reports one of these, and the screen words it in the user's language. */
@@ -16,6 +16,8 @@ export type FieldProblem =
   | 'altitude'
   | 'area'
   | 'noteTooLong'
+  | 'noteMissing'
+  | 'typeMissing'
   | 'categoryMissing'
   | 'locationMissing'
   | 'dateInvalid'
@@ -38,7 +40,7 @@ export const rule = <T>(holds: (value: T) => boolean, problem: FieldProblem): z.
 export const trimmed = z.string().check(z.trim(), z.normalize());
 export const nameOf = (longest: number, tooLong: FieldProblem): z.ZodMiniString<string> =>
   trimmed.check(
-    rule((name: string) => name !== '', 'nameMissing'),
+    rule((name: string) => nameKey(name) !== '', 'nameMissing'),
     rule((name: string) => name.length <= longest, tooLong),
   );
 export const uniqueName = (taken: readonly string[]): z.ZodMiniString<string> =>

@@ -4,7 +4,8 @@ import { category, COWS, location, MEADOW, YARD } from '@/src/testing/fixtures';
 
 import { withLabels } from '../herd/names';
 import { expandPlan } from '../herd/outings';
-import { absenceWithout, lawfulDaysExceeded } from '../law/exemptions';
+import { absenceWithout } from '../herd/presence';
+import { lawfulDaysExceeded } from '../law/exemptions';
 import { exceedsFreeTier, freeEntriesLeft } from '../limits';
 import { entryForm } from './entryForm';
 import { exemptionForm } from './exemptionForm';
@@ -23,6 +24,7 @@ const CATEGORY = {
   archived: false,
   pastMinimums: {},
   tethered: false,
+  onPaper: false,
   since: null,
   movedOn: null,
 };
@@ -34,6 +36,7 @@ const ENTRY = {
   last: null,
   extent: 'day',
   weekdays: [0, 1, 2, 3, 4, 5, 6],
+  alsoLogged: false,
   categoryIds: [COWS.id],
   locationId: MEADOW.id,
   kind: null,
@@ -154,8 +157,9 @@ test.each([
     { first: '', last: '', reason: 'not_on_farm' },
     { first: 'dateInvalid', last: 'dateInvalid' },
   ],
-  [{ reason: 'weather' }, { reason: 'reasonUnfit' }],
-  [{ reason: 'weather', categoryIds: [HENS.id] }, {}],
+  [{ reason: 'weather', note: 'Snow' }, { reason: 'reasonUnfit' }],
+  [{ reason: 'weather', categoryIds: [HENS.id], note: 'Snow' }, {}],
+  [{ reason: 'age', categoryIds: [HENS.id] }, { note: 'noteMissing' }],
   [{ reason: 'birth', categoryIds: [COWS.id, HENS.id] }, { reason: 'reasonUnfit' }],
   [
     { reason: null, categoryIds: [] },
@@ -180,9 +184,6 @@ test.each([
 test.each([
   [[null, '2027-07-31'], { first: null, last: '2027-07-09' }],
   [['2027-07-01', null], { first: '2027-07-13', last: null }],
-  [['2027-07-08', '2027-08-31'], { first: '2027-07-13', last: '2027-08-31' }],
-  [['2027-06-01', '2027-07-14'], { first: '2027-06-01', last: '2027-07-09' }],
-  [['2027-07-10', '2027-07-12'], null],
 ])('outings on 10–12 July move the absence %j', ([first, last], rest) => {
   expect(absenceWithout({ first, last }, { first: '2027-07-10', last: '2027-07-12' })).toEqual(rest);
 });

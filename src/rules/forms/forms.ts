@@ -35,6 +35,8 @@ const categoryFields = z.object({
   scheme: z.enum(SCHEMES),
   pastMinimums: z.record(z.string(), z.enum(SCHEMES)),
   tethered: z.boolean(),
+  /** The days of its first month before its journal begins. */
+  onPaper: z.boolean(),
   colour: z.string().check(rule((colour: string) => COLOUR.test(colour), 'colour')),
   archived: z.boolean(),
   /** The day on which a new category came to the farm. */
@@ -59,7 +61,8 @@ export const categoryForm = (
 
 const locationFields = z.object({
   name: z.string(),
-  type: z.enum(LOCATION_TYPES),
+  /** Never preselected: a yard saved as a pasture makes every summer month Met. */
+  type: z.pipe(z.nullable(z.enum(LOCATION_TYPES)), z.enum(LOCATION_TYPES, 'typeMissing')),
   altitudeM: z.pipe(
     z.string().check(rule((typed: string) => readNumber(typed, false) <= LIMITS.altitudeM, 'altitude')),
     z.transform((typed) => readNumber(typed, false)),

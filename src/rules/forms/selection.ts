@@ -1,13 +1,8 @@
 import { addDays, datesFrom, daysBetween, earlier, later, monthOf, monthsFrom, weekdayOf } from '../calendar';
 import type { CalendarDate, DateSpan, Month } from '../calendar';
 import { LIMITS } from '../limits';
-import type { Entry } from '../records';
-import { EVERY_WEEKDAY } from './entryDefaults';
-
-export interface Cell {
-  categoryId: string;
-  date: CalendarDate;
-}
+import { EVERY_WEEKDAY } from '../planning/usualDays';
+import type { Cell, Entry } from '../records';
 
 /** Some categories' weekdays within a range, with single days added or taken out. */
 export interface Selection {
@@ -82,4 +77,11 @@ export const cellsOf = (days: SelectedDays): Cell[] =>
 export function selectedEntries({ saved }: Selection, days: SelectedDays, entries: readonly Entry[]): Entry[] {
   const ids = saved && new Set(saved.map(({ id }) => id));
   return entries.filter(({ id, categoryId, date }) => days.get(categoryId)?.has(date) && (ids?.has(id) ?? true));
+}
+
+export function narrowedTo(selection: Selection, categoryId: string): Selection {
+  const isOwn = (cell: Cell): boolean => cell.categoryId === categoryId;
+  const flipped = selection.flipped.filter(isOwn);
+  if (!selection.categoryIds.includes(categoryId)) return { ...NOTHING_SELECTED, flipped };
+  return { ...selection, categoryIds: [categoryId], flipped, saved: selection.saved?.filter(isOwn) ?? null };
 }

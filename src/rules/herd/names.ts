@@ -1,6 +1,18 @@
+import { LIMITS } from '../limits';
+
+const INVISIBLE = /[\u00ad\u034f\u061c\u180e\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
+const TURNS_A_LINE = /[\u0590-\u08ff\u200f\u202a-\u202e\u2066-\u2069\ufb1d-\ufdff\ufe70-\ufefc]/;
+
+/** Keeps a user's direction marks and right-to-left letters from turning the rest of the line. */
+export const isolated = (text: string): string =>
+  text.replace(/.+/g, (line) =>
+    TURNS_A_LINE.test(line) ? `\u2068${line.replace(/[\u2066-\u2069]/g, '')}\u2069` : line,
+  );
+
 /** Upper then lower case folds ß with ss, and both Greek sigmas. Keyboards differ in their apostrophes, quotes and dashes. */
 export const nameKey = (name: string): string =>
   name
+    .replace(INVISIBLE, '')
     .replace(/[’‘ʼ`´]/g, "'")
     .replace(/[“”„«»]/g, '"')
     .replace(/[\u2010-\u2015]/g, '-')
@@ -17,9 +29,10 @@ export const compareText = (one: string, other: string): number => (one < other 
 const sortKey = (name: string): string =>
   nameKey(name)
     .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '');
+    .replace(/[\u0300-\u036f]/g, '')
+    .replace(/\d+/g, (digits) => digits.padStart(LIMITS.nameLength, '0'));
 
-/** Alphabetical, with Ä beside A, and the same on every device. */
+/** Alphabetical, with Ä beside A and 2 before 10, and the same on every device. */
 export const compareNames = (one: string, other: string): number => compareText(sortKey(one), sortKey(other));
 
 /** Sync and import can bring equal names. Given oldest first, each later one is labelled with a number. */
@@ -32,7 +45,7 @@ export function withLabels<R extends { name: string }>(records: readonly R[]): (
       label = `${record.name} (${copy})`;
     }
     labels.add(nameKey(label));
-    return { ...record, label };
+    return { ...record, label: isolated(record.name) + label.slice(record.name.length) };
   });
 }
 

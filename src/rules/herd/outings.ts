@@ -1,10 +1,8 @@
 import { monthOf, type CalendarDate } from '../calendar';
-import { exemptionOn, isAbsence } from '../law/exemptions';
 import { kindCounts, minimumFor } from '../law/minimums';
 import { REASONS } from '../records';
-import type { Category, Entry, Kind, LocationType, Outing, Reason, Region, Species } from '../records';
+import type { Category, Cell, Entry, Kind, LocationType, Outing, Reason, Region, Species } from '../records';
 import { compareText } from './names';
-import type { TrackedCategory } from './tracking';
 
 export type Trip = Pick<Outing, 'categoryId' | 'locationId' | 'kind'>;
 
@@ -46,51 +44,10 @@ type Slot = Pick<Outing, 'categoryId' | 'date' | 'kind'>;
 
 export const slotKey = ({ categoryId, date, kind }: Slot): string => `${date} ${kind} ${categoryId}`;
 
-export const sameSlot = (one: Slot, other: Slot): boolean =>
-  one.date === other.date && one.kind === other.kind && one.categoryId === other.categoryId;
+export const cellKey = ({ categoryId, date }: Cell): string => `${date} ${categoryId}`;
 
-/** Splits off the outings whose category already has an entry of that kind that day. */
-export function splitDuplicates<S extends Slot>(
-  outings: readonly S[],
-  entries: readonly Entry[],
-): { fresh: S[]; duplicates: S[] } {
-  const taken = new Set(entries.map(slotKey));
-  return {
-    fresh: outings.filter((outing) => !taken.has(slotKey(outing))),
-    duplicates: outings.filter((outing) => taken.has(slotKey(outing))),
-  };
-}
-
-export interface SpanPlan {
-  fresh: Outing[];
-  /** Yard entries that had no reason, with the one that the span gives them. */
-  excused: Entry[];
-  /** How many are skipped because the day has that kind already, or is exempt. */
-  logged: number;
-  exempt: number;
-}
-
-/** What logging many days at once does. An exempt day in a span is one on which the animals stayed in. */
-export function planSpan(
-  outings: readonly Outing[],
-  entries: readonly Entry[],
-  categories: readonly TrackedCategory[],
-): SpanPlan {
-  const bySlot = new Map<string, Entry[]>();
-  for (const entry of entries) bySlot.set(slotKey(entry), [...(bySlot.get(slotKey(entry)) ?? []), entry]);
-  const plan: SpanPlan = { fresh: [], excused: [], logged: 0, exempt: 0 };
-  for (const outing of outings) {
-    const there = bySlot.get(slotKey(outing));
-    const category = categories.find(({ id }) => id === outing.categoryId);
-    const exemption = category && exemptionOn(category, outing.date);
-    if (there && outing.reason && there.every(({ reason }) => !reason))
-      plan.excused.push({ ...there[0], reason: outing.reason });
-    else if (there) plan.logged += 1;
-    else if (exemption && !isAbsence(exemption)) plan.exempt += 1;
-    else plan.fresh.push(outing);
-  }
-  return plan;
-}
+/** The yard may replace pasture on the first ten days of the dry period (B 2.5). */
+export const DRY_PERIOD_DAYS = 10;
 
 const MILKED: Species[] = ['cattle', 'goats', 'sheep'];
 
@@ -131,9 +88,9 @@ export const byDateAndTime = (one: Entry, other: Entry): number =>
   compareText(one.createdAt, other.createdAt) ||
   compareText(one.id, other.id);
 
-/** The entries of the latest save, on its last day. "Same as yesterday" can save several locations at once: one stands for them. */
+/** The entries of the latest day's last save. "Same as yesterday" can save several locations at once: one stands for them. */
 export function lastSaved(entries: readonly Entry[]): Entry[] {
-  const order = (entry: Entry): string => entry.createdAt + entry.date + entry.locationId;
+  const order = (entry: Entry): string => entry.date + entry.createdAt + entry.locationId;
   const latest = entries.reduce((best, entry) => (order(entry) > best ? order(entry) : best), '');
   return entries.filter((entry) => order(entry) === latest);
 }

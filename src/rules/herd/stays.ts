@@ -1,76 +1,95 @@
-import { addDays, addYears, datesFrom, earlier, later, monthOf, monthsFrom } from '../calendar';
-import type { CalendarDate, Month } from '../calendar';
-import { covers, exemptionOn } from '../law/exemptions';
-import { LIMITS } from '../limits';
+import { earlier, later, monthOf, monthsFrom, type CalendarDate, type Month } from '../calendar';
+import { covers } from '../law/exemptions';
+import { earliestDate } from '../limits';
 import type { Entry, Stay } from '../records';
-import type { TrackedCategory } from './tracking';
+import { datesIn, daysCovered, daysOut, daysWithin, type DaySet } from './diary';
+import { compareText } from './names';
+import type { Herd, TrackedCategory, TrackedStay } from './tracking';
 
-const PREFIX = 'stay/';
+/** Confirming more days of a stay at once is asked about. */
+export const MOST_DAYS_UNASKED = 7;
 
-/** The same on every device, so that two which confirm a day write one entry. */
-export const stayEntryId = (stay: Pick<Stay, 'id'>, date: CalendarDate): string =>
-  `${PREFIX}${date}/${stay.id}`.slice(0, LIMITS.idLength);
+/** Stays that overlap at one place are one, and an end given to either holds. Takes and gives them by their first day. */
+export function joinedStays(stays: readonly Stay[]): TrackedStay[] {
+  const joined: TrackedStay[] = [];
+  for (const stay of stays) {
+    const same = joined.find((other) => other.locationId === stay.locationId && covers(other, stay.first));
+    if (!same) {
+      joined.push({ ...stay, partIds: [stay.id] });
+      continue;
+    }
+    same.partIds.push(stay.id);
+    if (same.offersFrom) same.offersFrom = earlier(same.offersFrom, stay.offersFrom ?? stay.first);
+    if (stay.last && covers(same, stay.last)) Object.assign(same, { last: stay.last, keptThrough: stay.keptThrough });
+  }
+  return joined;
+}
 
-export const isStayEntry = ({ id }: Pick<Entry, 'id'>): boolean => id.startsWith(PREFIX);
+type WithStays = Pick<TrackedCategory, 'stays'>;
 
-export const belongsTo = (stay: Stay, entry: Entry): boolean =>
-  entry.id === stayEntryId(stay, entry.date) && entry.locationId === stay.locationId;
-
-/** Where two devices each began one, the later stands. */
-export const stayOn = ({ stays }: Pick<TrackedCategory, 'stays'>, date: CalendarDate): Stay | undefined =>
+/** Of two that cover a day, the one with the later first day holds it. */
+export const stayOn = ({ stays }: WithStays, date: CalendarDate): TrackedStay | undefined =>
   stays.filter((stay) => covers(stay, date)).at(-1);
 
-export const openStayOf = ({ stays }: Pick<TrackedCategory, 'stays'>): Stay | undefined =>
+export const openStayOf = ({ stays }: WithStays): TrackedStay | undefined =>
   stays.filter(({ last }) => last === null).at(-1);
 
-/** The stay that has yet to confirm this day. It leaves alone a day that is exempt or has an entry. */
-export function awaitingStay({ stays }: Pick<TrackedCategory, 'stays'>, date: CalendarDate): Stay | undefined {
-  const stay = stayOn({ stays }, date);
-  return stay && date > stay.confirmedThrough ? stay : undefined;
+/** What a stay offers in a month: each day that it holds, through today, with no entry, exemption or "stayed in". */
+export function daysOffered({ category, diary }: Herd, stay: TrackedStay, month: Month, today: CalendarDate): DaySet {
+  const reach = { first: later(stay.offersFrom ?? stay.first, earliestDate(today)), last: today };
+  const own = daysWithin(stay, month) & daysWithin(reach, month);
+  const blank = own && own & ~daysOut(diary(month)) & ~diary(month).stayedIn;
+  const laterStays = category.stays.slice(category.stays.indexOf(stay) + 1);
+  return blank && blank & ~daysCovered(category.exemptions, month) & ~daysCovered(laterStays, month);
 }
 
-/** The last day that a stay can be confirmed through by this date. */
-export const reachOf = (stay: Stay, through: CalendarDate): CalendarDate => earlier(stay.last ?? through, through);
-
-const isBehind = (stay: Stay, through: CalendarDate): boolean => stay.confirmedThrough < reachOf(stay, through);
-
-/** The months that `unconfirmedDays` needs the entries of. */
-export const unconfirmedMonths = (stays: readonly Stay[], through: CalendarDate): Month[] => [
-  ...new Set(
-    stays
-      .filter((stay) => isBehind(stay, through))
-      .flatMap((stay) => monthsFrom(monthOf(addDays(stay.confirmedThrough, 1)), monthOf(reachOf(stay, through)))),
-  ),
-];
-
-export function unconfirmedDays(
-  category: TrackedCategory,
-  stay: Stay,
-  entries: readonly Entry[],
-  through: CalendarDate,
-): CalendarDate[] {
-  if (!isBehind(stay, through)) return [];
-  const logged = new Set(entries.filter(({ categoryId }) => categoryId === category.id).map(({ date }) => date));
-  return datesFrom(addDays(stay.confirmedThrough, 1), reachOf(stay, through)).filter(
-    (date) => awaitingStay(category, date)?.id === stay.id && !logged.has(date) && !exemptionOn(category, date),
-  );
+export interface WaitingStay<C = TrackedCategory> {
+  category: C;
+  stay: TrackedStay;
+  days: CalendarDate[];
 }
 
-/** The stay's own entries after a day. */
-export const confirmedAfter = (stay: Stay, entries: readonly Entry[], day: CalendarDate): Entry[] =>
-  entries.filter((entry) => entry.date > day && belongsTo(stay, entry));
+/** The stays that offer days up to `through`. */
+export function waitingStays<C extends TrackedCategory>(
+  herd: Herd<C>,
+  today: CalendarDate,
+  through = today,
+): WaitingStay<C>[] {
+  const { category } = herd;
+  return category.stays
+    .map((stay) => ({
+      category,
+      stay,
+      days: monthsFrom(monthOf(later(stay.first, earliestDate(today))), monthOf(earlier(stay.last ?? through, through)))
+        .flatMap((month) => datesIn(month, daysOffered(herd, stay, month, today)))
+        .filter((date) => date <= through),
+    }))
+    .filter(({ days }) => days.length > 0);
+}
 
-/** The last day that the user knows to be logged for an ended stay. */
-const knownThrough = (stay: Stay): CalendarDate => later(stay.last ?? stay.confirmedThrough, stay.confirmedThrough);
+/** The category's entries at the stay's place on its days, however they were logged. */
+export const isAtStay = (stay: Stay, { categoryId, locationId, date }: Entry): boolean =>
+  categoryId === stay.categoryId && locationId === stay.locationId && covers(stay, date);
 
-const endedWithinAYear = (stays: readonly Stay[], today: CalendarDate): Stay[] =>
-  stays.filter(({ last }) => last !== null && last >= addYears(today, -1));
+const worthOf = ({ createdAt, updatedAt, note, start }: Entry): string =>
+  `${updatedAt === createdAt ? '' : updatedAt} ${Number(!!note)}${Number(!!start)}`;
 
-/** The months that `overshotStays` needs the entries of. */
-export const overshootMonths = (stays: readonly Stay[], today: CalendarDate): Month[] => [
-  ...new Set(endedWithinAYear(stays, today).map((stay) => monthOf(addDays(knownThrough(stay), 1)))),
-];
+/** What an entry does to its month. Two that differ in it are never shown as one, or a hidden one would count. */
+export const bearingOf = ({ kind, reason }: Entry): string => reason ?? kind;
 
-/** Ended stays that another device went on confirming. */
-export const overshotStays = (stays: readonly Stay[], entries: readonly Entry[], today: CalendarDate): Stay[] =>
-  endedWithinAYear(stays, today).filter((stay) => confirmedAfter(stay, entries, knownThrough(stay)).length > 0);
+/** Confirmed entries with the same key are one outing, which two devices wrote. */
+export const confirmationKey = (entry: Entry): string | undefined =>
+  entry.stayId && `${entry.date} ${bearingOf(entry)} ${entry.categoryId.length} ${entry.categoryId}${entry.locationId}`;
+
+/** Makes one of each outing's confirmations. It has the smallest id, and says what the last edited or the fullest says. */
+export function withoutTwins(entries: readonly Entry[]): Entry[] {
+  const plain = entries.filter(({ stayId }) => !stayId);
+  const confirmed = new Map<string | undefined, Entry>();
+  for (const entry of entries.filter(({ stayId }) => stayId).sort((one, other) => compareText(one.id, other.id))) {
+    const key = confirmationKey(entry);
+    const twin = confirmed.get(key);
+    if (!twin) confirmed.set(key, entry);
+    else if (worthOf(entry) > worthOf(twin)) confirmed.set(key, { ...entry, id: twin.id });
+  }
+  return plain.concat([...confirmed.values()]);
+}

@@ -1,25 +1,42 @@
-import { monthOf, yearOf, zurichDate, type CalendarDate, type Month } from '../calendar';
+import { earlier, monthOf, yearOf, zurichDate, type CalendarDate, type Month } from '../calendar';
 import type { Category, Exemption, Stay } from '../records';
+import { dayBit, type DaySet, type Diary } from './diary';
 
 export interface TrackedExemption extends Exemption {
-  /** Not stored, but derived for a category that was archived without a date. */
-  assumed?: true;
+  /** For an absence that a merge has cut: the record that it is a piece of. */
+  pieceOf?: string;
 }
 
-/** A category with all that the rules need to know of it, apart from a month's entries. */
+export interface TrackedStay extends Stay {
+  /** Its records: several if two devices each began it. */
+  partIds: string[];
+}
+
+/** A category with all that the rules need to know of it, apart from its days. */
 export interface TrackedCategory extends Category {
-  /** The month of its earliest entry. */
-  firstMonth: Month | null;
+  firstEntry: CalendarDate | null;
+  /** Names the last "last month" notice that was put away. */
+  dismissed?: string;
   exemptions: readonly TrackedExemption[];
-  stays: readonly Stay[];
+  /** By their first day. */
+  stays: readonly TrackedStay[];
 }
 
-export const createdOn = (category: Category): CalendarDate => zurichDate(Date.parse(category.createdAt));
-
-/** The month of the category's creation, or of its first entry if a paper journal was copied in. */
-export function recordedSince(category: TrackedCategory): Month {
-  const created = monthOf(createdOn(category));
-  return category.firstMonth !== null && category.firstMonth < created ? category.firstMonth : created;
+export interface Herd<C = TrackedCategory> {
+  category: C;
+  diary: Diary;
 }
 
-export const firstYearOf = (category: TrackedCategory): number => yearOf(recordedSince(category));
+type Begun = Pick<TrackedCategory, 'createdAt' | 'firstEntry'>;
+
+export const createdOn = ({ createdAt }: Pick<Category, 'createdAt'>): CalendarDate =>
+  zurichDate(Date.parse(createdAt));
+
+/** The day of the category's first entry, or of its creation if that is earlier. */
+export const journalBegins = (category: Begun): CalendarDate =>
+  earlier(createdOn(category), category.firstEntry ?? createdOn(category));
+
+export const firstYearOf = (category: Begun): number => yearOf(journalBegins(category));
+
+export const daysOnPaper = ({ paperBefore }: Category, month: Month): DaySet =>
+  paperBefore && monthOf(paperBefore) === month ? dayBit(paperBefore) - 1 : 0;

@@ -1,6 +1,6 @@
-import { addDays, daysBetween, type CalendarDate, type DateSpan } from '../calendar';
+import { daysBetween, type CalendarDate, type DateSpan } from '../calendar';
 import type { TrackedCategory, TrackedExemption } from '../herd/tracking';
-import { GROUNDS, NEVER, type Exemption, type Ground, type OpenSpan, type Species } from '../records';
+import { GROUNDS, type Exemption, type Ground, type OpenSpan, type Species } from '../records';
 
 const FITS: Record<Ground, (species: Species) => boolean> = {
   sickness: () => true,
@@ -53,28 +53,5 @@ export function exemptionOn(
   return covering.find(isAbsence) ?? covering[0];
 }
 
-/** A category archived without a date left after its last entry. With no entry, it never was on the farm. */
-export function assumedDeparture(categoryId: string, lastEntry: CalendarDate | null): TrackedExemption {
-  return {
-    id: `assumed/${categoryId}`,
-    categoryId,
-    first: lastEntry && addDays(lastEntry, 1),
-    last: null,
-    reason: 'not_on_farm',
-    note: null,
-    createdAt: NEVER,
-    updatedAt: NEVER,
-    deleted: false,
-    assumed: true,
-  };
-}
-
-/** Moves an arrival or a departure until these days lie outside the absence. Null if nothing of it is left. */
-export function absenceWithout({ first, last }: OpenSpan, days: DateSpan): OpenSpan | null {
-  const before = { first, last: addDays(days.first, -1) };
-  const after = { first: addDays(days.last, 1), last };
-  if (first === null) return before;
-  if (last === null) return after;
-  const longer = daysBetween(first, before.last) >= daysBetween(after.first, last) ? before : after;
-  return (longer.first ?? first) <= (longer.last ?? last) ? longer : null;
-}
+/** Poultry that is kept in needs the cause written down (B 4.3). */
+export const needsNote = (ground: Ground | null): boolean => ground === 'weather' || ground === 'age';

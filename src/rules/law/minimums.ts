@@ -63,30 +63,22 @@ export function schemeIn(minimums: Minimums, year: number): Scheme {
 }
 
 /**
- * Sets the minimum of some years, and leaves every other year from `firstYear` on as it was.
- * `{ 2025: standard }` with 2026 set to none gives `{ 2025: standard, 2026: none, 2027: standard }`.
+ * A minimum holds from its year on, so setting some years would change their neighbours. This gives those, as they were.
+ * With `{ 2025: standard }`, setting 2026 to none needs `{ 2027: standard }`.
  */
-export function enrol(minimums: Minimums, chosen: Minimums, firstYear: number, thisYear: number): Minimums {
-  const enrolled: Minimums = {};
-  let before: Scheme | undefined;
-  for (let year = Math.min(firstYear, thisYear, ...Object.keys(minimums).map(Number)); year <= thisYear; year += 1) {
-    const scheme = chosen[year] ?? schemeIn(minimums, year);
-    if (scheme !== before) enrolled[year] = before = scheme;
-  }
-  return enrolled;
+export function neighboursOf(minimums: Minimums, chosen: Minimums, firstYear: number, thisYear: number): Minimums {
+  const years = [firstYear, ...Object.keys(chosen).map((year) => Number(year) + 1)];
+  return Object.fromEntries(
+    years.filter((year) => year <= thisYear && !(year in chosen)).map((year) => [year, schemeIn(minimums, year)]),
+  );
 }
 
-/** Makes `countsTowardMinimum` and the minimums agree. Format 1 had only the flag, which held for all years. */
-export function withProgrammeFlag(category: Category): Category {
-  const { minimums, countsTowardMinimum, createdAt } = category;
-  if (!countsTowardMinimum && !Object.values(minimums).includes('none'))
-    return { ...category, minimums: { [Object.keys(minimums).sort()[0] ?? yearOf(createdAt)]: 'none' } };
-  const counts = schemeIn(minimums, Infinity) !== 'none';
-  return counts === countsTowardMinimum ? category : { ...category, countsTowardMinimum: counts };
-}
+/** Only the years in which the minimum changes. */
+export const turningYears = (minimums: Minimums): Minimums =>
+  Object.fromEntries(Object.entries(minimums).filter(([, scheme], at, all) => scheme !== all[at - 1]?.[1]));
 
 function asksForPasture(scheme: Scheme, species: Species, season: Season, month: Month): boolean {
-  // Hens may have a yard from November to April in both areas (B 4.3).
+  // Hens may have a yard from November to April in both areas (B 4.2 b).
   if (scheme === 'daily') return species === 'poultry' && seasonOf('valley', month) === 'summer';
   return scheme === 'daily_pasture' || (season === 'summer' && DAYS[scheme].summer !== 0);
 }

@@ -2,14 +2,15 @@ import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 
 import { dayWithEntries, dayWithHerd } from '@/src/testing/arbitraries';
+import { monthDaysOf } from '@/src/testing/farmView';
 import { COWS, entry, everyDay, exemption, IN_YARD, stay, tracked } from '@/src/testing/fixtures';
 
 import { addDays, dayNumber, daysInMonth, monthNumber, monthOf } from '../calendar';
+import { nextStep, wantsEarlierDays } from '../planning/nextStep';
 import { monthStatus } from './monthStatus';
-import { nextStep } from '../planning/nextStep';
 
 const figuresOn = (today, entries, category = tracked(COWS), month = monthOf(today)) =>
-  monthStatus({ region: 'valley', category, month, entries, today });
+  monthStatus({ region: 'valley', category, month, days: monthDaysOf(entries, category.id, month), today });
 const july = (first, last, changes = {}) =>
   everyDay(addDays('2027-06-30', first), addDays('2027-06-30', last), changes);
 
@@ -123,32 +124,43 @@ describe('a status gets no worse', () => {
 
 describe('the card in July', () => {
   test.each([
-    [10, [1, 9], 'on_track', { advice: 'go', needed: 17, spare: 5, gap: null }],
-    [20, [1, 14], 'at_risk', { advice: 'go', needed: 12, spare: 0, gap: null }],
-    [20, [7, 20], 'at_risk', { advice: 'short', possible: 25, gap: { first: '2027-07-01', last: '2027-07-06' } }],
-    [20, [1, 8], 'missed', { advice: 'short', possible: 20, gap: { first: '2027-07-09', last: '2027-07-19' } }],
-    [28, [1, 27], 'met', null],
-    [20, [1, 17], 'at_risk', { advice: 'go', needed: 9, spare: 3, gap: null }],
-    [20, [1, 18], 'on_track', { advice: 'go', needed: 8, spare: 4, gap: null }],
-    [20, [1, 13], 'missed', { advice: 'short', possible: 25, gap: { first: '2027-07-14', last: '2027-07-19' } }],
-  ])('on day %i with days %j', (day, [first, last], status, step) => {
+    [10, [1, 9], 'on_track', { kind: 'go', needed: 17, spare: 5 }, false],
+    [20, [1, 14], 'at_risk', { kind: 'go', needed: 12, spare: 0 }, false],
+    [20, [7, 20], 'at_risk', { kind: 'short', possible: 25 }, true],
+    [20, [1, 8], 'missed', { kind: 'short', possible: 20 }, true],
+    [28, [1, 27], 'met', null, false],
+    [20, [1, 17], 'at_risk', { kind: 'go', needed: 9, spare: 3 }, false],
+    [20, [1, 18], 'on_track', { kind: 'go', needed: 8, spare: 4 }, false],
+    [20, [1, 13], 'missed', { kind: 'short', possible: 25 }, true],
+  ])('on day %i with days %j', (day, [first, last], status, step, earlierDays) => {
     const today = `2027-07-${day}`;
     const figures = figuresOn(today, july(first, last));
     expect(figures).toMatchObject({ status, achieved: last - first + 1, required: 26, remainingDays: 32 - day });
-    expect(nextStep(COWS, figures, today)).toEqual(step);
+    expect([nextStep(figures), wantsEarlierDays(COWS, figures, today)]).toEqual([step, earlierDays]);
   });
 
   test('earlier days are not offered when each has an entry of some kind', () => {
     const figures = figuresOn('2027-07-20', [...july(1, 8), ...july(9, 19, IN_YARD)]);
-    expect(nextStep(COWS, figures, '2027-07-20')).toEqual({ advice: 'short', possible: 20, gap: null });
+    expect([nextStep(figures), wantsEarlierDays(COWS, figures, '2027-07-20')]).toEqual([
+      { kind: 'short', possible: 20 },
+      false,
+    ]);
   });
 
   test('a farmer who starts mid-month is offered the days before, even with the minimum in reach', () => {
     const category = tracked({ ...COWS, createdAt: '2027-01-06T08:00:00.000Z' });
-    expect(nextStep(category, figuresOn('2027-01-06', [], category), '2027-01-06')?.gap).toEqual({
-      first: '2027-01-01',
-      last: '2027-01-05',
-    });
+    expect(wantsEarlierDays(category, figuresOn('2027-01-06', [], category), '2027-01-06')).toBe(true);
+  });
+
+  test.each([
+    ['2027-01-22', '2027-01-22', 0, 'partly_recorded'],
+    ['2027-01-22', '2027-02-10', 0, 'partly_recorded'],
+    ['2027-01-10', '2027-01-25', 13, 'met'],
+    ['2027-07-10', '2027-07-13', 0, 'at_risk'],
+    ['2027-07-10', '2027-07-20', 0, 'missed'],
+  ])('with the days before %s on paper, on %s and after %i days out it is %s', (paperBefore, today, days, status) => {
+    const entries = everyDay(paperBefore, addDays(paperBefore, days - 1));
+    expect(figuresOn(today, entries, tracked({ ...COWS, paperBefore }), monthOf(paperBefore)).status).toBe(status);
   });
 });
 
@@ -203,8 +215,8 @@ describe('months without a status', () => {
     ['future', tracked(COWS), '2027-09'],
     ['not_recorded', tracked(newcomer), '2027-06'],
     ['missed', tracked(newcomer), '2027-07'],
-    ['missed', tracked(newcomer, { firstMonth: '2027-05' }), '2027-06'],
-    ['not_recorded', tracked(newcomer, { firstMonth: '2027-05' }), '2027-04'],
+    ['missed', tracked(newcomer, { firstEntry: '2027-05-20' }), '2027-06'],
+    ['not_recorded', tracked(newcomer, { firstEntry: '2027-05-20' }), '2027-04'],
     ['not_on_farm', herd({}, exemption('not_on_farm', null, '2027-06-30')), '2027-06'],
     [
       'exempt',
@@ -255,15 +267,13 @@ test('logging every open day reaches just what the line promises', () => {
   fc.assert(
     fc.property(dayWithEntries, ({ today, entries: drawn }) => {
       const entries = drawn.filter(({ date }) => date <= today);
-      const step = nextStep(COWS, figuresOn(today, entries), today);
+      const step = nextStep(figuresOn(today, entries));
       fc.pre(step !== null);
       const lastDay = `${monthOf(today)}-${daysInMonth(monthOf(today))}`;
       const atEnd = figuresOn(lastDay, [...entries, ...everyDay(today, lastDay)]);
       const now = figuresOn(today, entries);
-      expect(atEnd.required - atEnd.achieved).toBe(
-        step.advice === 'go' ? 0 - step.spare : now.required - step.possible,
-      );
-      expect(atEnd.status === 'met').toBe(step.advice === 'go');
+      expect(atEnd.required - atEnd.achieved).toBe(step.kind === 'go' ? 0 - step.spare : now.required - step.possible);
+      expect(atEnd.status === 'met').toBe(step.kind === 'go');
     }),
   );
 });

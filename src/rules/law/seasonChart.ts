@@ -6,20 +6,15 @@ export interface SeasonChart {
   /** Each month beside the same one a year before, with that year's own minimum. */
   columns: { now: MonthStatus; before: MonthStatus }[];
   /** Days over the months that both years have recorded, up to today's date in each. Null if there are none. */
-  comparison: { now: number; before: number } | null;
+  comparison: { months: Month[]; now: number; before: number } | null;
 }
 
 const seasonAround = (today: CalendarDate): Month[] => monthsOfPeriod(halfYearOf(today), today);
 
-export const chartMonths = (today: CalendarDate): Month[] => [
-  ...seasonAround(today).map((month) => addMonths(month, -12)),
-  ...seasonAround(today),
-];
-
 /** A month that was not recorded or is still to come has no bar. */
 export const isCharted = (figures: MonthStatus): boolean => hasMinimum(figures) || figures.achieved > 0;
 
-/** `figuresOn` gives a month of `chartMonths` as it stood on a day. */
+/** `figuresOn` gives a month as it stood on a day. */
 export function seasonChart(
   today: CalendarDate,
   figuresOn: (month: Month, day: CalendarDate) => MonthStatus,
@@ -33,6 +28,7 @@ export function seasonChart(
   const soFar = (before: MonthStatus): MonthStatus =>
     before.month === monthOf(aYearAgo) ? figuresOn(before.month, aYearAgo) : before;
   const comparison = {
+    months: alike.map(({ now }) => now.month),
     now: alike.reduce((sum, { now }) => sum + now.achieved, 0),
     before: alike.reduce((sum, { before }) => sum + soFar(before).achieved, 0),
   };

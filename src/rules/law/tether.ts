@@ -1,41 +1,65 @@
-import { addDays, daysBetween, earlier, later, monthsBack, yearOf, type CalendarDate, type Month } from '../calendar';
-import { reachOf } from '../herd/stays';
-import { createdOn, type TrackedCategory } from '../herd/tracking';
-import type { Entry } from '../records';
-import { canBeTethered, schemeIn } from './minimums';
+import { addDays, dateIn, daysBetween, later, monthOf, yearOf, type CalendarDate, type Month } from '../calendar';
+import { countDays, daysOut, daysWithin, lastDaysBefore } from '../herd/diary';
+import { waitingStays } from '../herd/stays';
+import { createdOn, type Herd } from '../herd/tracking';
+import type { Category, Ground, Species } from '../records';
+import { covers } from './exemptions';
+import { canBeTethered, schemeIn, seasonOf, type Season } from './minimums';
+import { halfYearOf, monthsOfPeriod } from './periods';
 
 // Tethered cattle and goats may go two weeks without an outing (Animal Welfare Ordinance, Art. 40 and 55).
 const LAWFUL_DAYS_IN = 14;
 const WARN_AFTER_DAYS = 11;
+const KEEPS_THEM_IN: Ground[] = ['not_on_farm', 'sickness', 'order'];
 
-interface Question {
-  category: TrackedCategory;
-  /** Those of `tetherMonths`. */
-  entries: readonly Entry[];
-  /** The date of its latest entry of all, for a run that began before those months. */
-  lastEntry: CalendarDate | null;
-  today: CalendarDate;
+/** The goats' seasons have no dates in law, so they take the cattle's. */
+const SEASON_TOTALS: Partial<Record<Species, Record<Season, number>>> = {
+  cattle: { summer: 60, winter: 30 },
+  goats: { summer: 120, winter: 50 },
+};
+
+export interface TetherWarning {
+  /** The last lawful day for an outing. */
+  deadline: CalendarDate;
+  /** It is `due` if they had to stay in on that day, and `unconfirmed` if a stay's days would settle it. */
+  state: 'near' | 'late' | 'due' | 'unconfirmed';
 }
 
-export const tetherMonths = (today: CalendarDate): Month[] => monthsBack(today, LAWFUL_DAYS_IN + 1);
+const isTethered = ({ tethered, species }: Category): boolean => !!tethered && canBeTethered(species);
 
-/** The last lawful day for an outing, once it is near or past. After an outing on the 1st, the 16th, named from the 13th on. */
-export function tetherDeadline({ category, entries, lastEntry, today }: Question): CalendarDate | null {
-  const { tethered, species, archived, minimums, exemptions, stays } = category;
-  if (!tethered || !canBeTethered(species) || archived) return null;
-  if (schemeIn(minimums, yearOf(today)) === 'permanent_yard') return null;
+/** After an outing on the 1st, the last lawful day is the 16th, named from the 13th on. */
+export function tetherWarning(herd: Herd, today: CalendarDate): TetherWarning | null {
+  const { category } = herd;
+  if (!isTethered(category) || schemeIn(category.minimums, yearOf(today)) === 'permanent_yard') return null;
+  const keptIn = (date: CalendarDate): boolean =>
+    category.exemptions.some((one) => KEEPS_THEM_IN.includes(one.reason) && covers(one, date));
+  if (category.archived || keptIn(today)) return null;
 
-  const outings = [lastEntry, ...entries.map(({ categoryId, date }) => (categoryId === category.id ? date : null))];
-  const past = outings.filter((date): date is CalendarDate => date !== null && date <= today);
-  const breaks = [
-    ...(past.length > 0 ? past : [addDays(createdOn(category), -1)]),
-    ...exemptions
-      .filter(({ first }) => first === null || first <= today)
-      .map(({ last }) => earlier(last ?? today, today)),
-    ...stays
-      .filter((stay) => stay.first <= today && stay.confirmedThrough < reachOf(stay, today))
-      .map((stay) => reachOf(stay, today)),
-  ];
-  const lastBreak = breaks.reduce(later);
-  return daysBetween(lastBreak, today) > WARN_AFTER_DAYS ? addDays(lastBreak, LAWFUL_DAYS_IN + 1) : null;
+  const [lastOut = addDays(createdOn(category), -1)] = lastDaysBefore(herd, addDays(today, 1), 1);
+  const beforeArrival = category.exemptions.flatMap(({ first, last }) => (first === null && last) || []);
+  const since = [lastOut, ...beforeArrival].reduce(later);
+  const isLongAgo = (date: CalendarDate): boolean => daysBetween(date, today) > WARN_AFTER_DAYS;
+  if (!isLongAgo(since)) return null;
+
+  const deadline = addDays(since, LAWFUL_DAYS_IN + 1);
+  if (waitingStays(herd, today).some(({ days }) => !isLongAgo(days[days.length - 1])))
+    return seasonOf('valley', monthOf(today)) === 'summer' ? null : { deadline, state: 'unconfirmed' };
+  return { deadline, state: deadline >= today ? 'near' : keptIn(deadline) ? 'due' : 'late' };
+}
+
+export interface SeasonTotal {
+  season: Season;
+  achieved: number;
+  required: number;
+}
+
+/** The days of either kind in the half year around a month. The programme's minimums cover it, so with one it is null. */
+export function seasonTotal({ category, diary }: Herd, month: Month, today: CalendarDate): SeasonTotal | null {
+  const season = seasonOf('valley', month);
+  const required = SEASON_TOTALS[category.species]?.[season];
+  if (!required || !isTethered(category) || schemeIn(category.minimums, yearOf(month)) !== 'none') return null;
+  const achieved = monthsOfPeriod(halfYearOf(dateIn(month, 1)), today)
+    .map((one) => countDays(daysOut(diary(one)) & daysWithin({ first: null, last: today }, one)))
+    .reduce((sum, days) => sum + days);
+  return { season, achieved, required };
 }

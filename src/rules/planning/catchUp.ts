@@ -1,65 +1,55 @@
-import { addDays, monthsBack, yearOf, type CalendarDate, type Month } from '../calendar';
-import { stayOn } from '../herd/stays';
+import { addDays, datesFrom, later, monthOf, type CalendarDate } from '../calendar';
+import { datesIn } from '../herd/diary';
+import { compareText } from '../herd/names';
+import { countsOn } from '../herd/outings';
 import type { TrackedCategory } from '../herd/tracking';
-import { exemptionOn } from '../law/exemptions';
-import { schemeIn } from '../law/minimums';
-import { DAYS_TO_RECORD } from '../law/monthStatus';
-import type { Entry } from '../records';
+import { isRated } from '../law/monthStatus';
+import { LIMITS } from '../limits';
+import type { Cell } from '../records';
+import { shownGaps, type Judged } from './attention';
+import { modelDay, whereabouts, type Farmland, type KnownHerd, type Leg } from './places';
+import { blankDays, openDays } from './usualDays';
 
-const WEEKS = [1, 2, 3, 4];
-
-export const catchUpMonths = (today: CalendarDate): Month[] => monthsBack(today, DAYS_TO_RECORD + 7 * WEEKS.length);
-
-/** Names the answer "They stayed in". It begins with the date, so old ones are easy to drop. */
-export const stayedInKey = (categoryId: string, date: CalendarDate): string => `${date} ${categoryId}`;
-
-export const stillAsked = (stayedIn: readonly string[], today: CalendarDate): string[] =>
-  stayedIn.filter((key) => key >= addDays(today, -DAYS_TO_RECORD));
-
-interface Question<C> {
-  categories: readonly C[];
-  /** Those of `catchUpMonths`. */
-  entries: readonly Entry[];
-  today: CalendarDate;
-  stayedIn: readonly string[];
+/** One category's day without an answer. */
+export interface BlankCell<C = TrackedCategory> extends Cell {
+  herd: KnownHerd<C>;
+  /** It is one of the category's usual days. */
+  open: boolean;
 }
 
 /**
- * The days that can still be written down in time, each with the categories that have no entry although they usually go out.
- * Cows that go out on Monday, Wednesday and Friday raise nothing for Tuesday.
+ * The days that Catch up lists, by date: those of every gap, and with `wholeMonth` all of this month's blank days
+ * where it is not Met. Of more than one save may hold, it gives the latest.
  */
-export function unrecordedDays<C extends TrackedCategory>({
-  categories,
-  entries,
-  today,
-  stayedIn,
-}: Question<C>): { date: CalendarDate; categories: C[] }[] {
-  const [firstRead] = catchUpMonths(today);
-  const daysOut = new Map(categories.map(({ id }) => [id, new Set<CalendarDate>()]));
-  for (const { categoryId, date } of entries) daysOut.get(categoryId)?.add(date);
-
-  function usuallyOut(category: C, date: CalendarDate, sameWeekdays: CalendarDate[]): boolean {
-    const out = [...(daysOut.get(category.id) ?? [])];
-    const beganEarlier = category.firstMonth !== null && category.firstMonth < firstRead;
-    const known = sameWeekdays.filter(
-      (day) => !exemptionOn(category, day) && (beganEarlier || out.some((first) => first <= day)),
+export function daysToCatchUp<C extends TrackedCategory>(
+  farm: Farmland<C> & Judged<C>,
+  wholeMonth: boolean,
+): Map<CalendarDate, BlankCell<C>[]> {
+  const { region, today } = farm;
+  const month = monthOf(today);
+  const cells = new Map<CalendarDate, BlankCell<C>[]>();
+  for (const herd of farm.herds) {
+    const { status } = farm.figuresOf(herd, month, today);
+    const ofMonth =
+      wholeMonth && isRated(status) && status !== 'met'
+        ? blankDays(herd, month, { first: null, last: addDays(today, -1) })
+        : 0;
+    const ofGaps = shownGaps(farm, herd).flatMap(({ first, last }) =>
+      datesFrom(later(first, addDays(last, -LIMITS.daysInOneSave)), last),
     );
-    // With less than a week to go by, any earlier day out will do.
-    if (known.length === 0) return out.some((day) => day < date && day > sameWeekdays[0]);
-    return 2 * known.filter((day) => out.includes(day)).length >= known.length;
+    const dates = [...new Set([...ofGaps, ...datesIn(month, ofMonth)])];
+    const open = new Set([...new Set(dates.map(monthOf))].flatMap((one) => openDays(region, herd, one, today)));
+    for (const date of dates)
+      cells.set(date, [...(cells.get(date) ?? []), { herd, categoryId: herd.category.id, date, open: open.has(date) }]);
   }
+  return new Map([...cells].sort(([one], [other]) => compareText(one, other)).slice(-LIMITS.daysInOneSave));
+}
 
-  return Array.from({ length: DAYS_TO_RECORD }, (_, index) => addDays(today, index - DAYS_TO_RECORD))
-    .map((date) => {
-      const sameWeekdays = WEEKS.map((weeks) => addDays(date, -7 * weeks));
-      const isOwed = (category: C): boolean =>
-        !category.archived &&
-        !daysOut.get(category.id)?.has(date) &&
-        !stayedIn.includes(stayedInKey(category.id, date)) &&
-        !exemptionOn(category, date) &&
-        !stayOn(category, date) &&
-        schemeIn(category.minimums, yearOf(date)) !== 'permanent_yard';
-      return { date, categories: categories.filter((one) => isOwed(one) && usuallyOut(one, date, sameWeekdays)) };
-    })
-    .filter((day) => day.categories.length > 0);
+/** The places of a category's last day out that was no rain day, if they still hold and that type counts. */
+export function usualPlaces({ region, locations }: Farmland, { herd, date }: BlankCell): Leg[] {
+  const day = modelDay(herd, date, 'fine');
+  const { legs = [], misgiving = null } = day ? whereabouts(herd, locations, day, date) : {};
+  return !misgiving && legs.some(({ kind }) => countsOn(region, herd.category, kind, date))
+    ? legs.filter(({ reason }) => !reason)
+    : [];
 }

@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 
+import { farmOn } from '@/src/testing/farmView';
 import {
   COWS,
   entry,
@@ -10,71 +11,125 @@ import {
   location,
   MEADOW,
   stay,
-  tracked,
+  stayedIn,
   YARD,
 } from '@/src/testing/fixtures';
 
-import { dayRows, repeatOf } from './dayPlan';
+import { dayRows, legsFor, repeatOf } from './dayPlan';
+import { placeAfter } from './places';
 
 const TODAY = '2027-07-20';
 const HEIFER = { categoryId: HEIFERS.id };
-const NIGHT = location('night', 'Night pasture');
+const AT_NIGHT = { locationId: 'night', start: '19:00' };
 const RAIN = { ...IN_YARD, reason: 'heavy_rain' };
+const DRY = { ...IN_YARD, reason: 'dry_period' };
+const PLACES = [MEADOW, location('night', 'Night pasture'), location('alp', 'Alp'), YARD];
 
-const rowsOf = (entries, { cows = {}, locations = [MEADOW, NIGHT, YARD], date = TODAY } = {}) =>
-  dayRows({ region: 'valley', categories: [tracked(COWS, cows), tracked(HEIFERS)], locations, entries, date });
+const farmOf = (entries, { date = TODAY, ...more } = {}) =>
+  farmOn(date, { categories: [COWS, HEIFERS], locations: PLACES, entries, ...more });
 const words = (legs) =>
   legs.map(({ locationId, reason }) => [locationId, reason].filter(Boolean).join(' ')).join(' + ');
-const repeated = (...given) => {
-  const repeat = repeatOf(rowsOf(...given), given[1]?.date ?? TODAY);
-  return repeat && [repeat.from, ...repeat.rows.map(({ category, legs }) => `${category.id}: ${words(legs)}`)];
-};
+function offered(entries, more?) {
+  const farm = farmOf(entries, more);
+  const { rows, inDoubt } = repeatOf(dayRows(farm, farm.today), farm.today);
+  return [
+    ...rows.map(({ category, legs }) => `${category.id}: ${words(legs)}`),
+    ...inDoubt.map(({ category, misgiving }) => `${category.id}? ${misgiving}`),
+  ].join(', ');
+}
+const fills = (farm, herd) =>
+  ['usual', 'pasture', 'yard', 'rain'].map((fill) => words(legsFor(farm, farm.herds[herd], TODAY, fill)));
 
-test('a row has the day and night pasture of its last day out, and its last pastures and yard from before a rain day', () => {
-  const entries = [
-    entry('2027-07-18', { start: '07:00' }),
-    entry('2027-07-18', { locationId: 'night', start: '19:00' }),
-    entry('2027-07-19', RAIN),
-  ];
-  const [cows, heifers] = rowsOf(entries);
-  expect(['usual', 'pasture', 'yard', 'rain'].map(cows.legsFor).map(words)).toEqual([
-    'yard heavy_rain',
-    'meadow + night',
-    'yard',
-    'yard heavy_rain',
+test('a row has its own last places, and of the farm’s only the last or only yard', () => {
+  const farm = farmOf([entry('2027-07-18'), entry('2027-07-18', AT_NIGHT), entry('2027-07-19', RAIN)]);
+  expect(fills(farm, 0)).toEqual(['yard heavy_rain', 'meadow + night', 'yard', 'yard heavy_rain']);
+  expect(fills(farm, 1)).toEqual(['', '', 'yard', 'yard heavy_rain']);
+  expect(fills(farmOf([], { locations: [...PLACES, { ...YARD, id: 'run', name: 'Run' }] }), 1)).toEqual([
+    '',
+    '',
+    '',
+    '',
   ]);
-  expect([heifers.legsFor('usual'), words(heifers.legsFor('rain'))]).toEqual([[], 'yard heavy_rain']);
 });
 
-test('a row that is logged, exempt or on a stay says so', () => {
-  const stateWith = (cows, entries = []) => rowsOf(entries, { cows })[0].state;
+test('a row that is logged, stayed in, exempt or on a stay says so', () => {
+  const stateWith = (more, entries = []) => dayRows(farmOf(entries, more), TODAY)[0].state;
   expect([
     stateWith({}, [entry(TODAY)]),
+    stateWith({ stayedIn: [stayedIn(TODAY)] }),
     stateWith({ exemptions: [exemption('order', TODAY, TODAY)] }),
     stateWith({ stays: [stay('2027-07-01', '2027-07-10')] }),
-  ]).toEqual(['logged', 'exempt', 'stay']);
+  ]).toEqual(['logged', 'stayed_in', 'exempt', 'stay']);
 });
 
-test('the main button repeats the farm’s last day out, for the categories that are still open', () => {
-  const entries = [
-    entry('2027-07-16'),
-    entry('2027-07-17'),
-    entry('2027-07-17', { id: 'again' }),
-    entry('2027-07-17', HEIFER),
-  ];
-  expect(repeated(entries)).toEqual(['2027-07-17', 'cows: meadow', 'heifers: meadow']);
-  expect(repeated([...entries, entry(TODAY, IN_YARD)])).toEqual(['2027-07-17', 'heifers: meadow']);
-  expect(repeated([...entries, entry('2027-07-19')])).toEqual(['2027-07-19', 'cows: meadow']);
-  expect(repeated(entries, { cows: { archived: true } })).toEqual(['2027-07-17', 'heifers: meadow']);
-  expect(repeated(entries, { locations: [{ ...MEADOW, archived: true }, YARD] })).toBeNull();
-});
+const dayAndNight = (date) => [entry(date), entry(date, AT_NIGHT)];
+const MON_WED_FRI = ['04', '06', '08', '11', '13', '15'].map((day) => entry(`2027-01-${day}`, IN_YARD));
 
-test('it repeats a reason, but not into a month that needs none, nor the dry period past ten days', () => {
-  const dry = (first) => everyDay(first, '2027-07-19', { ...IN_YARD, reason: 'dry_period' });
-  expect(repeated([entry('2027-07-19', RAIN)])[1]).toBe('cows: yard heavy_rain');
-  expect(repeated([entry('2027-10-31', RAIN)], { date: '2027-11-01' })[1]).toBe('cows: yard');
-  expect([repeated(dry('2027-07-11'))[1], repeated(dry('2027-07-10'))[1]]).toEqual([
-    'cows: yard dry_period',
+test.each([
+  [
+    'each category’s last day out',
+    [entry('2027-07-19'), entry('2027-07-17', HEIFER)],
+    {},
+    'cows: meadow, heifers: meadow',
+  ],
+  ['not one that is logged', [entry(TODAY), entry('2027-07-19', HEIFER)], {}, 'heifers: meadow'],
+  [
+    'one that is back from a sickness',
+    [entry('2027-07-10'), entry(TODAY, HEIFER)],
+    { exemptions: [exemption('sickness', '2027-07-11', '2027-07-19')] },
+    'cows: meadow',
+  ],
+  ['one rain day', [entry('2027-07-18'), entry('2027-07-19', RAIN)], {}, 'cows: yard heavy_rain'],
+  ['not two', everyDay('2027-07-18', '2027-07-19', RAIN), {}, 'cows? heavy_rain'],
+  [
+    'no reason into a month that needs none',
+    everyDay('2027-10-30', '2027-10-31', RAIN),
+    { date: '2027-11-01' },
     'cows: yard',
-  ]);
+  ],
+  ['nine days of the dry period', everyDay('2027-07-11', '2027-07-19', DRY), {}, 'cows: yard dry_period'],
+  ['not ten', everyDay('2027-07-10', '2027-07-19', DRY), {}, 'cows? dry_period'],
+  ['not the yard into May', [entry('2027-04-30', IN_YARD)], { date: '2027-05-01' }, 'cows? season'],
+  [
+    'not a stay that has ended',
+    [entry('2027-07-19')],
+    { stays: [stay('2027-07-01', '2027-07-19', { last: '2027-07-19' })] },
+    'cows? stay_ended',
+  ],
+  [
+    'not a day before an absence',
+    [entry('2027-07-01')],
+    { exemptions: [exemption('not_on_farm', '2027-07-02', '2027-07-19')] },
+    'cows? back',
+  ],
+  ['not a move at midday', [entry('2027-07-18'), ...dayAndNight('2027-07-19')], {}, 'cows? moved'],
+  ['a day and a night pasture', ['2027-07-18', '2027-07-19'].flatMap(dayAndNight), {}, 'cows: meadow + night'],
+  [
+    'not an archived location',
+    [entry('2027-07-19')],
+    { locations: [{ ...MEADOW, archived: true }] },
+    'cows? place_gone',
+  ],
+  ['a usual weekday', MON_WED_FRI, { date: '2027-01-18' }, 'cows: yard'],
+  ['no other weekday', MON_WED_FRI, { date: '2027-01-16' }, ''],
+  [
+    'not a category with no minimum that was last logged long ago',
+    [entry('2027-06-01')],
+    { categories: [{ ...COWS, minimums: { 2016: 'none' } }] },
+    '',
+  ],
+])('the main button repeats %s', (_what, entries, more, expected) => {
+  expect(offered(entries, more)).toBe(expected);
+});
+
+test('the place that followed last time is found, also beside a night pasture and past a rain day', () => {
+  const leg = { locationId: MEADOW.id, kind: 'pasture' };
+  const entries = [
+    ...dayAndNight('2027-07-01'),
+    entry('2027-07-02', RAIN),
+    entry('2027-07-03', AT_NIGHT),
+    entry('2027-07-03', { locationId: 'alp' }),
+    ...dayAndNight('2027-07-04'),
+  ];
+  expect([placeAfter(entries, leg), placeAfter(entries.slice(0, 3), leg)]).toEqual(['alp', undefined]);
 });

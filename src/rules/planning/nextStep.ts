@@ -1,34 +1,40 @@
-import { dateIn, dayNumber, type CalendarDate, type DateSpan } from '../calendar';
-import { createdOn } from '../herd/tracking';
+import { addDays, dateIn, dayNumber, monthOf, type CalendarDate, type Month } from '../calendar';
+import { countDays } from '../herd/diary';
+import { createdOn, journalBegins, type Herd, type TrackedCategory } from '../herd/tracking';
 import { isRated, type MonthStatus } from '../law/monthStatus';
-import type { Category } from '../records';
+import type { Concern } from './attention';
+import { blankDays } from './usualDays';
 
-type Advice =
-  | { advice: 'go'; needed: number; spare: number }
-  | { advice: 'short'; possible: number }
-  | { advice: 'daily'; lacking: number };
+export type NextStep<C = TrackedCategory> =
+  | Concern<C, 'tether' | 'outlook'>
+  | { kind: 'go'; needed: number; spare: number }
+  | { kind: 'short'; possible: number }
+  | { kind: 'daily'; lacking: number };
 
-export type NextStep = Advice & {
-  /** The earliest run of past days without any entry, where the farmer may have some to add. */
-  gap: DateSpan | null;
-};
-
-/** What the card advises for the current month. */
-export function nextStep(category: Category, figures: MonthStatus, today: CalendarDate): NextStep | null {
-  const { status, required, achieved, openDays, everyDay, lackingDays } = figures;
+/** The one piece of advice on a card: the category's most urgent concern that is advice, or else what its month still needs. */
+export function nextStep<C>(
+  figures: MonthStatus,
+  concern: Concern<C, 'tether' | 'outlook'> | undefined,
+): NextStep<C> | null {
+  const { status, required, achieved, paperDays, openDays, everyDay, lacking } = figures;
+  if (concern) return concern;
   if (!isRated(status) || status === 'met') return null;
-  const needed = required - achieved;
-  const gap = firstGap(figures, today);
-  if (everyDay) return { advice: 'daily', lacking: lackingDays, gap };
-  if (needed > openDays) return { advice: 'short', possible: achieved + openDays, gap };
-  const startedMidMonth = gap !== null && dayNumber(gap.first) === 1 && gap.first < createdOn(category);
-  return { advice: 'go', needed, spare: openDays - needed, gap: startedMidMonth ? gap : null };
+  if (everyDay) return { kind: 'daily', lacking: countDays(lacking) };
+  const needed = required - achieved - paperDays;
+  return needed > openDays
+    ? { kind: 'short', possible: achieved + paperDays + openDays }
+    : { kind: 'go', needed, spare: openDays - needed };
 }
 
-function firstGap({ marks, month }: MonthStatus, today: CalendarDate): DateSpan | null {
-  const past = marks.slice(0, dayNumber(today) - 1);
-  const start = past.indexOf('none');
-  if (start < 0) return null;
-  const after = past.findIndex((mark, index) => index > start && mark !== 'none');
-  return { first: dateIn(month, start + 1), last: dateIn(month, after < 0 ? past.length : after) };
+/** Whether the card asks for earlier days: the month cannot be met without them, or its journal began after the 1st. */
+export function wantsEarlierDays(category: TrackedCategory, figures: MonthStatus, today: CalendarDate): boolean {
+  const step = nextStep(figures, undefined);
+  if (!step || !figures.marks.slice(0, dayNumber(today) - 1).includes('none')) return false;
+  return step.kind !== 'go' || (figures.marks[0] === 'none' && dateIn(figures.month, 1) < createdOn(category));
+}
+
+/** Its journal begins in this month, after days that have no answer. */
+export function mayBeOnPaper(herd: Herd, month: Month): boolean {
+  const begins = journalBegins(herd.category);
+  return monthOf(begins) === month && blankDays(herd, month, { first: null, last: addDays(begins, -1) }) !== 0;
 }

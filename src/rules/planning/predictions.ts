@@ -1,6 +1,9 @@
 import { addDays, monthsBack, type CalendarDate, type Month } from '../calendar';
 import { compareNames, compareText } from '../herd/names';
 import { tripKey, type Trip } from '../herd/outings';
+import { isAtStay } from '../herd/stays';
+import type { TrackedCategory } from '../herd/tracking';
+import { covers } from '../law/exemptions';
 import type { Category, Entry, Location } from '../records';
 
 export interface Habits<C extends Category = Category, L extends Location = Location> {
@@ -51,7 +54,7 @@ const byNames = (one: Suggestion, other: Suggestion): number =>
   compareText(tripKey(one), tripKey(other));
 
 /** The likeliest trips for today. An entry in the window scores 1, or 2 on today's weekday. */
-export function predict<C extends Category, L extends Location>(
+export function predict<C extends TrackedCategory, L extends Location>(
   habits: Habits<C, L>,
   pastEntriesInAll: number,
 ): (Suggestion<C, L> & { score: number })[] {
@@ -59,7 +62,10 @@ export function predict<C extends Category, L extends Location>(
   const { today } = habits;
   const first = addDays(today, 1 - WINDOW_DAYS);
   const sameWeekday = new Set([0, -7, -14, -21].map((offset) => addDays(today, offset)));
-  return repeatableTrips(habits, ({ date }) => date >= first && date <= today)
+  const running = habits.categories.flatMap(({ stays }) => stays).filter((stay) => covers(stay, today));
+  // The alp is no habit once they have come down.
+  const isOver = (entry: Entry): boolean => !!entry.stayId && !running.some((stay) => isAtStay(stay, entry));
+  return repeatableTrips(habits, (entry) => entry.date >= first && entry.date <= today && !isOver(entry))
     .map(({ trip, entries }) => ({
       trip,
       score: entries.reduce((sum, { date }) => sum + (sameWeekday.has(date) ? 2 : 1), 0),

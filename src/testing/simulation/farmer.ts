@@ -1,4 +1,5 @@
 import { addCategory, archiveCategory, changeCategory, deleteCategory } from '@/src/records/commands/categories';
+import { saveDays } from '@/src/records/commands/day';
 import { changeEntry, deleteEntry, logOutings } from '@/src/records/commands/entries';
 import { addExemptions, changeExemption, deleteExemption } from '@/src/records/commands/exemptions';
 import { changeFarm } from '@/src/records/commands/farm';
@@ -7,12 +8,12 @@ import { mendEntries } from '@/src/records/commands/manyEntries';
 import { membersOf } from '@/src/records/commands/members';
 import { mergeCategory, mergeLocation } from '@/src/records/commands/merge';
 import { purgeDeleted } from '@/src/records/commands/purge';
-import { beginStays, confirmStays, endStay } from '@/src/records/commands/stays';
-import { undoable, undoChange } from '@/src/records/commands/undo';
+import { beginStays, confirmStays, endStays } from '@/src/records/commands/stays';
+import { undoChange } from '@/src/records/commands/undo';
 import type { Undo } from '@/src/records/draft';
 import type { Command, Journal } from '@/src/records/journal';
 import { Objection } from '@/src/records/objection';
-import { rosterOf } from '@/src/records/roster';
+import { save, type AskUser } from '@/src/records/saving';
 import { addDays, zurichDate } from '@/src/rules/calendar';
 import { categoryValuesOf } from '@/src/rules/forms/categoryValues';
 import { namesTaken } from '@/src/rules/herd/names';
@@ -21,11 +22,12 @@ import type { Row } from '@/src/rules/records';
 
 import { COWS, MEADOW, tracked } from '../fixtures';
 import type { Random } from '../random';
-import { allEntries } from '../testDevice';
+import { allEntries, rosterOn } from '../testDevice';
 
 /** One thing that a user does, made from what the screen shows now. It may be saved later, as an open form is. */
 export interface Deed {
   command: Command<unknown>;
+  onSaved?: (undo: Undo) => void;
   /** For an edit of an entry: the only fields that it may change. */
   touches?: { id: string; fields: string[] };
   /** For a category's delete: what its dialog counted. */
@@ -38,7 +40,7 @@ const NAMES = ['Calves', 'Heifers', 'Bulls', 'Oxen'];
 /** `undos` holds this device's last change. */
 export async function chooseDeed(journal: Journal, random: Random, undos: Undo[]): Promise<Deed> {
   const entries = await allEntries(journal);
-  const { categories, locations } = rosterOf(journal.snapshot, 'Recovered');
+  const { categories, locations } = rosterOn(journal);
   const text = `Text ${random.below(1e9)}`;
   const freeName = (records: { name: string }[]): string =>
     [random.pick(NAMES)].find((name) => !namesTaken(records).includes(name)) ?? text;
@@ -63,7 +65,8 @@ export async function chooseDeed(journal: Journal, random: Random, undos: Undo[]
   const stays = categories.flatMap((one) => one.stays).filter(({ last }) => last === null);
   const exemptions = categories.flatMap((one) => one.exemptions).filter(({ assumed }) => !assumed);
   const withUndo = (command: Command<unknown>): Deed => ({
-    command: async (draft) => undos.splice(0, 1, (await undoable(command)(draft)).undo),
+    command,
+    onSaved: (undo) => undos.splice(0, 1, undo),
   });
   const any = <R>(records: R[], command: (record: R) => Command<unknown>): Deed =>
     withUndo(records.length > 0 ? command(random.pick(records)) : logOutings([outing]));
@@ -119,14 +122,18 @@ export async function chooseDeed(journal: Journal, random: Random, undos: Undo[]
     [2, () => any(exemptions, deleteExemption)],
     [2, () => withUndo(beginStays([quickOuting(trip, addDays(today, -2))]))],
     [8, () => any(stays, ({ id }) => confirmStays([id], today))],
-    [3, () => any(stays, ({ id, first }) => endStay(id, addDays(first, 3), 'remove'))],
+    [3, () => any(stays, ({ id, first }) => endStays([id], addDays(first, 3)))],
+    [3, () => withUndo(saveDays({ days: [{ categoryId: category.id, date, says: 'stayed_in' }] }))],
   ];
   return random.pick(choices.flatMap((choice) => Array<typeof choice>(choice[0]).fill(choice)))[1]();
 }
 
-export async function carryOut(journal: Journal, random: Random, { command }: Deed): Promise<void> {
-  const stay = random.pick(['day_only', 'ended'] as const);
-  await journal.run(command, { duplicate: 'save', absent: 'move', stay }).catch((error: unknown) => {
+export async function carryOut(journal: Journal, random: Random, { command, onSaved }: Deed): Promise<void> {
+  const anyAnswer: AskUser = async (_doubt, choices) => random.pick(choices).answer;
+  const saving = onSaved
+    ? save(journal, command, anyAnswer).then((saved) => saved && onSaved(saved.undo))
+    : journal.run(command);
+  await saving.catch((error: unknown) => {
     // What the form names may be gone by now, and the user is told so.
     if (!(error instanceof Objection)) throw error;
   });

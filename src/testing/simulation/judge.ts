@@ -3,18 +3,23 @@ import assert from 'node:assert/strict';
 import { rowKey } from '@/src/records/documents';
 import type { Journal } from '@/src/records/journal';
 import { mergesOf, survivorOf } from '@/src/records/merges';
-import { byId, rosterOf } from '@/src/records/roster';
+import { byId } from '@/src/records/roster';
+import { liveRecordsOf } from '@/src/records/snapshot';
 import { namesakesAmong } from '@/src/rules/herd/namesakes';
-import { isStayEntry } from '@/src/rules/herd/stays';
-import { isDeleted, isTombstone, type Entry, type Row } from '@/src/rules/records';
+import { cellKey } from '@/src/rules/herd/outings';
+import { isAbsence } from '@/src/rules/law/exemptions';
+import { isDeleted, isTombstone, type Entry, type Fact, type Row } from '@/src/rules/records';
 
-import { allEntries, allRows } from '../testDevice';
+import { checkVerdicts, exportOf } from '../histories/promises';
+import { allRows, rosterOn } from '../testDevice';
 import type { Deed } from './farmer';
 
 type Rows = Map<string, Row>;
 
+/** Without the marks of uploads, which their own device does not keep. */
 export async function rowsOn(journal: Journal): Promise<Rows> {
-  return new Map((await allRows(journal)).map((row) => [rowKey(row), row]));
+  const rows = (await allRows(journal)).filter(({ record }) => !record.id.startsWith('uploading/'));
+  return new Map(rows.map((row) => [rowKey(row), row]));
 }
 
 /** What a farmer reads of an entry. A merge may rename where it points. */
@@ -42,8 +47,12 @@ export class Judge {
       if (isTombstone(row.record)) this.purged.add(row.record.id);
       if (isTombstone(row.record) || JSON.stringify(old) === JSON.stringify(row.record)) continue;
       if (row.table === 'category') this.noteCategory(row.record, old, after);
-      if ('mergedInto' in row.record && row.record.mergedInto)
-        this.merges.push([row.table, row.record.id, row.record.mergedInto]);
+      const about =
+        /^fact:(?:tethered|minimum-\d+)\/(.+)/.exec(key)?.[1] ??
+        (row.table === 'exemption' && isAbsence(row.record) && row.record.categoryId);
+      if (about && before.has(`category:${about}`)) this.edited.add(about);
+      const [, table, from] = /^fact:(category|location)Merge\/(.+)/.exec(key) ?? [];
+      if (from) this.merges.push([table, from, ((row.record as Fact).value as { into: string }).into]);
       if (row.table !== 'entry') continue;
       const entry = row.record as Entry;
       if (deed?.saw) this.noteTaken(deed.saw, key, old as Entry);
@@ -54,8 +63,15 @@ export class Judge {
   }
 
   async check(disk: Journal): Promise<void> {
-    const seen = byId(await allEntries(disk));
-    const { categories, locations } = rosterOf(disk.snapshot, 'Recovered');
+    const said = await exportOf(disk);
+    checkVerdicts(disk, said);
+    // Twins are among them, and each must show as itself or as the other.
+    const seen = byId(
+      [...disk.snapshot.tallies.keys()].flatMap((month) => liveRecordsOf(disk.snapshot, 'entry', month)),
+    );
+    const trips = new Set(said.entries.map((one) => cellKey(one) + one.locationId));
+    for (const one of seen.values()) assert(trips.has(cellKey(one) + one.locationId), `outing ${one.id} is hidden`);
+    const { categories, locations } = rosterOn(disk);
     for (const { id, categoryId, locationId } of seen.values()) {
       assert(byId(categories).has(categoryId) && byId(locations).has(locationId), `outing ${id} cannot be seen`);
       assert(this.last.has(id), `nobody logged outing ${id}`);
@@ -63,8 +79,6 @@ export class Judge {
     const aliases = mergesOf(disk.snapshot.head).category;
     const rows = await rowsOn(disk);
     for (const [id, versions] of this.last) {
-      // Two devices may write a stay's day apart, and then neither stamp decides.
-      if (isStayEntry({ id })) continue;
       const shown = seen.get(id);
       const live = versions.filter(({ deleted }) => !deleted);
       if (shown) {

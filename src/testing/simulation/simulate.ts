@@ -5,7 +5,9 @@ import path from 'node:path';
 import { backUp, restore } from '@/server/backups';
 import { openService, type Service } from '@/server/service';
 import { importBackup } from '@/src/backup/mergeBackup';
+import { lacksRecords } from '@/src/records/completeness';
 import type { Undo } from '@/src/records/draft';
+import { splitWhole } from '@/src/records/format/wholes';
 import { http, httpApi } from '@/src/sync/httpApi';
 import { SyncError } from '@/src/sync/syncApi';
 
@@ -84,11 +86,11 @@ class Simulation {
         else await this.edit(random.chance(0.7) ? device : random.pick(this.devices));
       };
       await device.journal.run((draft) => {
-        draft.put({ table: 'farm', record: FARM });
+        splitWhole('farm', FARM).forEach((row) => draft.put(row));
         draft.put({ table: 'premium', record: { id: 'premium', active: true, updatedAt: FARM.updatedAt } });
       });
     }
-    await first.journal.run(importBackup(farmWith({ entries: everyDay('2027-04-29', '2027-05-02') }), false));
+    await first.journal.run(importBackup(farmWith({ entries: everyDay('2027-04-29', '2027-05-02') })));
     this.judge.note(null, new Map(), await rowsOn(first.disk));
     await first.client.createAccount(ADDRESS);
     const code = (await first.client.vault.read()) ?? '';
@@ -171,7 +173,7 @@ class Simulation {
     for (const { disk, client } of this.devices) {
       assert.deepEqual(await rowsOn(disk), final, 'the devices differ');
       assert.equal(await client.pending(), 0, 'changes are still pending');
-      assert(!disk.snapshot.local.link?.behind, 'a download never ended');
+      assert(!lacksRecords(disk.snapshot), 'a download or upload never ended');
     }
     await this.judge.check(this.devices[0].disk);
   }

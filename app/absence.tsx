@@ -1,0 +1,3 @@
+import { later } from '@/components/screens/frame/later';
+
+export default later('AbsenceScreen');

@@ -1,0 +1,28 @@
+import { weakMapMemoize } from 'reselect';
+
+import type { Month } from '@/src/rules/calendar';
+import { isLive, type Fact } from '@/src/rules/records';
+
+import type { Head } from './documents';
+import { factId, factNameOf } from './facts';
+import type { Snapshot } from './snapshot';
+
+/** The months that have lost entries with a damaged document. */
+export const damagedMonths = ({ tallies }: Pick<Snapshot, 'tallies'>): Month[] =>
+  [...tallies].flatMap(([month, { lost }]) => (lost ? month : [])).sort();
+
+/** The marks of other devices that have begun to send their records, and not finished. */
+export const unfinishedUploads = weakMapMemoize((facts: Head['facts'], deviceId: string = ''): Fact[] =>
+  facts
+    .filter(isLive<Fact>)
+    .filter(
+      ({ id, value }) => value === true && factNameOf(id) === 'uploading' && id !== factId('uploading', deviceId),
+    ),
+);
+
+/** The device may hold only a part of the farm. */
+export const lacksRecords = ({ head, local }: Snapshot): boolean =>
+  !!local.link?.behind || !!local.partial || unfinishedUploads(head.facts, local.deviceId).length > 0;
+
+export const isIncomplete = (snapshot: Snapshot, month: Month): boolean =>
+  !!snapshot.tallies.get(month)?.lost || lacksRecords(snapshot);
