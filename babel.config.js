@@ -3,7 +3,6 @@ module.exports = (api) => {
   return {
     presets: [['babel-preset-expo', { jsxImportSource: 'nativewind' }], 'nativewind/babel'],
     overrides: [
-      { test: (file) => /@noble.ciphers.chacha\.js$/.test(file), plugins: ['./scripts/inlineRotation'] },
       // expo-router asks for all of react-native-web at once. This way only the parts that it uses are run.
       {
         test: (file) => /react-native-web.dist.index\.js$/.test(file),

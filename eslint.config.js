@@ -92,6 +92,18 @@ module.exports = defineConfig([
       ],
     },
   },
+  {
+    files: ['components/**'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: ':matches(Literal[value=/basis-/], TemplateElement[value.raw=/basis-/])',
+          message: 'On a phone a basis ignores the text size. Use `grows`.',
+        },
+      ],
+    },
+  },
   { files: ['**/*.test.tsx', 'src/testing/phone/**'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
   // Playwright's fixtures call a function named `use`.
   { files: ['e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },

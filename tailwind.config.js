@@ -12,11 +12,13 @@ module.exports = {
   darkMode: 'class',
   theme: {
     colors: { transparent: 'transparent', ...mapValues(COLOURS.light, (_value, name) => `var(--${name})`) },
-    fontFamily: { ...mapValues(TYPEFACES, (face) => [face, 'sans-serif']), mono: ['monospace'] },
+    fontFamily: mapValues(TYPEFACES, (face) => [face, 'sans-serif']),
     fontSize: mapValues(TEXT_SIZES, ([size, line]) => [rem(size), rem(line)]),
     // In px, so that larger text does not lose its room to larger gaps.
     spacing: Object.fromEntries([0, 0.5, 1, 1.5, 2, 2.5, 3, 4, 5, 6, 8, 10].map((step) => [step, px(step * 4)])),
     extend: {
+      // Only here does it win over nativewind's "mono", which Android does not know.
+      fontFamily: { mono: ['monospace'] },
       borderRadius: mapValues(CORNERS, px),
       spacing: { px: '1px', page: px(LAYOUT.pagePadding), target: px(LAYOUT.target) },
       maxWidth: { form: rem(LAYOUT.formWidth), wide: px(LAYOUT.wideWidth) },

@@ -1,6 +1,9 @@
 import type { ReactElement } from 'react';
 
+import { TEXT_SIZES } from '@/constants/theme';
+
 import type { WordsProps } from './base/props';
+import { roomForWords } from './base/room';
 import { Words } from './base/Words';
 
 const SIZES = {
@@ -27,6 +30,9 @@ interface Props extends WordsProps {
   tone?: TextTone;
 }
 
+/** In points. As in the phones' own apps, what is large already grows less than the rest. */
+const LARGEST_TITLE = 32;
+
 const LONG_WORD = /[A-Za-zÀ-ÿ]{19,}/g;
 
 /** No dictionary knows a farm's own compounds, so a very long word may break anywhere, with a hyphen. */
@@ -38,11 +44,19 @@ export function AppText({
   face = 'book',
   tone = 'ink',
   className = '',
+  grows,
   children,
   ...rest
 }: Props): ReactElement {
+  const [points] = TEXT_SIZES[size];
+  const room = grows && typeof children === 'string' ? Math.max(grows, roomForWords(children, points)) : grows;
   return (
-    <Words className={`${SIZES[size]} ${FACES[face]} ${TONES[tone]} ${className}`} {...rest}>
+    <Words
+      grows={room}
+      maxFontSizeMultiplier={points > TEXT_SIZES.body[0] ? LARGEST_TITLE / points : undefined}
+      className={`${SIZES[size]} ${FACES[face]} ${TONES[tone]} ${className}`}
+      {...rest}
+    >
       {typeof children === 'string' && !rest.selectable ? breakable(children) : children}
     </Words>
   );

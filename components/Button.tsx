@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { AppText } from './AppText';
+import { useHugeText } from './base/room';
 import { Tappable } from './base/Tappable';
 import { Icon } from './Icon';
 import type { IconName } from './iconSet';
@@ -23,6 +24,7 @@ interface Props {
 
 export function Button({ label, hint, onPress, look = 'primary', icon, disabled = false }: Props): ReactElement {
   const { box, tone } = LOOKS[look];
+  const bare = useHugeText();
   return (
     <Tappable
       hint={hint}
@@ -30,7 +32,7 @@ export function Button({ label, hint, onPress, look = 'primary', icon, disabled 
       onPress={onPress}
       className={`min-h-target max-w-full flex-row items-center justify-center gap-2 rounded-full active:opacity-70 ${box} ${disabled ? 'opacity-50' : ''}`}
     >
-      {icon && <Icon name={icon} tone={tone} />}
+      {icon && !bare && <Icon name={icon} tone={tone} />}
       <AppText size="body" face="label" tone={tone} className="shrink text-center">
         {label}
       </AppText>

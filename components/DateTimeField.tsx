@@ -44,7 +44,7 @@ export function DateTimeField({ mode, value, onChange, min, max, optional, ...fi
       <Box className="flex-row items-center">
         <Tappable
           label={field.label}
-          hint={shown}
+          value={shown}
           onPress={() => setPicking(value || wallClock(device.now())[mode])}
           className={`flex-1 flex-row items-center justify-between active:bg-fill ${controlClasses(field.error)}`}
         >

@@ -5,7 +5,9 @@ import { useStore } from 'zustand';
 import { createStore } from 'zustand/vanilla';
 
 import { SCRIM } from '@/constants/theme';
+import { useBackStep } from '@/src/hooks/useBackStep';
 import { InView } from '@/src/hooks/useRecords';
+import { stepBack } from '@/src/shell/backSteps';
 
 import { AppText } from './AppText';
 import { Box } from './base/Box';
@@ -31,6 +33,7 @@ export function DialogFrame(props: Props): ReactElement | null {
 
 function ShownDialog(props: Props): null {
   const id = useId();
+  useBackStep(true, props.onClose, 'dialog');
   useLayoutEffect(() => openDialogs.setState((open) => new Map(open).set(id, props), true), [id, props]);
   useLayoutEffect(
     () => () => openDialogs.setState((open) => new Map([...open].filter(([key]) => key !== id)), true),
@@ -55,7 +58,7 @@ export function DialogHost(): ReactElement | null {
       navigationBarTranslucent
       supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       aria-label={front.title}
-      onRequestClose={front.onClose}
+      onRequestClose={stepBack}
     >
       <TokenScope>
         <KeyboardRoom>

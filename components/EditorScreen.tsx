@@ -2,7 +2,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
 
 import { useAction } from '@/src/hooks/useAction';
-import { useUnsavedReport, type EditorExit } from '@/src/hooks/useEditorExit';
+import { useBackStep } from '@/src/hooks/useBackStep';
+import { hasInput, useUnsavedReport, type EditorExit } from '@/src/hooks/useEditorExit';
 import { useTranslate } from '@/src/hooks/useTranslate';
 
 import { Button } from './Button';
@@ -37,6 +38,7 @@ export function EditorScreen<Input extends FieldValues, Values>({
   const t = useTranslate();
   const { isDirty } = useFormState({ control: form.control });
   useUnsavedReport(form, exit, !!cover);
+  useBackStep(!!exit.inline, () => exit.onBack(hasInput(form)));
 
   async function submit(changes: Partial<Values> = {}): Promise<string | null> {
     let id: string | null = null;

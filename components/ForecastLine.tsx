@@ -31,7 +31,7 @@ export function ForecastLine({
   const forecast = useForecast(command, JSON.stringify([!command, input]));
   const nothing = forecast && !forecast.writes && !forecast.asks && t('day.nothing');
   return (
-    <AppText role="status" tone="secondary" className="text-center">
+    <AppText aria-live="polite" tone="secondary" className="text-center">
       {command
         ? joinPhrases(nothing, forecast && describe(t, forecast), forecast?.asks && t('effect.asks')) || ' '
         : otherwise}

@@ -15,11 +15,8 @@ export function LinkButton({
   small?: boolean;
 }): ReactElement {
   return (
-    <Tappable
-      onPress={onPress}
-      className="min-h-target min-w-target max-w-full justify-center py-2.5 active:opacity-60"
-    >
-      <AppText size={small ? 'small' : 'caption'} face="title" tone={tone} className="underline">
+    <Tappable onPress={onPress} className="min-h-target min-w-target max-w-full justify-center py-1 active:opacity-60">
+      <AppText size={small ? 'small' : 'caption'} face="title" tone={tone} className="text-center underline">
         {label}
       </AppText>
     </Tappable>

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 
 import { AppText } from './AppText';
 import { Box } from './base/Box';
+import { useHugeText } from './base/room';
 import { Tappable } from './base/Tappable';
 import { GoatIcon } from './GoatIcon';
 import { Icon } from './Icon';
@@ -32,10 +33,11 @@ export function ListRow({
   onPress,
 }: Props): ReactElement {
   const tone = danger ? 'danger' : 'ink';
-  const layout = 'min-h-target flex-1 flex-row items-center gap-2.5';
+  const bare = useHugeText();
+  const layout = 'min-h-target flex-row items-center gap-2.5';
   const content = (
     <>
-      {icon && (
+      {icon && !bare && (
         <Box
           className="h-[34px] w-[34px] items-center justify-center rounded-full border-2 border-fill bg-fill"
           style={colour ? { borderColor: colour } : undefined}
@@ -49,17 +51,21 @@ export function ListRow({
         </AppText>
         {!!detail && <AppText tone="secondary">{detail}</AppText>}
       </Box>
-      {onPress && !aside && <Icon name="chevron-right" tone="hint" />}
+      {onPress && !aside && !bare && <Icon name="chevron-right" tone="hint" />}
     </>
   );
   return (
-    <Box className={`flex-row items-center gap-2 ${ruled ? 'border-b border-rule py-1.5' : ''}`}>
+    <Box
+      className={`flex-row flex-wrap items-center justify-end gap-x-2 ${ruled ? 'border-b border-rule py-1.5' : ''}`}
+    >
       {onPress ? (
-        <Tappable onPress={onPress} className={`${layout} active:bg-fill`}>
+        <Tappable grows={9} onPress={onPress} className={`${layout} active:bg-fill`}>
           {content}
         </Tappable>
       ) : (
-        <Box className={layout}>{content}</Box>
+        <Box grows={9} className={layout}>
+          {content}
+        </Box>
       )}
       {aside}
     </Box>

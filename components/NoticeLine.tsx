@@ -23,7 +23,7 @@ export function NoticeLine({ text, problem = false, onPress, before, children }:
       {before ?? (
         <Icon name={problem ? 'alert-outline' : 'information-outline'} size={18} tone={problem ? 'danger' : 'ink'} />
       )}
-      <AppText size="small" role={problem && !onPress ? 'alert' : undefined} className="shrink grow basis-[5rem] py-1">
+      <AppText size="small" role={problem && !onPress ? 'alert' : undefined} grows={5} className="py-1">
         {text}
       </AppText>
     </>

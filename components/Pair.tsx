@@ -6,8 +6,8 @@ import { Box } from './base/Box';
 export function Pair({ children }: { children: [ReactNode, ReactNode] }): ReactElement {
   return (
     <Box className="flex-row flex-wrap gap-x-2 gap-y-3">
-      <Box className="shrink grow basis-[9.5rem]">{children[0]}</Box>
-      <Box className="shrink grow basis-[9.5rem]">{children[1]}</Box>
+      <Box grows={9.5}>{children[0]}</Box>
+      <Box grows={9.5}>{children[1]}</Box>
     </Box>
   );
 }

@@ -16,8 +16,8 @@ interface Props {
 
 export function SwitchRow({ label, hint, error, value, onChange }: Props): ReactElement {
   return (
-    <Box className="flex-row items-center gap-3">
-      <Tappable silent onPress={() => onChange(!value)} className="min-h-target flex-1 justify-center">
+    <Box className="flex-row flex-wrap items-center justify-end gap-x-3">
+      <Tappable silent onPress={() => onChange(!value)} grows={9} className="min-h-target justify-center">
         <AppText size="body">{label}</AppText>
         <FieldNote hint={hint} error={error} />
       </Tappable>

@@ -1,9 +1,12 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
 
 import { LAYOUT } from '@/constants/theme';
+import { timelineView } from '@/src/actions/timeline';
 import { useBadgeCount } from '@/src/hooks/useFigures';
+import { useLowerThan } from '@/src/hooks/useScreenHeight';
 import { useTranslate } from '@/src/hooks/useTranslate';
 
 import { Box } from './base/Box';
@@ -33,8 +36,16 @@ export function TabBar({ state, navigation }: Pick<BottomTabBarProps, 'state' | 
   const insets = useSafeAreaInsets();
   const t = useTranslate();
   const atRisk = useBadgeCount();
+  const selecting = useStore(timelineView, (view) => view.selection !== null);
+  // A phone held sideways has no room for both bars.
+  if (useLowerThan(LAYOUT.sideways) && selecting && state.routes[state.index].name === 'timeline')
+    return <Box className="bg-page" style={{ height: insets.bottom }} />;
   return (
-    <Box role="navigation" className="relative border-t border-rule bg-page" style={{ paddingBottom: insets.bottom }}>
+    <Box
+      role="navigation"
+      className="unprinted relative border-t border-rule bg-page"
+      style={{ paddingBottom: insets.bottom }}
+    >
       <Box role="tablist" className="w-full max-w-[1000px] flex-row self-center" style={{ height: LAYOUT.tabBar }}>
         {state.routes.map((route, index) => {
           const { label, icon, active } = TABS[index];

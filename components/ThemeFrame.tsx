@@ -1,7 +1,7 @@
 import { DefaultTheme, ThemeProvider } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { useColorScheme } from 'react-native';
+import { useColorScheme, useWindowDimensions } from 'react-native';
 
 import { COLOURS } from '@/constants/theme';
 import { PaletteContext } from '@/src/hooks/usePalette';
@@ -9,12 +9,14 @@ import { usePreference } from '@/src/hooks/usePreference';
 import { useTranslate } from '@/src/hooks/useTranslate';
 import { host } from '@/src/shell/host';
 
+import { TextScale } from './base/room';
 import { TokenScope } from './TokenScope';
 
 export function ThemeFrame({ children }: { children: ReactNode }): ReactElement {
   const t = useTranslate();
   const [theme] = usePreference('theme');
   const ofSystem = useColorScheme();
+  const { fontScale } = useWindowDimensions();
   const dark = (theme === 'system' ? ofSystem : theme) === 'dark';
   const palette = dark ? COLOURS.dark : COLOURS.light;
   const { page, ink, rule, danger } = palette;
@@ -31,7 +33,9 @@ export function ThemeFrame({ children }: { children: ReactNode }): ReactElement 
         }}
       >
         <StatusBar style={dark ? 'light' : 'dark'} />
-        <TokenScope>{children}</TokenScope>
+        <TextScale value={fontScale}>
+          <TokenScope>{children}</TokenScope>
+        </TextScale>
       </ThemeProvider>
     </PaletteContext>
   );

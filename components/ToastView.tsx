@@ -1,9 +1,11 @@
-import { type ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
+import { AccessibilityInfo } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 
 import { CORNERS, LAYOUT } from '@/constants/theme';
 import { currentToast, hideToast, type Toast } from '@/src/feedback/toasts';
 import { useTranslate } from '@/src/hooks/useTranslate';
+import { joinFacts } from '@/src/i18n/phrases';
 
 import { AppText } from './AppText';
 import { Box } from './base/Box';
@@ -15,6 +17,9 @@ export function ToastView({ toast }: { toast: Toast }): ReactElement {
   const t = useTranslate();
   const look = usePaperLook();
   const { message, undo } = toast;
+  const spoken = joinFacts(message, undo && t('common.undo'));
+  // iOS has no live regions, and Android's says nothing of the text that it appears with.
+  useEffect(() => AccessibilityInfo.announceForAccessibility(spoken), [toast, spoken]);
   const takeBack = (): void => {
     if (currentToast.getState() !== toast) return;
     hideToast();
@@ -38,7 +43,7 @@ export function ToastView({ toast }: { toast: Toast }): ReactElement {
       contentStyle={{ marginVertical: 4 }}
     >
       <Box className="min-h-target flex-row flex-wrap content-center items-center gap-x-3">
-        <AppText tone="page" className="shrink grow basis-[8rem]">
+        <AppText tone="page" grows={8}>
           {message}
         </AppText>
         {undo && <LinkButton tone="page" label={t('common.undo')} onPress={takeBack} />}

@@ -43,7 +43,15 @@ export const TEXT_SIZES = { small: [13, 18], caption: [14, 20], body: [16, 24], 
 
 export const CORNERS = { tile: 8, group: 12, dialog: 26 };
 
-export const LAYOUT = { pagePadding: 14, target: 44, tabBar: 58, formWidth: 640, wideWidth: 1320 };
+export const LAYOUT = {
+  pagePadding: 14,
+  target: 44,
+  tabBar: 58,
+  formWidth: 640,
+  wideWidth: 1320,
+  sideways: 480,
+  smallPhone: 740,
+};
 
 export const CATEGORY_COLOURS = {
   green: '#2F8F5B',

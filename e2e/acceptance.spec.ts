@@ -54,6 +54,7 @@ test('6. At risk', async ({ farmer }) => {
   await farmer.log({ date: '2027-07-09', until: '2027-07-14' });
   await farmer.seesCard('Dairy cows', '14 of 26 days, At risk, 12 days left');
   await farmer.sees('12 outings to go, none to spare');
+  await farmer.unfoldNotices();
   await farmer.sees("This month's minimum is at risk: Dairy cows");
   await expect(farmer.role('tab', 'Dashboard')).toContainText('1');
 });

@@ -2,7 +2,7 @@ import AxeBuilder from '@axe-core/playwright';
 
 import { translator } from '@/src/i18n/translate';
 import { LANGUAGES } from '@/src/rules/records';
-import { category, COWS, entry, everyDay, FARM, HEIFERS, IN_YARD } from '@/src/testing/fixtures';
+import { category, COWS, entry, everyDay, FARM, HEIFERS, IN_YARD, stay } from '@/src/testing/fixtures';
 
 import { expect, test } from './support/test';
 
@@ -13,6 +13,7 @@ const RECORDS = {
     HEIFERS,
     category('long', LONG_NAME, { headCount: 120 }),
     category('met', 'Goats'),
+    category('away', 'Oxen'),
     category('old', 'Sheep', { archived: true }),
   ],
   entries: [
@@ -22,6 +23,11 @@ const RECORDS = {
     ...everyDay('2027-06-01', '2027-07-25', { categoryId: 'met' }),
     entry('2027-07-27', { categoryId: 'met' }),
     entry('2027-07-02', { categoryId: 'old' }),
+    entry('2027-07-18', { categoryId: 'long' }),
+  ],
+  stays: [
+    stay('2027-07-01', '2027-07-10', { last: '2027-07-10' }),
+    stay('2027-07-10', '2027-07-09', { categoryId: 'away' }),
   ],
 };
 
@@ -45,6 +51,15 @@ async function tour(farmer, t, check) {
   await visit('paywall', tap(starting('report.title')), farmer.text('CHF'));
   await farmer.tap(t('paywall.purchase'));
   await visit('charts', tap(t('common.continue')), farmer.text(t('chart.about')));
+  await visit('notices', tap(new RegExp(`^${t('notice.more', { count: '\\d' })}$`)));
+  await farmer.tap(t('catchUp.title'));
+  await visit('catch up', tap(t('catchUp.asUsual')));
+  await farmer.page.getByRole('button', { expanded: false }).first().click();
+  await visit('catch up, single groups', tap(starting('catchUp.places')));
+  await visitDialog('discard', tap(t('common.back')));
+  await farmer.tap(t('common.back'));
+  await farmer.answer(t('form.discard'));
+  await visitDialog('long stay', tap(t('stay.confirm')));
   await visit('day sheet', tap(t('day.title')), farmer.role('checkbox'));
   await visitDialog('day sheet location', tap(/^Yard\s?: /));
   await farmer.tap(t('common.back'));
@@ -58,6 +73,8 @@ async function tour(farmer, t, check) {
   await visitDialog('archive', () => farmer.role('switch').first().click());
   await farmer.tap(/^Dairy cows/);
   await visit('category form', tap(t('colour.wheel')), farmer.role('img', t('colour.wheel')));
+  await visit('stay', tap(/^Lower meadow/), farmer.text(t('stay.edit')));
+  await farmer.tap(t('common.back'));
   await visit('exemption', tap(t('exemption.add')), farmer.field(t('entry.lastDay')));
   await farmer.tap(t('common.back'));
   await visitDialog('merge', tap(t('merge.into')));

@@ -62,7 +62,7 @@ test('a new device joins from the first screen, and says so while its download i
   await tablet.tap('Enter a sync code');
   await tablet.field('Sync code').fill(code);
   await tablet.answer('Join');
-  await tablet.sees('Records are missing: the download is not finished.');
+  await tablet.sees('Records are missing');
   await tablet.seesCard('Milchkühe', '\\d+ days?, Entries missing');
   await expect(tablet.text('No entry')).toHaveCount(0);
 
@@ -189,4 +189,23 @@ test('a start syncs once', async ({ farmer }) => {
   await farmer.seesPending(0);
   await farmer.page.waitForTimeout(1500);
   expect(pulls).toHaveLength(1);
+});
+
+test('an import counts what was changed here since, and offers the backup’s version', async ({ farmer }) => {
+  await farmer.open(TODAY, { entries: FIRST_WEEK.entries });
+  const { bytes } = await farmer.exportAll();
+  await farmer.tab('Timeline');
+  await farmer.tap('Select days');
+  for (const day of ['01.01', '07.01']) await farmer.cell('Dairy cows', day).click();
+  await farmer.tap('Change');
+  await farmer.choose('Yard');
+  await farmer.choose('Exercise yard');
+  await farmer.answer('Save');
+  await farmer.sees('7 entries changed');
+  await farmer.tab('Settings');
+  await farmer.pickBackup(bytes);
+  await farmer.role('switch', "Take the backup's version of the records changed here since (7)").click();
+  await farmer.answer('Import');
+  await farmer.sees('7 records imported');
+  expect(await farmer.journal()).toEqual({ 'Dairy cows': ['01-01..01-07 Lower meadow'] });
 });

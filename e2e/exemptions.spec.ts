@@ -97,6 +97,7 @@ test('tethered cows get their last lawful day, and pigs on the standard minimum 
   await farmer.tap('Save');
   await farmer.seesScreen('Categories');
   await farmer.tab('Dashboard');
+  await farmer.unfoldNotices();
   await farmer.sees('Dairy cows, kept tethered: the last lawful day for an outing is 09.01.2027');
   await expect(farmer.card('Dairy cows')).toContainText('an outing by 09.01.2027');
   await expect(farmer.card('Pigs')).toContainText('The programme asks for an outing every day');

@@ -72,6 +72,7 @@ test("a double tap on a new location's Save does not save the entry behind it", 
   await farmer.open('2027-07-20', {}, { path: '/log' });
   await farmer.tap('Add location');
   await farmer.field('Name').fill('Alp');
+  await farmer.choose('Alpine pasture');
   await farmer.field('Altitude (m)').fill('1850');
   await farmer.doubleTap(farmer.button('Save'));
   await farmer.seesScreen('New entry');
@@ -112,7 +113,7 @@ test('several days skips what is there, says so, and is undone as one', async ({
     { path: '/log' },
   );
   await farmer.fillEntry({ categories: ['Dairy cows', 'Heifers'], date: '2027-06-29', until: '2027-07-10' });
-  await farmer.sees('Saves 21 entries. Skips 3 days that already have this type.');
+  await farmer.sees('Saves 21 entries. Skips 3 days that are logged already.');
   await farmer.tap('Save');
   await farmer.seesCard('Heifers', '10 of 26');
   await farmer.tap('Undo');
@@ -181,9 +182,19 @@ test.describe('time', () => {
     await expect(farmer.card('Dairy cows')).toContainText('1/13');
   });
 
-  test('the cards turn at midnight, and an open form with them', async ({ farmer }) => {
-    await farmer.open('2027-07-31T23:57', { entries: [entry('2027-07-30')] }, { path: '/log' });
+  test('a form that was filled in before midnight keeps its date', async ({ farmer }) => {
+    await farmer.open('2027-07-31T23:57', { entries: [entry('2027-07-29')] }, { path: '/log' });
     await farmer.field('Note').fill('Night pasture');
+    await farmer.waitUntil('2027-08-01T00:00:01');
+    await farmer.sees(/^Sa 31.07.2027$/);
+    await farmer.tap('Save');
+    await farmer.sees('August 2027');
+    expect(await farmer.journal()).toEqual({ 'Dairy cows': ['07-29 Lower meadow', '07-31 Lower meadow'] });
+  });
+
+  test('the cards turn at midnight, and an untouched form with them', async ({ farmer }) => {
+    await farmer.open('2027-07-31T23:57', { entries: [entry('2027-07-30')] }, { path: '/log' });
+    await expect(farmer.field('Date')).toHaveValue('2027-07-31');
     await farmer.waitUntil('2027-08-01T00:00:01');
     await expect(farmer.field('Date')).toHaveValue('2027-08-01');
     await farmer.tap('Save');

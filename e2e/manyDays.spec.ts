@@ -1,11 +1,10 @@
 import { datesFrom } from '@/src/rules/calendar';
-import { COWS, entry, everyDay, HEIFERS } from '@/src/testing/fixtures';
+import { COWS, entry, everyDay, HEIFERS, stay } from '@/src/testing/fixtures';
 
 import { fineDay, sixGroups } from './support/sixGroups';
 import { expect, test } from './support/test';
 
 const TIMELINE = { premium: true, path: '/timeline' };
-const cell = (farmer, name, day) => farmer.button(new RegExp(`^${name}, ${day}`));
 const datesOf = async (farmer, id) =>
   (await farmer.exportAll()).entries
     .filter(({ categoryId }) => categoryId === id)
@@ -30,8 +29,8 @@ test('a wrong week goes in five taps, and one Undo brings it back', async ({ far
   await farmer.open('2027-07-20', sixGroups('2027-07-19'), TIMELINE);
   const taps = await farmer.taps(async () => {
     await farmer.tap('Select days');
-    await cell(farmer, 'Heifers', '05.07').click();
-    await cell(farmer, 'Heifers', '11.07').click();
+    await farmer.cell('Heifers', '05.07').click();
+    await farmer.cell('Heifers', '11.07').click();
     await farmer.tap('Delete');
     await farmer.sees('Delete 7 entries?');
     await farmer.answer('Delete');
@@ -46,7 +45,7 @@ test('a wrong week goes in five taps, and one Undo brings it back', async ({ far
 test('a season that one Save made goes in four taps', async ({ farmer }) => {
   await farmer.open('2027-07-20', withWrongSeason(), TIMELINE);
   const taps = await farmer.taps(async () => {
-    await cell(farmer, 'Goats', '03.07').click();
+    await farmer.cell('Goats', '03.07').click();
     await farmer.tap('Select all 40 saved with it');
     await farmer.tap('Delete');
     await farmer.answer('Delete');
@@ -60,7 +59,7 @@ test('a season that one Save made goes in four taps', async ({ farmer }) => {
 test('a season moves in five taps, and days that the other category has are not doubled', async ({ farmer }) => {
   await farmer.open('2027-07-20', withWrongSeason(), TIMELINE);
   const taps = await farmer.taps(async () => {
-    await cell(farmer, 'Goats', '03.07').click();
+    await farmer.cell('Goats', '03.07').click();
     await farmer.tap('Select all 40 saved with it');
     await farmer.tap('Change');
     await choice(farmer, 'Category', 'Sheep');
@@ -76,7 +75,7 @@ test('a week moves to another category in six taps', async ({ farmer }) => {
   await farmer.open('2027-07-20', withWrongSeason(), TIMELINE);
   const taps = await farmer.taps(async () => {
     await farmer.tap('Select days');
-    for (const day of ['05.07', '11.07']) await cell(farmer, 'Sheep', day).click();
+    for (const day of ['05.07', '11.07']) await farmer.cell('Sheep', day).click();
     await farmer.tap('Change');
     await choice(farmer, 'Category', 'Heifers');
     await farmer.answer('Save');
@@ -88,9 +87,9 @@ test('a week moves to another category in six taps', async ({ farmer }) => {
 test('a range across two months moves to the yard, with its reason', async ({ farmer }) => {
   await farmer.open('2027-07-20', sixGroups('2027-07-19'), TIMELINE);
   await farmer.tap('Select days');
-  await cell(farmer, 'Heifers', '02.07').click();
+  await farmer.cell('Heifers', '02.07').click();
   await farmer.tap('Previous month');
-  await cell(farmer, 'Heifers', '29.06').click();
+  await farmer.cell('Heifers', '29.06').click();
   await farmer.sees('4 days · 4 entries');
   await farmer.tap('Change');
   await choice(farmer, 'Location', 'Yard');
@@ -119,7 +118,7 @@ test('weekdays of a range are logged for two categories, and single days are exe
 
   await farmer.tap('Select days');
   await farmer.choose('Single days');
-  for (const day of ['06', '07', '08', '09', '08', '25']) await cell(farmer, 'Heifers', `${day}.07`).click();
+  for (const day of ['06', '07', '08', '09', '08', '25']) await farmer.cell('Heifers', `${day}.07`).click();
   await farmer.tap('Exempt');
   await choice(farmer, 'Reason', "Vet's or official order");
   await farmer.answer('Save');
@@ -131,4 +130,52 @@ test('weekdays of a range are logged for two categories, and single days are exe
     '25-25',
   ]);
   expect([...new Set(entries.map(({ date }) => date.slice(5)))].sort()).toEqual(['06-28', '07-05', '07-12', '07-19']);
+});
+
+test('on a small phone there is room to select, and the filter drops what it hides', async ({ farmer }) => {
+  await farmer.open('2027-07-20', sixGroups('2027-07-19'), TIMELINE);
+  await farmer.tap('Select days');
+  await expect(farmer.cell('Horses', '05.07')).toBeInViewport({ ratio: 0.9 });
+  for (const day of ['05.07', '10.07']) await farmer.cell('Sheep', day).click();
+  await farmer.choose('Goats');
+  for (const day of ['12.07', '13.07']) await farmer.cell('Goats', day).click();
+  await farmer.tap('Delete');
+  await farmer.sees('Delete 2 entries?');
+  await farmer.answer('Delete');
+  await farmer.sees('2 entries deleted');
+  expect(await farmer.journal()).toMatchObject({
+    Sheep: ['06-01..07-19 Hill'],
+    Goats: ['06-01..07-11 Hill', '07-14..07-19 Hill'],
+  });
+});
+
+test('the Paywall shows above a dialog, which has its input after Back and after Purchase', async ({ farmer }) => {
+  await farmer.open('2027-07-20', { entries: everyDay('2027-02-11', '2027-07-10') }, { path: '/timeline' });
+  await farmer.tap('Select days');
+  for (const day of ['12.07', '13.07']) await farmer.cell('Dairy cows', day).click();
+  await farmer.tap('Log');
+  await farmer.choose('Yard');
+  for (const steps of [['Back'], ['Purchase', 'Continue']]) {
+    await farmer.answer('Save');
+    await farmer.seesScreen('Premium');
+    for (const step of steps) await farmer.tap(step);
+  }
+  await farmer.answer('Save');
+  await farmer.sees('2 entries saved');
+  expect((await farmer.journal())['Dairy cows']).toEqual(['02-11..07-10 Lower meadow', '07-12..07-13 Yard']);
+});
+
+test('at the free tier’s limit a stay ends, and only confirming its days needs premium', async ({ farmer }) => {
+  await farmer.open('2027-07-20', {
+    entries: everyDay('2027-02-11', '2027-07-10'),
+    stays: [stay('2027-07-01', '2027-07-10')],
+  });
+  await farmer.tap('End stay');
+  await farmer.field('Last day').fill('2027-07-15');
+  await farmer.answer('End stay');
+  await farmer.sees('5 days stay unconfirmed');
+  await expect(farmer.button('End stay')).toHaveCount(0);
+  for (const step of ['Confirm stays', 'Purchase', 'Continue', 'Confirm stays']) await farmer.tap(step);
+  await farmer.sees('5 entries saved');
+  expect((await farmer.journal())['Dairy cows']).toEqual(['02-11..07-15 Lower meadow']);
 });

@@ -1,17 +1,21 @@
 import { cpSync, mkdirSync, mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { entry } from '@/src/testing/fixtures';
+import { COWS, entry } from '@/src/testing/fixtures';
 import { startServer } from '@/src/testing/serverProcess';
 
 import { Farmer } from './support/farmer';
-import { expect, test } from './support/test';
+import { expect, secondTab, test } from './support/test';
 
 test.use({ serviceWorkers: 'allow' });
 
 async function visitOnce(page, server) {
   const farmer = new Farmer(page, server.url);
-  await farmer.open('2027-07-20', { entries: [entry('2027-07-01')] }, { premium: true });
+  await farmer.open(
+    '2027-07-02',
+    { categories: [{ ...COWS, createdAt: '2027-07-01T06:00:00.000Z' }], entries: [entry('2027-07-01')] },
+    { premium: true },
+  );
   await page.waitForFunction(() => navigator.serviceWorker.controller);
   return farmer;
 }
@@ -38,17 +42,14 @@ test('after one visit, the app starts, logs and opens every tab without its serv
   expect(await page.evaluate(() => [...document.fonts].map(({ status }) => status))).toEqual(Array(4).fill('loaded'));
 });
 
-test('an update is offered, leaves a form alone, starts on a tap and keeps the records', async ({ page }) => {
+/** A visit to a copy of the app, whose server can be given a next release. */
+async function withRelease(page, use) {
   // Inside the project, where the copied server finds its libraries.
   mkdirSync('.cache', { recursive: true });
   const release = mkdtempSync('.cache/release-');
   cpSync('dist', release, { recursive: true, filter: (file) => !/\.(br|gz)$/.test(file) });
   const server = await startServer({ script: path.join(release, 'server.js') });
-  try {
-    const farmer = await visitOnce(page, server);
-    await farmer.tab('Log an outing');
-    await farmer.field('Note').fill('Half typed');
-
+  const publishNext = async () => {
     const rewrite = (name, from, to) =>
       writeFileSync(
         path.join(release, 'web', name),
@@ -59,6 +60,21 @@ test('an update is offered, leaves a form alone, starts on a tap and keeps the r
     for (const script of readdirSync(path.join(release, 'web/_expo/static/js/web')))
       rmSync(path.join(release, 'web/_expo/static/js/web', script));
     await page.evaluate(async () => void (await (await navigator.serviceWorker.ready).update()));
+  };
+  try {
+    await use(await visitOnce(page, server), publishNext);
+  } finally {
+    await server.stop();
+    rmSync(release, { recursive: true });
+  }
+}
+
+test('an update is offered, leaves a form alone, starts on a tap and keeps the records', ({ page }) =>
+  withRelease(page, async (farmer, publishNext) => {
+    await farmer.tab('Log an outing');
+    await farmer.field('Note').fill('Half typed');
+
+    await publishNext();
     await farmer.tab('Dashboard');
     await farmer.tap('Update ready');
     await farmer.sees('A form has input that is not saved.');
@@ -76,11 +92,7 @@ test('an update is offered, leaves a form alone, starts on a tap and keeps the r
     await farmer.tab('Timeline');
     await farmer.seesScreen('Timeline');
     await expect(farmer.button('Update ready')).toHaveCount(0);
-  } finally {
-    await server.stop();
-    rmSync(release, { recursive: true });
-  }
-});
+  }));
 
 test('the app can be installed, and its files come compressed and cacheable', async ({ farmer }) => {
   const responses = [];
@@ -100,3 +112,20 @@ test('the app can be installed, and its files come compressed and cacheable', as
   for (const { src } of JSON.parse(data).icons)
     expect((await farmer.page.request.get(farmer.url + src)).headers()['content-type']).toBe('image/png');
 });
+
+test('the error screen of an outdated app starts the update that waits, with another tab open', ({ page }) =>
+  withRelease(page, async (farmer, publishNext) => {
+    await secondTab(farmer);
+    await publishNext();
+    await farmer.sees('Update ready');
+    // As if the next release had raised the database's version.
+    await page.addInitScript(() => {
+      const open = indexedDB.open.bind(indexedDB);
+      indexedDB.open = (name, version) =>
+        open(name, name === 'pasture-log' && !document.body.dataset.release ? version - 1 : version);
+    });
+    await page.reload();
+    await farmer.tap('Try again');
+    await expect(page.locator('body[data-release]')).toHaveCount(1);
+    await farmer.seesCard('Dairy cows', '1 of 26');
+  }));

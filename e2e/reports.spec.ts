@@ -1,7 +1,10 @@
+import { extractText } from 'unpdf';
+
 import { category, COWS, entry, everyDay, exemption, FARM, IN_YARD } from '@/src/testing/fixtures';
 import { generatedFarm } from '@/src/testing/generatedFarm';
 
 import { gridRows, printReport } from './support/printing';
+import { sixGroups } from './support/sixGroups';
 import { expect, test } from './support/test';
 
 const REPORTS = { premium: true, path: '/reports' };
@@ -96,4 +99,52 @@ test('names and notes stay text in the PDF and its file name', async ({ farmer }
   const { name, pages } = await printReport(farmer);
   expect(name).toBe('Outing-journal-Hof-title-b-Süd-July-2026-July-2027');
   for (const text of ['../Hof </title><b>Süd', markup, '</table>&amp;']) expect(pages.join()).toContain(text);
+});
+
+test('goats sold in December are in the winter’s report, with their two Missed months', async ({ farmer }) => {
+  const entries = everyDay('2026-10-01', '2026-10-31', { categoryId: 'goats' });
+  await farmer.open(
+    '2027-02-10',
+    { categories: [COWS, category('goats', 'Goats')], entries },
+    { premium: true, path: '/categories' },
+  );
+  await farmer.archive('Goats', '2026-12-20');
+  await farmer.tab('Settings');
+  await farmer.tap(/^Reports/);
+  await farmer.choose('Winter');
+  await expect(farmer.role('checkbox', /^Goats/)).toBeChecked();
+  const results = gridRows((await printReport(farmer)).pages).map(({ result }) => result.replace(/^\S+ \S+ /, ''));
+  expect(results.slice(-4)).toEqual(['Missed', 'Missed', 'Not on the farm', 'Not on the farm']);
+});
+
+test('days before the journal are blank, and a direction mark in a name reverses nothing else', async ({ farmer }) => {
+  const categories = [{ ...COWS, createdAt: '2027-07-10T06:00:00.000Z' }];
+  const records = {
+    farm: { ...FARM, name: 'Hof \u202eabc' },
+    categories,
+    entries: everyDay('2027-07-10', '2027-07-18'),
+  };
+  await farmer.open('2027-07-20', records, REPORTS);
+  const { pages } = await printReport(farmer);
+  expect(
+    gridRows(pages)
+      .map(({ letters }) => letters)
+      .join(''),
+  ).toMatch(/^P{9}·{1,2}$/);
+  expect(pages[0]).toContain('Journal kept since 10.07.2027');
+  expect(pages[0]).toMatch(/Hof .*· Dairy cows/);
+});
+
+test('the season chart names the months that it compares', async ({ farmer }) => {
+  const categories = [{ ...COWS, createdAt: '2026-07-01T06:00:00.000Z' }];
+  await farmer.open('2027-07-20', { categories, entries: everyDay('2026-07-01', '2027-07-19') }, { premium: true });
+  await farmer.sees(/^July: 19 days so far; 19/);
+});
+
+test('the browser’s own Print has the Timeline’s whole month and its statuses, and no tab bar', async ({ farmer }) => {
+  await farmer.page.setViewportSize({ width: 1280, height: 800 });
+  await farmer.open('2027-07-20', sixGroups('2027-07-19'), { premium: true, path: '/timeline' });
+  await expect(farmer.cell('Horses', '19.07')).toBeVisible();
+  const { text } = await extractText(new Uint8Array(await farmer.page.pdf({ format: 'A4' })), { mergePages: true });
+  expect([count(text, /On track/g), /\b31\b/.test(text), text.includes('Settings')]).toEqual([6, true, false]);
 });

@@ -22,14 +22,14 @@ test.describe('on a French device', () => {
     await farmer.card('Vatgas').waitFor();
     await farmer.reload();
     await farmer.sees('Fanadur 2027 · mais da pastgira');
-    await farmer.seesCard('Vatgas', '0 da 26 dis, Betg cuntanschì, anc 1 di$');
+    await farmer.seesCard('Vatgas', '0 da 26 dis, Betg cuntanschì, anc 1 di .*fanadur$');
     await expect(farmer.page.locator('html')).toHaveAttribute('lang', 'rm');
   });
 });
 
 test('farm name, area and theme can be changed', async ({ farmer }) => {
   await farmer.open('2027-05-10', {}, { path: '/settings' });
-  await farmer.sees('Reminders need the phone app.');
+  await farmer.sees('This browser shows reminders while the app is open');
   await farmer.choose('Dark');
   await expect(farmer.role('main')).toHaveCSS('background-color', 'rgb(8, 8, 8)');
   await farmer.tap(/^Farm /);

@@ -72,7 +72,7 @@ const EXAMPLES = [
     name: 'hens in the snow',
     today: '2027-01-31',
     species: 'Poultry',
-    exempt: { reason: 'Weather', first: '2027-01-29', last: '2027-01-31' },
+    exempt: { reason: 'Weather', first: '2027-01-29', last: '2027-01-31', note: 'Snow' },
     log: [yard('2027-01-01', '2027-01-28')],
     months: [['01', 28, 28, 'Met', '31 pro rata: 3 of 31 days exempt']],
   },

@@ -23,6 +23,14 @@
       #root {
         display: flex;
       }
+      @media print {
+        #root .unprinted {
+          display: none;
+        }
+        #root * {
+          print-color-adjust: exact;
+        }
+      }
       /* The splash: it shows until the app has drawn something. */
       #root:not(:has([role='main'])) {
         background: url('/icon.svg') center / 96px no-repeat;

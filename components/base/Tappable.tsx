@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { Pressable, type GestureResponderEvent } from 'react-native';
+import { Platform, Pressable, type GestureResponderEvent } from 'react-native';
 
 import { DOUBLE_TAP, type TappableProps } from './props';
+import { useRoom } from './room';
 
 let lastTap: { pageX: number; pageY: number; timestamp: number } | null = null;
 
@@ -15,7 +16,10 @@ function isSecondTap({ pageX, pageY, timestamp }: GestureResponderEvent['nativeE
   return second;
 }
 
-export function Tappable(props: TappableProps): ReactElement {
+/** While it is focusable, Android takes it for clickable, and TalkBack stops on it. */
+const UNSPOKEN = { accessible: false, focusable: false, importantForAccessibility: 'no' } as const;
+
+export function Tappable({ grows, style, value, ...props }: TappableProps): ReactElement {
   const {
     role = 'button',
     label,
@@ -31,9 +35,17 @@ export function Tappable(props: TappableProps): ReactElement {
   // A screen reader's tap comes without a touch.
   const press = (event?: GestureResponderEvent): void =>
     event?.nativeEvent?.pageX !== undefined && isSecondTap(event.nativeEvent, repeats) ? undefined : onPress();
+  const spoken = {
+    // iOS has no trait for a tab.
+    role: role === 'tab' && Platform.OS === 'ios' ? 'button' : role,
+    'aria-label': label ?? summary,
+    'aria-valuetext': value,
+    accessibilityHint: hint,
+  };
   return (
     <Pressable
-      {...(silent ? { accessible: false } : { role, 'aria-label': label ?? summary, accessibilityHint: hint })}
+      style={useRoom(grows, style)}
+      {...(silent ? UNSPOKEN : spoken)}
       {...(role === 'tab' ? { 'aria-selected': on } : { 'aria-checked': on })}
       aria-expanded={expanded}
       onPress={press}

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { DOUBLE_TAP, type TappableProps } from './props';
+import { useRoom } from './room';
 
 // After a tap, a patch lies over that spot for a moment. The second tap lands on it, whatever has appeared there.
 const patch = document.createElement('div');
@@ -24,7 +25,7 @@ patch.addEventListener('mousedown', (event) => event.preventDefault());
 export function Tappable(props: TappableProps): ReactElement {
   'use no memo';
   const { role, label, summary, hint, on, disabled, repeats, silent, className = '', style, onPress, children } = props;
-  const shared = { className: `box ${className}`, style, onClick: () => onPress() };
+  const shared = { className: `box ${className}`, style: useRoom(props.grows, style), onClick: () => onPress() };
   if (silent)
     return (
       <div data-silent {...shared}>

@@ -2,8 +2,9 @@ import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, Text } from 'react-native';
 
 import type { WordsProps } from './props';
+import { useRoom } from './room';
 
-export function Words({ role, heading, fixed = false, ...props }: WordsProps): ReactElement {
+export function Words({ role, heading, fixed = false, grows, style, ...props }: WordsProps): ReactElement {
   // Phones do not speak an alert by its role.
   const spoken = role === 'alert' && typeof props.children === 'string' ? props.children : null;
   useEffect(() => (spoken ? AccessibilityInfo.announceForAccessibility(spoken) : undefined), [spoken]);
@@ -12,6 +13,7 @@ export function Words({ role, heading, fixed = false, ...props }: WordsProps): R
       role={heading ? 'heading' : role}
       allowFontScaling={!fixed}
       android_hyphenationFrequency="normal"
+      style={useRoom(grows, style)}
       {...props}
     />
   );

@@ -1,12 +1,21 @@
 import type { ReactElement } from 'react';
 
 import type { WordsProps } from './props';
+import { useRoom } from './room';
 
-export function Words({ heading, role, className = '', style, children }: WordsProps): ReactElement {
+export function Words({
+  heading,
+  role,
+  'aria-live': live,
+  className = '',
+  grows,
+  style,
+  children,
+}: WordsProps): ReactElement {
   'use no memo';
   const Tag = heading ? (`h${heading}` as const) : 'div';
   return (
-    <Tag role={role} className={`words ${className}`} style={style}>
+    <Tag role={role} aria-live={live} className={`words ${className}`} style={useRoom(grows, style)}>
       {children}
     </Tag>
   );

@@ -19,6 +19,8 @@ interface PlainStyle {
 
 interface Shared {
   className?: string;
+  /** In a row that wraps: it takes the spare room, and a line of its own if less than so many rem are left. */
+  grows?: number;
   style?: PlainStyle;
   children?: ReactNode;
 }
@@ -39,10 +41,12 @@ export interface ScrollerProps {
 export interface WordsProps extends Shared {
   /** An alert is spoken when it appears or changes. */
   role?: 'alert' | 'status';
+  'aria-live'?: 'polite';
   heading?: 1 | 2 | 3;
   selectable?: boolean;
   /** Keeps its size when the system's text grows. */
   fixed?: boolean;
+  maxFontSizeMultiplier?: number;
 }
 
 export interface TappableProps extends Shared {
@@ -52,6 +56,8 @@ export interface TappableProps extends Shared {
   /** The name of a control whose content is too much to speak. It begins with the visible title. */
   summary?: string;
   hint?: string;
+  /** What a field that opens a picker holds. */
+  value?: string;
   /** Checked, or for a tab selected. */
   on?: boolean;
   /** For a button that folds something out. */

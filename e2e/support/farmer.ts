@@ -3,6 +3,7 @@ import { readFileSync } from 'node:fs';
 import { expect, type Page } from '@playwright/test';
 import JSZip from 'jszip';
 
+import { runsOf } from '@/src/rules/calendar';
 import { seedBrowser } from '@/src/testing/browserSeed';
 import { farmWith } from '@/src/testing/fixtures';
 
@@ -28,6 +29,10 @@ export class Farmer {
   sees = (text) => expect(this.text(text).first()).toBeVisible();
   seesScreen = (title) => expect(this.page.getByRole('heading', { level: 1, name: title, exact: true })).toBeVisible();
   seesCard = (name, rest) => expect(this.card(name)).toHaveAccessibleName(new RegExp(`^${name}: ${rest}`));
+
+  unfoldNotices = () => this.tap(/^\d+ more$/);
+  row = (name) => this.role('checkbox', new RegExp(`^${name}: `));
+  cell = (name, day) => this.button(new RegExp(`^${name}, ${day}`));
 
   /** A first visit. Without an offset, `at` is Zurich summer time. */
   async arrive(at, path = '/') {
@@ -98,8 +103,9 @@ export class Farmer {
   }
 
   /** On an open form. */
-  async saveExemption({ reason, first, last }) {
+  async saveExemption({ reason, first, last, note }) {
     await this.choose(reason);
+    if (note) await this.field('Note').fill(note);
     await this.field('First day').fill(first);
     await this.field('Last day').fill(last);
     await this.tap('Save');
@@ -143,6 +149,31 @@ export class Farmer {
     const bytes = readFileSync(await download.path());
     const content = JSON.parse(await (await JSZip.loadAsync(bytes)).file('backup.json').async('string'));
     return { name: download.suggestedFilename(), bytes, ...content };
+  }
+
+  /** What is stored for each category by name, in runs of days: "07-01..07-05 Lower meadow", "07-06 stayed in". */
+  async journal() {
+    const { categories, locations, entries, stayedIn } = await this.exportAll();
+    await this.tab('Dashboard');
+    const what = ({ locationId, reason }) =>
+      [locations.find(({ id }) => id === locationId)?.name ?? 'stayed in', reason].filter(Boolean).join(' ');
+    const runs = (days) =>
+      [...new Set(days.map(what))].flatMap((one) => {
+        const dates = days
+          .filter((day) => what(day) === one)
+          .map(({ date }) => date)
+          .sort();
+        const doubled = dates.filter((date, at) => date === dates[at - 1]);
+        return [...runsOf(dates), ...runsOf(doubled)].map(
+          ({ first, last }) => `${[...new Set([first.slice(5), last.slice(5)])].join('..')} ${one}`,
+        );
+      });
+    return Object.fromEntries(
+      categories.map(({ id, name }) => [
+        name,
+        runs([...entries, ...stayedIn].filter(({ categoryId }) => categoryId === id)).sort(),
+      ]),
+    );
   }
 
   async pickBackup(content, label = /^Import a backup/) {

@@ -7,6 +7,7 @@ import { savePreferences } from '@/src/preferences/preferences';
 import { addDays } from '@/src/rules/calendar';
 import { readToday } from '@/src/shell/clock';
 import { host } from '@/src/shell/host';
+import { hostState } from '@/src/shell/hostApi';
 
 import { exportAllData } from './backup';
 
@@ -20,13 +21,14 @@ export async function applyUpdate(): Promise<void> {
 
 export async function offerProtection(): Promise<void> {
   const t = currentTranslator();
+  const inBrowser = hostState.getState().evictable === 'browser';
   const answer = await ask<'sync' | 'export' | 'install' | 'later'>({
-    title: t('notice.evictable'),
-    message: t('eviction.about'),
+    title: t(inBrowser ? 'notice.evictable' : 'notice.noBackup'),
+    message: t(inBrowser ? 'eviction.about' : 'eviction.aboutPhone'),
     answers: [
       { value: 'sync', label: t('sync.create') },
       { value: 'export', label: t('backup.export'), look: 'outline' },
-      { value: 'install', label: t('eviction.install'), look: 'outline' },
+      ...(inBrowser ? [{ value: 'install', label: t('eviction.install'), look: 'outline' } as const] : []),
       { value: 'later', label: t('eviction.later'), look: 'outline' },
     ],
   });

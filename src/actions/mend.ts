@@ -75,6 +75,6 @@ export async function offerEarlierDays(categoryId: string): Promise<void> {
           { value: 'paper', label: t('paper.answer'), look: 'outline' },
         ],
       });
-  if (answer === 'catchUp') router.push({ pathname: '/catch-up', params: { category: categoryId } });
+  if (answer === 'catchUp') router.push({ pathname: '/catch-up', params: { month: monthOf(today) } });
   if (answer === 'paper') await change(markOnPaper(ids), { lead: () => t('paper.saved') });
 }

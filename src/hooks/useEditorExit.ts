@@ -8,6 +8,7 @@ import { host } from '@/src/shell/host';
 
 /** How a form is left: as a screen of its own, or back to the form in whose place it stands. */
 export interface EditorExit {
+  inline?: true;
   onUnsaved?: (unsaved: boolean) => void;
   onBack: (unsaved: boolean) => void;
   /** With the record's id, if one was saved. */
@@ -17,7 +18,7 @@ export interface EditorExit {
 }
 
 /** Asks before a screen with unsaved input is closed. */
-export function useScreenExit(): Required<Omit<EditorExit, 'onAnother'>> & {
+export function useScreenExit(): Required<Omit<EditorExit, 'onAnother' | 'inline'>> & {
   unsaved: boolean;
   isUnsaved: () => boolean;
 } {
@@ -62,6 +63,7 @@ export function useScreenExit(): Required<Omit<EditorExit, 'onAnother'>> & {
 
 export function inlineExit(onDone: EditorExit['onDone']): EditorExit {
   return {
+    inline: true,
     onDone,
     onBack: (unsaved) => (unsaved ? void mayDiscard().then((agreed) => agreed && onDone(null)) : onDone(null)),
   };

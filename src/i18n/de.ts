@@ -169,6 +169,8 @@ export const de: Catalogue = {
   'notice.dismissed': 'Hinweis ausgeblendet',
   'notice.more': '{count} weitere',
   'notice.fewer': 'Weniger anzeigen',
+  'notice.noBackup': 'Ihre Daten sind nur auf diesem Telefon',
+  'notice.emptyDays': 'Leere Tage',
   'chart.about':
     'Gezählte Tage pro Monat: dieses Jahr farbig, das Vorjahr grau. Die Linie ist das Minimum des jeweiligen Jahres.',
   'chart.yearBefore': 'im Vorjahr {verdict}',
@@ -504,6 +506,8 @@ export const de: Catalogue = {
   'eviction.howToInstall':
     'Wählen Sie im Browsermenü «Installieren» oder «Zum Home-Bildschirm», auf dem iPhone unter «Teilen». Dort startet die installierte App leer: Exportieren Sie zuerst hier und wählen Sie «Ich habe schon Aufzeichnungen».',
   'eviction.later': 'In drei Tagen erinnern',
+  'eviction.aboutPhone':
+    'Die Sicherung von Android lässt diese Daten aus. Geht das Telefon verloren oder kaputt, sind sie weg.',
 
   'merge.into': 'Zusammenführen mit',
   'merge.title': '{from} mit {into} zusammenführen?',

@@ -166,6 +166,8 @@ export const en = {
   'notice.dismissed': 'Notice dismissed',
   'notice.more': '{count} more',
   'notice.fewer': 'Show fewer',
+  'notice.noBackup': 'This phone has your only copy',
+  'notice.emptyDays': 'Empty days',
   'chart.about': "Days counted per month: this year in colour, a year before in grey. The line is each year's minimum.",
   'chart.yearBefore': 'a year before {verdict}',
   'chart.comparison': '{months}: {now} so far; {before} in the same days a year before',
@@ -504,6 +506,7 @@ export const en = {
   'eviction.howToInstall':
     'Choose "Install" or "Add to Home Screen" in the browser\'s menu, on an iPhone under Share. There the installed app starts empty: export here first, and choose "I already have records".',
   'eviction.later': 'Remind me in three days',
+  'eviction.aboutPhone': "Android's own backup leaves the records out. If the phone is lost or broken, so are they.",
 
   'merge.into': 'Merge into',
   'merge.title': 'Merge {from} into {into}?',

@@ -172,6 +172,8 @@ export const fr: Catalogue = {
   'notice.dismissed': 'Avis masqué',
   'notice.more': '{count} de plus',
   'notice.fewer': 'Afficher moins',
+  'notice.noBackup': 'Ce téléphone a votre seule copie',
+  'notice.emptyDays': 'Jours vides',
   'chart.about':
     'Jours comptés par mois : cette année en couleur, l’année précédente en gris. Le trait est le minimum de chaque année.',
   'chart.yearBefore': 'l’année précédente {verdict}',
@@ -509,6 +511,8 @@ export const fr: Catalogue = {
   'eviction.howToInstall':
     'Choisissez « Installer » ou « Sur l’écran d’accueil » dans le menu du navigateur, sur iPhone sous « Partager ». L’app installée y démarre vide : exportez d’abord ici, puis choisissez « J’ai déjà des données ».',
   'eviction.later': 'Me le rappeler dans trois jours',
+  'eviction.aboutPhone':
+    'La sauvegarde d’Android n’inclut pas ces données. Si le téléphone est perdu ou cassé, elles le sont aussi.',
 
   'merge.into': 'Fusionner avec',
   'merge.title': 'Fusionner {from} avec {into} ?',

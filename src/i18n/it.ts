@@ -171,6 +171,8 @@ export const it: Catalogue = {
   'notice.dismissed': 'Avviso nascosto',
   'notice.more': 'Altri {count}',
   'notice.fewer': 'Mostra meno',
+  'notice.noBackup': 'Questo telefono ha la Sua unica copia',
+  'notice.emptyDays': 'Giorni vuoti',
   'chart.about':
     'Giorni contati al mese: quest’anno a colori, l’anno prima in grigio. La linea è il minimo di ogni anno.',
   'chart.yearBefore': 'l’anno prima {verdict}',
@@ -505,6 +507,8 @@ export const it: Catalogue = {
   'eviction.howToInstall':
     'Scelga «Installa» o «Aggiungi alla schermata Home» nel menu del browser, su iPhone sotto «Condividi». Lì l’app installata parte vuota: prima esporti qui, poi scelga «Ho già delle registrazioni».',
   'eviction.later': 'Ricordamelo fra tre giorni',
+  'eviction.aboutPhone':
+    'Il backup di Android non include questi dati. Se il telefono si perde o si rompe, vanno persi anche loro.',
 
   'merge.into': 'Unisci a',
   'merge.title': 'Unire {from} a {into}?',

@@ -171,6 +171,8 @@ export const rm: Catalogue = {
   'notice.dismissed': 'Avis zuppentà',
   'notice.more': 'Anc {count}',
   'notice.fewer': 'Mussar damain',
+  'notice.noBackup': 'Quest telefon ha Vossa suletta copia',
+  'notice.emptyDays': 'Dis vids',
   'chart.about':
     'Dis dumbrads per mais: quest onn en colur, l’onn avant en grisch. La lingia è il minimum da mintga onn.',
   'chart.yearBefore': 'l’onn avant {verdict}',
@@ -502,6 +504,8 @@ export const rm: Catalogue = {
   'eviction.howToInstall':
     'Tscherni «Installar» u «Agiuntar al visur da partenza» en il menu dal navigatur, sin l’iPhone sut «Cundivider». Là cumenza l’app installada vida: exportai l’emprim qua e tscherni «Jau hai gia registraziuns».',
   'eviction.later': 'Regurdar en trais dis',
+  'eviction.aboutPhone':
+    'La copia da segirezza dad Android na cuntegna betg questas datas. Sch’il telefon va a perder u en paglia, èn ellas davent.',
 
   'merge.into': 'Unir cun',
   'merge.title': 'Unir {from} cun {into}?',

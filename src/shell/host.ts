@@ -1,7 +1,8 @@
 import { selectionAsync } from 'expo-haptics';
-import { Appearance } from 'react-native';
+import { Appearance, BackHandler, Platform } from 'react-native';
 
-import type { Host } from './hostApi';
+import { stepBack } from './backSteps';
+import { hostState, type Host } from './hostApi';
 
 export const host: Host = {
   // So that the keyboard and the date picker follow a theme chosen in Settings.
@@ -10,9 +11,14 @@ export const host: Host = {
   showBadge: () => undefined,
   prepareOfflineStart: () => undefined,
   applyUpdate: () => true,
-  protectRecords: () => undefined,
+  // An iPhone's own backup has the records.
+  protectRecords: () => hostState.setState({ evictable: Platform.OS === 'android' && 'phone' }),
   restart: (inPlace) => void inPlace(),
   justWentBack: () => false,
   goForward: () => undefined,
+  hearBack() {
+    const listener = BackHandler.addEventListener('hardwareBackPress', () => stepBack());
+    return () => listener.remove();
+  },
   askBeforeClosing: () => () => undefined,
 };

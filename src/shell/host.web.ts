@@ -1,16 +1,19 @@
+import { flushSync } from 'react-dom';
+
+import { goForward, justWentBack, makeBackHeard } from './browserHistory';
 import { hostState, type Host } from './hostApi';
 import { keepAppOffline, startNewRelease } from './offlineApp';
 
-let wentBack = false;
-window.addEventListener('popstate', () => (wentBack = true));
-for (const input of ['pointerdown', 'click', 'keydown']) window.addEventListener(input, () => (wentBack = false), true);
+// The page is printed as it stands when the event ends.
+window.addEventListener('beforeprint', () => flushSync(() => hostState.setState({ printing: true })));
+window.addEventListener('afterprint', () => hostState.setState({ printing: false }));
 
 let unsavedForms = 0;
 
 async function askToPersist(): Promise<void> {
   // Firefox asks the user, who may never answer.
-  hostState.setState({ evictable: !(await navigator.storage?.persisted()) });
-  hostState.setState({ evictable: !(await navigator.storage?.persist()) });
+  hostState.setState({ evictable: !(await navigator.storage?.persisted()) && 'browser' });
+  hostState.setState({ evictable: !(await navigator.storage?.persist()) && 'browser' });
 }
 
 export const host: Host = {
@@ -29,8 +32,12 @@ export const host: Host = {
     return unsavedForms === 0;
   },
   restart: () => void startNewRelease(),
-  justWentBack: () => wentBack,
-  goForward: () => window.history.forward(),
+  justWentBack,
+  goForward,
+  hearBack() {
+    makeBackHeard();
+    return () => undefined;
+  },
   askBeforeClosing() {
     const ask = (event: Event): void => event.preventDefault();
     window.addEventListener('beforeunload', ask);

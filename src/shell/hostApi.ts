@@ -6,8 +6,10 @@ import type { Language } from '@/src/rules/records';
 export const hostState = createStore(() => ({
   /** A new release has been downloaded. */
   updateReady: false,
-  /** The browser has not promised to keep the records. */
-  evictable: false,
+  /** The browser's own Print is laying the page out for paper. */
+  printing: false,
+  /** A browser has not promised to keep the records, or a phone's own backup leaves them out. */
+  evictable: false as 'browser' | 'phone' | false,
 }));
 
 /** What the app asks of the phone or browser around it. */
@@ -27,6 +29,8 @@ export interface Host {
   /** The browser's Back or Forward is the last thing that the user pressed. */
   justWentBack(): boolean;
   goForward(): void;
+  /** Has Back go to `stepBack` first, at least until the returned function is called. */
+  hearBack(): () => void;
   /** Until the returned function is called. */
   askBeforeClosing(): () => void;
 }

@@ -25,15 +25,14 @@ import { saveDays } from '@/src/records/commands/day';
 import type { Effect } from '@/src/records/effect';
 import { figuresIn } from '@/src/records/figures';
 import { rosterOf } from '@/src/records/roster';
-import { daysBetween, monthOf, monthsOf, spanOf, type CalendarDate } from '@/src/rules/calendar';
+import { addMonths, daysBetween, monthOf, monthsOf, spanOf, type CalendarDate } from '@/src/rules/calendar';
 import { journalBegins } from '@/src/rules/herd/tracking';
 import { DAYS_TO_RECORD } from '@/src/rules/law/monthStatus';
 import type { Cell } from '@/src/rules/records';
 
-import { PlacePills } from '../day/PlacePills';
-import { SHEET_ROW } from '../day/SheetRowView';
 import { useNewLocation } from '../day/useNewLocation';
 import { CatchUpDay } from './CatchUpDay';
+import { CatchUpPlaces } from './CatchUpPlaces';
 
 const DAYS_IN_FIRST_FRAME = 8;
 
@@ -53,13 +52,13 @@ function resultLines(t: Translate, { outcome }: Effect, cells: readonly Cell[], 
   });
 }
 
-/** The whole farm's days without an answer: its gaps and, from a card's "Add earlier days?", all of this month's. */
+/** The whole farm's days without an answer: its gaps, and all of a month that a card or notice names. */
 export function CatchUpScreen(): ReactElement {
   const t = useTranslate();
   const today = useToday();
-  const { days, places, setPlaces, pick, answers } = useCatchUp(
-    !!useLocalSearchParams<{ category?: string }>().category,
-  );
+  const asked = useLocalSearchParams<{ month?: string }>().month;
+  const month = [addMonths(monthOf(today), -1), monthOf(today)].find((one) => one === asked) ?? null;
+  const { days, places, setPlaces, pick, answers } = useCatchUp(month);
   const [unfolded, setUnfolded] = useState<CalendarDate | null>(null);
   const shown = useAfterPaint(days ? Infinity : DAYS_IN_FIRST_FRAME, DAYS_IN_FIRST_FRAME);
   const { form, addLocation } = useNewLocation();
@@ -129,25 +128,7 @@ export function CatchUpScreen(): ReactElement {
               onPress={() => pick(rest, 'stayed_in')}
             />
           </Box>
-          <Section label={t('catchUp.places')}>
-            <Box>
-              {places.map(({ category, date, legs }) => (
-                <Box key={category.id} className={SHEET_ROW}>
-                  <AppText size="body" face="label" className="shrink grow basis-[7rem]">
-                    {category.label}
-                  </AppText>
-                  <PlacePills
-                    placeOnly
-                    category={category}
-                    date={date}
-                    says={legs}
-                    addLocation={addLocation}
-                    onSay={(says) => says !== 'stayed_in' && setPlaces(category.id, says)}
-                  />
-                </Box>
-              ))}
-            </Box>
-          </Section>
+          <CatchUpPlaces places={places} setPlaces={setPlaces} addLocation={addLocation} />
           <Section label={t('report.days')}>
             <Box>
               {days?.slice(0, shown).map((day) => (

@@ -30,10 +30,12 @@ export interface DashboardNotice {
   onPress?: () => unknown;
   before?: Link;
   after?: Link;
+  /** A second way, next to a line that is one button. */
+  beside?: Link | false;
   dismiss?: () => unknown;
 }
 
-function Line({ text, problem, onPress, before, after, dismiss }: DashboardNotice): ReactElement {
+function Line({ text, problem, onPress, before, after, beside, dismiss }: DashboardNotice): ReactElement {
   const t = useTranslate();
   const run = useAction(async (task: () => unknown) => task());
   const link = (one: Link | undefined): ReactElement | undefined =>
@@ -45,6 +47,7 @@ function Line({ text, problem, onPress, before, after, dismiss }: DashboardNotic
           {link(after)}
         </NoticeLine>
       </Box>
+      {beside && <Box className="max-w-[30%] pl-2">{link(beside)}</Box>}
       {dismiss && <IconButton icon="close" size={20} label={t('notice.dismiss')} onPress={() => run(dismiss)} />}
     </Box>
   );
@@ -66,7 +69,7 @@ export function Notices(): ReactElement {
     roster,
     today,
     updateReady,
-    evictable: evictable && today >= quietUntil,
+    evictable: today >= quietUntil && evictable,
   });
   const notices = [...atStake, ...outingNotices(t, concernsIn(farm), farm), ...rest];
   return (

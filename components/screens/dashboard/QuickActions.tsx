@@ -2,8 +2,10 @@ import type { ReactElement } from 'react';
 
 import { AppText } from '@/components/AppText';
 import { Box } from '@/components/base/Box';
+import { roomForWords } from '@/components/base/room';
 import { Tappable } from '@/components/base/Tappable';
 import { Icon } from '@/components/Icon';
+import { TEXT_SIZES } from '@/constants/theme';
 import { useAction } from '@/src/hooks/useAction';
 import { useQuickActions, type Offer } from '@/src/hooks/useQuickActions';
 import { useTranslate } from '@/src/hooks/useTranslate';
@@ -21,7 +23,12 @@ function QuickAction({ offer, onLog }: { offer: Offer; onLog: (offer: Offer) => 
     <Tappable
       summary={joinFacts(name, loggedToday && t('quick.done'), !counts && t('quick.doesNotCount'))}
       onPress={() => log(offer)}
-      className="min-h-target shrink grow basis-[5.5rem] rounded-tile bg-fill px-2 py-1.5 web:min-w-min active:opacity-60"
+      grows={Math.max(
+        5.5,
+        roomForWords(category.label, TEXT_SIZES.small[0]) + 2,
+        roomForWords(place, TEXT_SIZES.small[0]) + 1,
+      )}
+      className="min-h-target rounded-tile bg-fill px-2 py-1.5 active:opacity-60"
     >
       <Box className="flex-row items-center">
         <AppText size="small" face="title" className="shrink grow">
@@ -47,11 +54,7 @@ export function QuickActions({ otherwise = null }: { otherwise?: ReactElement | 
   const { offers, log } = useQuickActions();
   if (offers.length === 0) return otherwise;
   return (
-    <Box
-      role="group"
-      aria-label={t('quick.title')}
-      className="shrink grow basis-[22rem] flex-row flex-wrap content-stretch gap-1.5"
-    >
+    <Box role="group" aria-label={t('quick.title')} grows={22} className="flex-row flex-wrap content-stretch gap-1.5">
       {offers.map((offer) => (
         <QuickAction key={tripKey(offer)} offer={offer} onLog={log} />
       ))}

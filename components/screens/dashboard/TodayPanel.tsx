@@ -21,7 +21,7 @@ import { labelList } from '@/src/i18n/phrases';
 import { QuickActions } from './QuickActions';
 import { usualDayLines, usualDayTitle } from './usualDayTexts';
 
-const MAIN = 'min-h-[56px] shrink grow-[99] basis-[11rem] justify-center rounded-tile px-3 py-1.5';
+const MAIN = 'min-h-[56px] justify-center rounded-tile px-3 py-1.5';
 const BESIDE_THE_TEXT = 150;
 const LETTER_WIDTH = 7;
 
@@ -31,13 +31,15 @@ const openSheet = (): void => router.push('/day');
 function HeldHeight({ children }: { children: ReactNode }): ReactElement {
   const [minHeight, setMinHeight] = useState(0);
   return (
-    <View
-      className="shrink grow basis-[22rem] flex-row flex-wrap content-stretch gap-1.5"
-      style={{ minHeight }}
-      onLayout={({ nativeEvent: { layout } }) => setMinHeight((held) => Math.max(held, layout.height))}
-    >
-      {children}
-    </View>
+    <Box grows={22}>
+      <View
+        className="grow flex-row flex-wrap content-stretch gap-1.5"
+        style={{ minHeight }}
+        onLayout={({ nativeEvent: { layout } }) => setMinHeight((held) => Math.max(held, layout.height))}
+      >
+        {children}
+      </View>
+    </Box>
   );
 }
 
@@ -52,7 +54,13 @@ function MainButton({ day }: { day: ReturnType<typeof useUsualDay> }): ReactElem
   const title = usualDayTitle(t, day, today);
   const lines = usualDayLines(t, day, { region, locations, today, room });
   return (
-    <Tappable summary={title} hint={lines.join('. ')} onPress={log} className={`${MAIN} bg-ink active:opacity-70`}>
+    <Tappable
+      summary={title}
+      hint={lines.join('. ')}
+      onPress={log}
+      grows={13}
+      className={`${MAIN} bg-ink active:opacity-70`}
+    >
       <AppText size="body" face="title" tone="page">
         {title}
       </AppText>
@@ -66,9 +74,9 @@ function MainButton({ day }: { day: ReturnType<typeof useUsualDay> }): ReactElem
 function LoggedLine({ className }: { className: string }): ReactElement {
   const t = useTranslate();
   return (
-    <Box className={`flex-row flex-wrap content-center items-center gap-x-2 bg-fill ${className}`}>
+    <Box grows={13} className={`flex-row flex-wrap content-center items-center gap-x-2 bg-fill ${className}`}>
       <Icon name="check" />
-      <AppText face="label" className="shrink grow basis-[6rem]">
+      <AppText face="label" grows={6}>
         {t('day.done')}
       </AppText>
     </Box>
@@ -82,7 +90,7 @@ export function TodayPanel({ anyActive }: { anyActive: boolean }): ReactElement 
   const confirm = useAction(() => confirmThroughToday(day.stays));
   const focused = useInFront();
   const today = useToday();
-  const { width } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
   const visit = focused ? today : null;
   const [openFor, setOpenFor] = useState<string | null>(null);
   if (openFor !== visit && (!focused || !day.done)) setOpenFor(visit);
@@ -92,7 +100,7 @@ export function TodayPanel({ anyActive }: { anyActive: boolean }): ReactElement 
     return (
       <Box className="flex-row gap-1.5">
         <Box className="flex-1 flex-row">
-          <QuickActions otherwise={<LoggedLine className="flex-1 rounded-tile px-3" />} />
+          <QuickActions otherwise={<LoggedLine className="rounded-tile px-3" />} />
         </Box>
         <Box className="justify-center rounded-tile border border-outline">
           <IconButton icon="calendar-check-outline" size={22} label={t('day.title')} onPress={openSheet} />
@@ -106,10 +114,10 @@ export function TodayPanel({ anyActive }: { anyActive: boolean }): ReactElement 
   const besideOthers = rows.length > 0 && day.stays.length > 0;
   return (
     <Box className="flex-row flex-wrap gap-1.5">
-      <HeldHeight key={`${visit} ${width}`}>
+      <HeldHeight key={`${visit} ${width} ${fontScale}`}>
         {offers && <MainButton day={day} />}
         {day.done && <LoggedLine className={MAIN} />}
-        <Box className="max-w-full grow basis-[6rem] gap-1.5">
+        <Box grows={6} className="gap-1.5">
           <ActionTile
             label={t('day.title')}
             icon={besideOthers ? undefined : 'calendar-check-outline'}

@@ -133,6 +133,10 @@ export function outingNotices(t: Translate, concerns: Concerns, { herds, today }
           results: results.join('; '),
         }),
         onPress: () => openTimeline(month, alike.length === 1 ? alike[0].category.id : null),
+        beside: alike.some(({ unasked }) => unasked) && {
+          label: t('notice.emptyDays'),
+          onPress: () => router.push({ pathname: '/catch-up', params: { month } }),
+        },
         dismiss: () => change(dismissNotices(alike), { lead: () => t('notice.dismissed') }),
       };
     },

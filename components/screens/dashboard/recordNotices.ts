@@ -18,8 +18,8 @@ interface Surroundings {
   snapshot: Snapshot;
   roster: Roster;
   today: CalendarDate;
-  /** The browser has not promised to keep the records, and the user has not put that off. */
-  evictable: boolean;
+  /** Unless the user has put that off. */
+  evictable: 'browser' | 'phone' | false;
   updateReady: boolean;
 }
 
@@ -42,6 +42,8 @@ export function recordNotices(
     text: t('notice.freeEntries', { count: left }),
     onPress: () => router.push('/paywall'),
   };
+  const onlyCopy = (key: 'notice.evictable' | 'notice.noBackup'): DashboardNotice | false =>
+    !link && entries > 0 && { text: t(key), onPress: async () => (await laterParts()).offerProtection() };
   return {
     atStake: shown([
       lacksRecords(snapshot) && { problem: true, text: t('notice.behind'), onPress: explainMissingRecords },
@@ -57,13 +59,12 @@ export function recordNotices(
       },
       returned.length > 0 && { text: t('notice.returned', { names: labelList(returned) }), onPress: reviewReturned },
       left === 0 && freeTier,
-      evictable &&
-        !link &&
-        entries > 0 && { text: t('notice.evictable'), onPress: async () => (await laterParts()).offerProtection() },
+      evictable === 'browser' && onlyCopy('notice.evictable'),
     ]),
     rest: shown([
       updateReady && { text: t('notice.update'), onPress: async () => (await laterParts()).applyUpdate() },
       left !== 0 && freeTier,
+      evictable === 'phone' && onlyCopy('notice.noBackup'),
     ]),
   };
 }

@@ -95,7 +95,7 @@ function DaySheet({ date, only, changing, onStep }: Props): ReactElement {
       {open.length > 0 && (
         <Box className="flex-row flex-wrap gap-1.5">
           {FILLS.filter((one) => pastureMonth || one.fill !== 'rain').map((one) => (
-            <Box key={one.fill} className="max-w-full grow basis-[5.5rem]">
+            <Box key={one.fill} grows={5.5}>
               <ActionTile
                 icon={one.icon}
                 label={t(`day.fill.${one.fill}`)}

@@ -71,7 +71,8 @@ export function SheetRowView({ ticked, note, onTick, changingFirst, ...place }: 
         on={ticked}
         summary={`${category.label}: ${joinFacts(places.join(', '), words)}`}
         onPress={() => (says.length > 0 ? onTick(!ticked) : setAsked(asked + 1))}
-        className="min-h-target shrink grow basis-[9rem] flex-row items-center gap-2 active:opacity-60"
+        grows={9}
+        className="min-h-target flex-row items-center gap-2 active:opacity-60"
       >
         <Icon name={ticked ? 'checkbox-marked' : 'checkbox-blank-outline'} size={26} tone={ticked ? 'ink' : 'hint'} />
         <RowWords title={category.label} note={words} faint={!ticked} />

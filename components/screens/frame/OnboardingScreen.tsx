@@ -10,6 +10,7 @@ import { eraseThisDevice } from '@/src/actions/erase';
 import { setUpFarm } from '@/src/actions/farm';
 import { syncErrorText } from '@/src/feedback/syncErrorText';
 import { useAction } from '@/src/hooks/useAction';
+import { useBackStep } from '@/src/hooks/useBackStep';
 import { useCheckedForm } from '@/src/hooks/useCheckedForm';
 import { useSnapshot } from '@/src/hooks/useRecords';
 import { useSyncStatus } from '@/src/hooks/useSync';
@@ -38,6 +39,7 @@ function NewFarm({ onHasRecords }: { onHasRecords: () => void }): ReactElement {
 
 function ExistingFarm({ onBack }: { onBack: () => void }): ReactElement {
   const t = useTranslate();
+  useBackStep(true, onBack);
   const [joining, setJoining] = useState(false);
   return (
     <CentredPage icon="cow" title={t('onboarding.hasRecords')} text={t('onboarding.fetch')}>

@@ -38,7 +38,7 @@ function CategoryRow({ category }: { category: ShownCategory }): ReactElement {
       detail={joinFacts(categoryFacts(t, category), !countsTowardMinimum && t('status.outside_programme'))}
       onPress={() => router.push({ pathname: '/categories/edit', params: { id } })}
       aside={
-        <Box className="max-w-[35%] items-end">
+        <Box className="items-end">
           <Toggle name={`${t('status.archived')}: ${label}`} value={archived} onChange={setArchived} />
           <AppText tone="hint" className="-mt-2">
             {t(archived ? 'status.archived' : 'herd.archive')}

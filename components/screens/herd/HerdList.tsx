@@ -34,7 +34,8 @@ function ListSwitch({ current }: { current: List }): ReactElement {
             role="tab"
             on={selected}
             onPress={open}
-            className={`min-h-target grow basis-[7rem] items-center justify-center rounded-dialog active:opacity-70 ${selected ? 'bg-ink' : ''}`}
+            grows={7}
+            className={`min-h-target items-center justify-center rounded-dialog active:opacity-70 ${selected ? 'bg-ink' : ''}`}
           >
             <AppText face="label" tone={selected ? 'page' : 'secondary'}>
               {t(`${list}.list`)}

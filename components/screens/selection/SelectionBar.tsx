@@ -43,31 +43,36 @@ export function SelectionBar({ selection, days }: { selection: Selection; days: 
   return (
     <Bounded>
       <Box className="flex-row flex-wrap items-center gap-1.5">
-        <PickingFields />
-        <Chip label={t('select.more')} onPress={() => setOpen({ step: 'range' })} />
-      </Box>
-      <AppText role="status" size="small" face="label">
-        {cells.length === 0
-          ? t('select.how')
-          : joinFacts(t('common.days', { count: cells.length }), all && t('select.entries', { count: entries.length }))}
-      </AppText>
-      <Box className="flex-row flex-wrap gap-1.5">
-        <ActionTile
-          label={t('select.log')}
-          disabled={past.length === 0}
-          onPress={() => setOpen({ step: 'log', cells: past })}
-        />
-        <ActionTile
-          label={t('select.change')}
-          disabled={entries.length === 0}
-          onPress={() => setOpen({ step: 'change', entries })}
-        />
-        <ActionTile
-          label={t('select.exempt')}
-          disabled={cells.length === 0}
-          onPress={() => setOpen({ step: 'exempt', cells })}
-        />
-        <ActionTile label={t('common.delete')} disabled={entries.length + stayedIn.length === 0} onPress={remove} />
+        <Box grows={19} className="flex-row flex-wrap items-center gap-1.5">
+          <PickingFields />
+          <Chip label={t('select.more')} onPress={() => setOpen({ step: 'range' })} />
+        </Box>
+        <AppText role="status" size="small" face="label" grows={8}>
+          {cells.length === 0
+            ? t('select.how')
+            : joinFacts(
+                t('common.days', { count: cells.length }),
+                all && t('select.entries', { count: entries.length }),
+              )}
+        </AppText>
+        <Box grows={18} className="flex-row flex-wrap gap-1.5">
+          <ActionTile
+            label={t('select.log')}
+            disabled={past.length === 0}
+            onPress={() => setOpen({ step: 'log', cells: past })}
+          />
+          <ActionTile
+            label={t('select.change')}
+            disabled={entries.length === 0}
+            onPress={() => setOpen({ step: 'change', entries })}
+          />
+          <ActionTile
+            label={t('select.exempt')}
+            disabled={cells.length === 0}
+            onPress={() => setOpen({ step: 'exempt', cells })}
+          />
+          <ActionTile label={t('common.delete')} disabled={entries.length + stayedIn.length === 0} onPress={remove} />
+        </Box>
       </Box>
       {open?.step === 'range' && <RangeDialog selection={selection} onClose={() => setOpen(null)} />}
       {open?.step === 'log' && <LogDaysDialog cells={open.cells} onClose={close} />}

@@ -84,7 +84,7 @@ export function RowTitle({ category, figures }: MonthRow): ReactElement {
     <>
       <Box className="flex-row flex-wrap items-center gap-x-2">
         <Dot colour={category.colour} />
-        <AppText face="title" className="shrink grow basis-[5rem]">
+        <AppText face="title" grows={5}>
           {category.label}
         </AppText>
         {(hasMinimum(figures) || figures.achieved > 0) && <AppText face="title">{countText(figures)}</AppText>}
@@ -99,7 +99,7 @@ export function RowTitle({ category, figures }: MonthRow): ReactElement {
   );
 }
 
-function GridRow({ width, ...row }: MonthRow & { width: number }): ReactElement {
+function GridRow({ width, tight, ...row }: MonthRow & { width: number; tight: boolean }): ReactElement {
   const t = useTranslate();
   const today = useToday();
   const { marks, month } = row.figures;
@@ -107,9 +107,9 @@ function GridRow({ width, ...row }: MonthRow & { width: number }): ReactElement 
   const beneath = marksBeneath(row);
   const elapsed = datesOfMonth(month).filter((date) => date <= today).length;
   return (
-    <Box className="on-demand relative border-t border-rule pt-1.5">
+    <Box className={`on-demand relative border-t border-rule ${tight ? 'pt-0.5' : 'pt-1.5'}`}>
       <RowTitle {...row} />
-      <Box className="relative h-[36px] justify-center">
+      <Box className={`relative justify-center ${tight ? 'h-[28px]' : 'h-[36px]'}`}>
         <DayMarks marks={marks} elapsed={elapsed} pitch={pitch} size={Math.min(18, pitch - 1.75)} />
         {beneath && <DayMarks marks={beneath} elapsed={0} pitch={pitch} size={8} />}
         <DayCells
@@ -122,13 +122,13 @@ function GridRow({ width, ...row }: MonthRow & { width: number }): ReactElement 
 }
 
 /** The whole month at any width, with each name above its row. */
-export function MonthGrid({ month, rows, width }: Props): ReactElement {
+export function MonthGrid({ month, rows, width, tight }: Props & { tight: boolean }): ReactElement {
   return (
     // Of its own width, or a scroll bar would shift the targets against the marks.
     <Box className="relative" style={{ width }}>
       <Weekends month={month} width={width} />
       {rows.map((row) => (
-        <GridRow key={row.category.id} {...row} width={width} />
+        <GridRow key={row.category.id} {...row} width={width} tight={tight} />
       ))}
     </Box>
   );

@@ -18,7 +18,13 @@ import { monthsOfPeriod } from '@/src/rules/law/periods';
 
 import { monthSwipe, unlessSwiping } from './swipe';
 
-function MonthPicker({ month, onClose }: { month: Month; onClose: (picked: Month | null) => void }): ReactElement {
+export function MonthPicker({
+  month,
+  onClose,
+}: {
+  month: Month;
+  onClose: (picked: Month | null) => void;
+}): ReactElement {
   const t = useTranslate();
   const today = useToday();
   const [year, setYear] = useState(yearOf(month));
@@ -39,46 +45,33 @@ function MonthPicker({ month, onClose }: { month: Month; onClose: (picked: Month
 interface Props {
   month: Month;
   onTurn: (by: number) => void;
-  onPick: (month: Month) => void;
+  onChoose: () => void;
 }
 
-export function MonthHeader({ month, onTurn, onPick }: Props): ReactElement {
+export function MonthHeader({ month, onTurn, onChoose }: Props): ReactElement {
   const t = useTranslate();
-  const [picking, setPicking] = useState(false);
   const title = monthTitle(t.language, month);
-  const close = (picked: Month | null): void => {
-    setPicking(false);
-    if (picked) onPick(picked);
-  };
   return (
-    <>
-      <GestureDetector gesture={monthSwipe(onTurn)} touchAction="pan-y">
-        <View collapsable={false} className="flex-row items-center justify-between rounded-tile bg-fill">
-          <IconButton
-            repeats
-            icon="chevron-left"
-            label={t('timeline.previous')}
-            onPress={unlessSwiping(() => onTurn(-1))}
-          />
-          <Tappable
-            label={`${title}, ${t('timeline.choose')}`}
-            onPress={unlessSwiping(() => setPicking(true))}
-            className="min-h-target shrink flex-row items-center gap-1 px-1 active:opacity-60"
-          >
-            <AppText size="body" face="title" className="shrink text-center">
-              {title}
-            </AppText>
-            <Icon name="chevron-down" />
-          </Tappable>
-          <IconButton
-            repeats
-            icon="chevron-right"
-            label={t('timeline.next')}
-            onPress={unlessSwiping(() => onTurn(1))}
-          />
-        </View>
-      </GestureDetector>
-      {picking && <MonthPicker month={month} onClose={close} />}
-    </>
+    <GestureDetector gesture={monthSwipe(onTurn)} touchAction="pan-y">
+      <View collapsable={false} className="flex-row items-center justify-between rounded-tile bg-fill">
+        <IconButton
+          repeats
+          icon="chevron-left"
+          label={t('timeline.previous')}
+          onPress={unlessSwiping(() => onTurn(-1))}
+        />
+        <Tappable
+          label={`${title}, ${t('timeline.choose')}`}
+          onPress={unlessSwiping(onChoose)}
+          className="min-h-target shrink flex-row items-center gap-1 px-1 active:opacity-60"
+        >
+          <AppText size="body" face="title" className="shrink text-center">
+            {title}
+          </AppText>
+          <Icon name="chevron-down" />
+        </Tappable>
+        <IconButton repeats icon="chevron-right" label={t('timeline.next')} onPress={unlessSwiping(() => onTurn(1))} />
+      </View>
+    </GestureDetector>
   );
 }

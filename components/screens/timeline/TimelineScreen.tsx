@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -13,23 +13,26 @@ import { DayMarks } from '@/components/DayMarks';
 import { Screen } from '@/components/Screen';
 import { LAYOUT } from '@/constants/theme';
 import { select, showMonth, stopSelecting, timelineView } from '@/src/actions/timeline';
+import { useBackStep } from '@/src/hooks/useBackStep';
 import { useFarm, useRoster } from '@/src/hooks/useRecords';
+import { useLowerThan } from '@/src/hooks/useScreenHeight';
 import { useTimeline } from '@/src/hooks/useTimeline';
 import { useToday } from '@/src/hooks/useToday';
 import { useTranslate } from '@/src/hooks/useTranslate';
 import { markText, seasonText } from '@/src/i18n/phrases';
 import { entriesOfCategory, figuresIn } from '@/src/records/figures';
 import type { Snapshot } from '@/src/records/snapshot';
-import { addMonths, type CalendarDate } from '@/src/rules/calendar';
+import { addMonths, type CalendarDate, type Month } from '@/src/rules/calendar';
 import { NOTHING_SELECTED, selectedDays } from '@/src/rules/forms/selection';
 import { hasMinimum, type DayMark } from '@/src/rules/law/monthStatus';
+import { hostState } from '@/src/shell/hostApi';
 
 import { SelectionBar } from '../selection/SelectionBar';
 import { CategoryFilter } from './CategoryFilter';
 import type { MonthRow } from './cells';
 import { MonthCalendar, MonthRemarks } from './MonthCalendar';
 import { DayHeadings, MonthGrid } from './MonthGrid';
-import { MonthHeader } from './MonthHeader';
+import { MonthHeader, MonthPicker } from './MonthHeader';
 import { monthSwipe } from './swipe';
 
 const LEGEND: DayMark[] = [
@@ -64,7 +67,8 @@ function Legend(): ReactElement {
 
 function useGridWidth(): number {
   const { left, right } = useSafeAreaInsets();
-  return Math.min(useWindowDimensions().width - left - right, LAYOUT.wideWidth) - 2 * LAYOUT.pagePadding;
+  const widest = useStore(hostState, ({ printing }) => (printing ? LAYOUT.formWidth : LAYOUT.wideWidth));
+  return Math.min(useWindowDimensions().width - left - right, widest) - 2 * LAYOUT.pagePadding;
 }
 
 export function TimelineScreen(): ReactElement {
@@ -75,6 +79,7 @@ export function TimelineScreen(): ReactElement {
   const width = useGridWidth();
   const { wanted, shown, categoryId } = useTimeline();
   const selection = useStore(timelineView, (view) => view.selection);
+  useBackStep(selection !== null, stopSelecting);
   const days = selection && selectedDays(selection);
   const month = shown?.month ?? wanted;
 
@@ -93,13 +98,32 @@ export function TimelineScreen(): ReactElement {
   const chosen = rows.find(({ category }) => category.id === categoryId);
   const turn = (by: number): void => showMonth(addMonths(timelineView.getState().month ?? wanted, by));
 
+  const cramped = useLowerThan(selection ? LAYOUT.smallPhone : LAYOUT.sideways);
+  const [picking, setPicking] = useState(false);
+  const closePicker = (picked: Month | null): void => {
+    setPicking(false);
+    if (picked) showMonth(picked);
+  };
+  const monthHeader = <MonthHeader month={month} onTurn={turn} onChoose={() => setPicking(true)} />;
+  const controls = (
+    <>
+      {!cramped && monthHeader}
+      {rows.length > 0 && (
+        <CategoryFilter categories={rows.map(({ category }) => category)} chosen={chosen?.category.id ?? null} />
+      )}
+    </>
+  );
+
   return (
     <GestureHandlerRootView>
       <Screen
         wide
         flush={!chosen && rows.length > 0}
         title={t('tab.timeline')}
+        tight={cramped}
         context={seasonText(t, region, month) || ' '}
+        // Where height is short, the month takes the title's place and the filter follows the days.
+        titleControl={cramped && monthHeader}
         aside={
           rows.length > 0 && (
             <Chip
@@ -110,10 +134,7 @@ export function TimelineScreen(): ReactElement {
         }
         pinned={
           <>
-            <MonthHeader month={month} onTurn={turn} onPick={showMonth} />
-            {rows.length > 0 && (
-              <CategoryFilter categories={rows.map(({ category }) => category)} chosen={chosen?.category.id ?? null} />
-            )}
+            {!cramped && controls}
             {!chosen && rows.length > 0 && <DayHeadings month={month} rows={rows} width={width} />}
           </>
         }
@@ -124,10 +145,11 @@ export function TimelineScreen(): ReactElement {
             {chosen ? (
               <MonthCalendar row={chosen} width={width} />
             ) : (
-              <MonthGrid month={month} rows={rows} width={width} />
+              <MonthGrid month={month} rows={rows} width={width} tight={cramped} />
             )}
           </View>
         </GestureDetector>
+        {cramped && controls}
         {shown &&
           (chosen ? [chosen] : rows).every(
             (row) => entriesOf(row).length === 0 && row.figures.status !== 'unreadable',
@@ -144,6 +166,7 @@ export function TimelineScreen(): ReactElement {
         )}
         {chosen && <MonthRemarks row={chosen} entries={entriesOf(chosen)} />}
         {rows.length > 0 && <Legend />}
+        {picking && <MonthPicker month={month} onClose={closePicker} />}
       </Screen>
     </GestureHandlerRootView>
   );

@@ -86,6 +86,7 @@ export const byDateAndTime = (one: Entry, other: Entry): number =>
   compareText(one.date, other.date) ||
   compareText(one.start ?? '', other.start ?? '') ||
   compareText(one.createdAt, other.createdAt) ||
+  compareText(one.locationId, other.locationId) ||
   compareText(one.id, other.id);
 
 /** The entries of the latest day's last save. "Same as yesterday" can save several locations at once: one stands for them. */

@@ -57,7 +57,8 @@ interface Concerns {
   due: object;
   /** One of the last three days. */
   openDay: { date: CalendarDate };
-  lastMonth: { figures: MonthStatus };
+  /** `unasked`: it has days without an answer that no gap names, and one of them may have been forgotten. */
+  lastMonth: { figures: MonthStatus; unasked: boolean };
   /** From this month on, its last day out would not count. */
   newSeason: { month: Month };
   /** What its usual days come to. */
@@ -156,9 +157,12 @@ const FINDERS: Finders = {
       .map((date) => ({ date }));
   },
 
-  lastMonth({ today, figuresOf }, herd) {
-    const figures = figuresOf(herd, addMonths(monthOf(today), -1), today);
-    return ENDS_BADLY.includes(figures.status) && herd.category.dismissed !== dismissalOf(figures) ? [{ figures }] : [];
+  lastMonth(farm, herd) {
+    const month = addMonths(monthOf(farm.today), -1);
+    const figures = farm.figuresOf(herd, month, farm.today);
+    if (!ENDS_BADLY.includes(figures.status) || herd.category.dismissed === dismissalOf(figures)) return [];
+    const blank = blankDays(herd, month, { first: null, last: null }) & ~daysCovered(shownGaps(farm, herd), month);
+    return [{ figures, unasked: figures.status === 'missed' && blank !== 0 }];
   },
 
   newSeason({ region, today }, herd) {

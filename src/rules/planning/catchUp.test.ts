@@ -7,9 +7,11 @@ import { runsOf } from '../calendar';
 import { daysToCatchUp, usualPlaces } from './catchUp';
 
 const listed = (farm, wholeMonth = false) =>
-  runsOf([...daysToCatchUp(farm, wholeMonth).keys()]).map(({ first, last }) => `${first}..${last}`);
+  runsOf([...daysToCatchUp(farm, wholeMonth ? farm.today.slice(0, 7) : null).keys()]).map(
+    ({ first, last }) => `${first}..${last}`,
+  );
 const placesOn = (farm, date) =>
-  usualPlaces(farm, daysToCatchUp(farm, false).get(date)[0]).map(({ locationId }) => locationId);
+  usualPlaces(farm, daysToCatchUp(farm, null).get(date)[0]).map(({ locationId }) => locationId);
 
 test('it lists the whole gap across a month’s end, and not a day on which they stayed in', () => {
   const farm = farmOn('2027-07-12', {
@@ -22,7 +24,7 @@ test('it lists the whole gap across a month’s end, and not a day on which they
 test('for a journal that begins mid-month it lists the days from the 1st, none of them usual', () => {
   const farm = farmOn('2027-07-12', { entries: [entry('2027-07-11')] });
   expect([listed(farm), listed(farm, true)]).toEqual([[], ['2027-07-01..2027-07-10']]);
-  expect([...daysToCatchUp(farm, true).values()].flat().some(({ open }) => open)).toBe(false);
+  expect([...daysToCatchUp(farm, farm.today.slice(0, 7)).values()].flat().some(({ open }) => open)).toBe(false);
 });
 
 test('it lists at most 366 days', () => {

@@ -1,4 +1,4 @@
-import { addDays, datesFrom, later, monthOf, type CalendarDate } from '../calendar';
+import { addDays, datesFrom, later, monthOf, type CalendarDate, type Month } from '../calendar';
 import { datesIn } from '../herd/diary';
 import { compareText } from '../herd/names';
 import { countsOn } from '../herd/outings';
@@ -18,26 +18,26 @@ export interface BlankCell<C = TrackedCategory> extends Cell {
 }
 
 /**
- * The days that Catch up lists, by date: those of every gap, and with `wholeMonth` all of this month's blank days
+ * The days that Catch up lists, by date: those of every gap, and all the blank days of `month`
  * where it is not Met. Of more than one save may hold, it gives the latest.
  */
 export function daysToCatchUp<C extends TrackedCategory>(
   farm: Farmland<C> & Judged<C>,
-  wholeMonth: boolean,
+  month: Month | null,
 ): Map<CalendarDate, BlankCell<C>[]> {
   const { region, today } = farm;
-  const month = monthOf(today);
+
   const cells = new Map<CalendarDate, BlankCell<C>[]>();
   for (const herd of farm.herds) {
-    const { status } = farm.figuresOf(herd, month, today);
+    const status = month && farm.figuresOf(herd, month, today).status;
     const ofMonth =
-      wholeMonth && isRated(status) && status !== 'met'
-        ? blankDays(herd, month, { first: null, last: addDays(today, -1) })
-        : 0;
+      status && isRated(status) && status !== 'met'
+        ? datesIn(month, blankDays(herd, month, { first: null, last: addDays(today, -1) }))
+        : [];
     const ofGaps = shownGaps(farm, herd).flatMap(({ first, last }) =>
       datesFrom(later(first, addDays(last, -LIMITS.daysInOneSave)), last),
     );
-    const dates = [...new Set([...ofGaps, ...datesIn(month, ofMonth)])];
+    const dates = [...new Set([...ofGaps, ...ofMonth])];
     const open = new Set([...new Set(dates.map(monthOf))].flatMap((one) => openDays(region, herd, one, today)));
     for (const date of dates)
       cells.set(date, [...(cells.get(date) ?? []), { herd, categoryId: herd.category.id, date, open: open.has(date) }]);

@@ -110,10 +110,15 @@ export function emptyRuns(herd: Herd, today: CalendarDate): DateSpan[] {
 
 export const isLongRun = ({ first, last }: DateSpan): boolean => daysBetween(first, last) + 1 >= WEEK;
 
-/** Of those runs, each of a week or more, and each that holds three open days and begins before the last three. */
+/** A farmer who opens the app once a week leaves six days empty, which a monthly minimum hardly allows. */
+const isWeekUnseen = ({ minimums }: Category, { first, last }: DateSpan): boolean =>
+  daysBetween(first, last) + 2 >= WEEK && schemeIn(minimums, yearOf(last)) !== 'none';
+
+/** Of those runs, each of about a week or more, and each that holds three open days and begins before the last three. */
 export function gapsOf(region: Region, herd: Herd, today: CalendarDate, isMet: (month: Month) => boolean): DateSpan[] {
   const isGap = (run: DateSpan): boolean =>
     isLongRun(run) ||
+    isWeekUnseen(herd.category, run) ||
     (run.first < addDays(today, -DAYS_TO_RECORD) &&
       openDaysWithin(region, herd, run, today).length >= OPEN_DAYS_IN_A_GAP);
   return emptyRuns(herd, today).filter(

@@ -1,1 +1,0 @@
-// Jest runs without the style sheet, so the screen tests say nothing of the look.
