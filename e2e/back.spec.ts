@@ -52,3 +52,29 @@ test('on a first visit, Back from "I already have records" leads to Onboarding',
   await back(farmer);
   await farmer.onboard();
 });
+
+test('a busy browser, whose history follows a closed form late, does not close the next one', async ({
+  farmer,
+  page,
+}) => {
+  await page.addInitScript(() => {
+    const { go } = History.prototype;
+    History.prototype.go = (steps) =>
+      (window.follow = () =>
+        new Promise((done) => {
+          navigation.addEventListener('navigatesuccess', () => setTimeout(done, 200));
+          go.call(history, steps);
+        }));
+  });
+  await farmer.open('2027-07-20', {}, { path: '/categories' });
+  await farmer.tap('Add category');
+  await farmer.saveCategory('Goats');
+  await farmer.seesScreen('Categories');
+  await farmer.tab('Log an outing');
+  await expect(page).toHaveURL(/log/);
+  await page.evaluate(() => window.follow());
+  await farmer.seesScreen('New entry');
+  await farmer.fillEntry({ categories: ['Goats'], location: 'Lower meadow' });
+  await farmer.tap('Save');
+  await farmer.sees('1 entry saved');
+});

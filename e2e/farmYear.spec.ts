@@ -150,7 +150,7 @@ test('a farm year on two devices, with an alp stay, a sale and mistakes, prints 
     await sync(tablet, farmer);
     await farmer.tap(/^Heifers.*stay/);
     await farmer.answer('Remove them');
-    await farmer.seesCard('Heifers', '15 of 26');
+    await farmer.sees('5 entries deleted');
     await farmer.log({ categories: ['Heifers'], location: 'Lower meadow', date: '2027-09-16', until: '2027-09-20' });
   });
 

@@ -11,6 +11,7 @@ test.use({ serviceWorkers: 'allow' });
 
 async function visitOnce(page, server) {
   const farmer = new Farmer(page, server.url);
+  await page.addInitScript(() => (navigator.storage.persist = navigator.storage.persisted = async () => true));
   await farmer.open(
     '2027-07-02',
     { categories: [{ ...COWS, createdAt: '2027-07-01T06:00:00.000Z' }], entries: [entry('2027-07-01')] },

@@ -22,7 +22,7 @@ test.describe('on a French device', () => {
     await farmer.card('Vatgas').waitFor();
     await farmer.reload();
     await farmer.sees('Fanadur 2027 · mais da pastgira');
-    await farmer.seesCard('Vatgas', '0 da 26 dis, Betg cuntanschì, anc 1 di .*fanadur$');
+    await farmer.seesCard('Vatgas', '0 da 26 dis, Betg cuntanschì, fanadur: anc 1 di$');
     await expect(farmer.page.locator('html')).toHaveAttribute('lang', 'rm');
   });
 });
@@ -54,6 +54,7 @@ test('the entry limit opens the Paywall, a store error changes nothing, and a la
   farmer,
 }) => {
   await farmer.open('2027-07-20', { entries: everyDay(addDays('2027-07-18', -148), '2027-07-18') });
+  await farmer.unfoldNotices();
   await farmer.sees('1 free entry left.');
   await farmer.tap(/^Reports/);
   await farmer.tap('Restore');

@@ -44,7 +44,7 @@ export async function askForLastDay(among: readonly Stay[]): Promise<Command<voi
     date: {
       label: t('entry.lastDay'),
       confirm: t('stay.end'),
-      initial: today,
+      initial: earlier(today, stays.map((stay) => stay.last ?? today).reduce(later)),
       // A wrong clock may have put its first day ahead.
       min: earlier(first, today),
       tooEarly: t('problem.lastBeforeFirst'),

@@ -31,7 +31,7 @@ export interface CatchUp {
   /** Where each category goes on a day out. */
   places: { category: ShownCategory; date: CalendarDate; legs: Leg[] }[];
   setPlaces: (categoryId: string, legs: readonly Leg[]) => void;
-  pick: (cells: readonly Cell[], pick: DayPick | undefined) => void;
+  pick: (cells: readonly CatchUpCell[], pick: DayPick | undefined) => void;
   answers: DayAnswer[];
 }
 
@@ -72,20 +72,26 @@ const placesFor = weakMapMemoize((farm: FarmView, cell: BlankCell, kind: 'out' |
 /** Nothing is picked until the farmer picks it. A day that a sync fills meanwhile leaves the list. */
 export function useCatchUp(wholeMonth: Month | null): CatchUp {
   const farm = useFarmWith((whole) => monthsNeeded(whole, wholeMonth));
-  const [picks, setPicks] = useState<ReadonlyMap<string, DayPick | undefined>>(new Map());
+  const [picks, setPicks] = useState<ReadonlyMap<string, Pick<CatchUpCell, 'pick' | 'says'>>>(new Map());
   const [chosenPlaces, setChosenPlaces] = useState<ReadonlyMap<string, readonly Leg[]>>(new Map());
 
   const blank = farm && listed(farm, wholeMonth);
-  const legsOn = (cell: BlankCell<ShownCategory>, kind: 'out' | 'rain'): readonly Leg[] =>
-    (kind === 'out' && chosenPlaces.get(cell.categoryId)) ||
-    (farm && blank ? placesFor(farm, runStarts(blank).get(cell) ?? cell, kind) : []);
+  const ownCell = ({ date, categoryId }: Cell): BlankCell<ShownCategory> | undefined =>
+    blank?.get(date)?.find((one) => one.categoryId === categoryId);
+  const legsOn = (cell: BlankCell<ShownCategory> | undefined, kind: 'out' | 'rain'): readonly Leg[] =>
+    farm && blank && cell
+      ? (kind === 'out' && chosenPlaces.get(cell.categoryId)) ||
+        placesFor(farm, runStarts(blank).get(cell) ?? cell, kind)
+      : [];
   const days =
     blank &&
     [...blank].map(([date, cells]) => ({
       date,
       cells: cells.map((cell): CatchUpCell => {
-        const pick = picks.get(cellKey(cell));
-        return { ...cell, pick, says: pick === 'rain' || pick === 'out' || !pick ? legsOn(cell, pick ?? 'out') : pick };
+        // A tick keeps the places that it was made for, whatever a sync brings.
+        const { pick, says = [] } = picks.get(cellKey(cell)) ?? {};
+        const follows = !pick || (pick === 'out' && chosenPlaces.has(cell.categoryId));
+        return { ...cell, pick, says: follows ? legsOn(cell, 'out') : says };
       }),
     }));
   const byCategory = groupedByCategory([...(blank?.values() ?? [])].flat());
@@ -100,7 +106,19 @@ export function useCatchUp(wholeMonth: Month | null): CatchUp {
     }),
     setPlaces: (categoryId, legs) => setChosenPlaces((known) => new Map(known).set(categoryId, legs)),
     pick: (cells, pick) =>
-      setPicks((known) => new Map([...known, ...cells.map((cell) => [cellKey(cell), pick] as const)])),
+      setPicks(
+        (known) =>
+          new Map([
+            ...known,
+            ...cells.map(
+              (cell) =>
+                [
+                  cellKey(cell),
+                  { pick, says: pick === 'out' || pick === 'rain' ? legsOn(ownCell(cell), pick) : (pick ?? []) },
+                ] as const,
+            ),
+          ]),
+      ),
     answers: (days ?? [])
       .flatMap(({ cells }) => cells)
       .flatMap(({ categoryId, date, pick, says }) => (pick && says.length > 0 ? { categoryId, date, says } : [])),

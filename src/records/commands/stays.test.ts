@@ -309,3 +309,13 @@ describe('two devices apart', () => {
     expect(await b.runs()).toEqual(['07-10..07-20 meadow']);
   });
 });
+
+test('"End stay" does not lengthen one that has ended into the next', async () => {
+  const ended = stay('2027-07-01', '2027-06-30', { last: '2027-07-05' });
+  const phone = await phoneWith({ stays: [ended, RUNNING] });
+  await phone.say(endStays([ended.id], '2027-07-12'));
+  expect([phone.stays(), await phone.runs()]).toEqual([
+    ['07-01..07-05 meadow', '07-10.. meadow'],
+    ['07-01..07-05 meadow'],
+  ]);
+});

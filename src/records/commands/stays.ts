@@ -36,17 +36,18 @@ async function confirmedAfter(draft: Draft, stay: TrackedStay, day: CalendarDate
   );
 }
 
-/** Confirms through the last day. What was confirmed after it is removed or kept. */
+/** Confirms through the last day. What was confirmed after it is removed or kept. A stay that ended before keeps its end. */
 export const endStays =
   (stayIds: readonly string[], last: CalendarDate): Command<void> =>
   async (draft) => {
     const stays = stayIds.map((id) => requireStay(draft, id));
     const beyond: Entry[][] = [];
-    for (const stay of stays) beyond.push(await confirmedAfter(draft, stay, last));
+    const ending = stays.filter((stay) => (stay.last ?? last) >= last);
+    for (const stay of ending) beyond.push(await confirmedAfter(draft, stay, last));
     const outings = beyond.flat();
     const rest = outings.length > 0 && draft.ask({ cause: 'pastEnd', outings, last, answers: ['remove', 'keep'] });
     if (rest === 'remove') removeEntries(draft, outings);
-    stays.forEach((stay, at) => writeStay(draft, stay, { last }, rest === 'keep' ? beyond[at] : []));
+    ending.forEach((stay, at) => writeStay(draft, stay, { last }, rest === 'keep' ? beyond[at] : []));
     await confirmEnded(draft, stays);
   };
 

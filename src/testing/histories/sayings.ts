@@ -26,6 +26,7 @@ function close(said: Said, stay: SaidStay, last: string): void {
 }
 
 export function sayEnded(said: Said, stay: SaidStay, last: string, today: string, replies: Replies): void {
+  if (stay.last && stay.last < last) return sayConfirmed(said, stay, today);
   const others = said.stays.filter((one) => one !== stay);
   const isBeyond = (one: SaidOuting): boolean =>
     one.date > last && isThere({ ...stay, last: null }, one) && !others.some((other) => isThere(other, one));
