@@ -105,6 +105,8 @@ module.exports = defineConfig([
     },
   },
   { files: ['**/*.test.tsx', 'src/testing/phone/**'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
+  // Expo's version of this rule does not know useEffectEvent.
+  { files: ['src/hooks/use{BackStep,Forecast}.ts'], rules: { 'react-hooks/exhaustive-deps': 'off' } },
   // Playwright's fixtures call a function named `use`.
   { files: ['e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
 ]);

@@ -22,9 +22,10 @@ const SIDEWAYS = Platform.select({
   ios: { width: 844, height: 390, scale: 3, insets: { top: 0, right: 47, bottom: 21, left: 47 } },
   android: { width: 640, height: 360, scale: 2, insets: { top: 24, right: 48, bottom: 0, left: 0 } },
 });
-const { PICTURES, npm_lifecycle_event: command } = process.env;
+const PICTURES = process.env.PICTURES;
 // The full set takes twice as long, so `npm test` gives each phone one language.
-const LANGUAGES = command === 'test:layout' ? ['de', 'fr'] : Platform.select({ android: ['de'], ios: ['fr'] });
+const LANGUAGES =
+  process.env.npm_lifecycle_event === 'test:layout' ? ['de', 'fr'] : Platform.select({ android: ['de'], ios: ['fr'] });
 
 /** Nothing fires onLayout or gives the insets under Jest, so both are fed back until the layout stands still. */
 async function settled(handset) {

@@ -151,7 +151,7 @@ test('an upgraded device sends the facts that the upgrade has made', async () =>
 
 test('a stay of format 2 offers no day that was taken out of it, and a late device’s undone confirmation takes none', async () => {
   const confirmed = entry('2027-07-10', { id: 'stay/2027-07-10/cows-2027-07-10' });
-  const { a, b, both } = await twoPhones({ stays: [stay('2027-07-10', '2027-07-17')], entries: [confirmed] });
+  const { b, both } = await twoPhones({ stays: [stay('2027-07-10', '2027-07-17')], entries: [confirmed] });
   const undone = {
     ...confirmed,
     createdAt: '2027-07-19T08:00:00.000Z',

@@ -30,9 +30,9 @@ import { journalBegins } from '@/src/rules/herd/tracking';
 import { DAYS_TO_RECORD } from '@/src/rules/law/monthStatus';
 import type { Cell } from '@/src/rules/records';
 
-import { useNewLocation } from '../day/useNewLocation';
 import { CatchUpDay } from './CatchUpDay';
 import { CatchUpPlaces } from './CatchUpPlaces';
+import { useNewLocation } from '../day/useNewLocation';
 
 const DAYS_IN_FIRST_FRAME = 8;
 

@@ -16,10 +16,10 @@ import { monthTitle } from '@/src/i18n/dates';
 import { joinFacts, seasonText } from '@/src/i18n/phrases';
 import { monthOf } from '@/src/rules/calendar';
 
-import { afterPaint, whileInView } from '../frame/later';
 import { CategoryCard } from './CategoryCard';
 import { Notices } from './Notices';
 import { TodayPanel } from './TodayPanel';
+import { afterPaint, whileInView } from '../frame/later';
 
 const SeasonCharts = whileInView(afterPaint('SeasonCharts'));
 

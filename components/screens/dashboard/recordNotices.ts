@@ -10,9 +10,9 @@ import { usageOf } from '@/src/records/usage';
 import type { CalendarDate } from '@/src/rules/calendar';
 import { freeEntriesLeft } from '@/src/rules/limits';
 
-import { laterParts } from '../frame/later';
 import type { DashboardNotice } from './Notices';
 import { syncTrouble } from './syncTrouble';
+import { laterParts } from '../frame/later';
 
 interface Surroundings {
   snapshot: Snapshot;

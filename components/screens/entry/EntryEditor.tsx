@@ -14,12 +14,12 @@ import { spanText } from '@/src/i18n/phrases';
 import type { EntryInput } from '@/src/rules/forms/entryForm';
 import type { Entry } from '@/src/rules/records';
 
-import { ExemptionEditor } from '../exemption/ExemptionEditor';
-import { CategoryEditor } from '../herd/CategoryEditor';
-import { LocationEditor } from '../herd/LocationEditor';
 import { DayFields } from './DayFields';
 import { DetailFields } from './DetailFields';
 import { TripFields } from './TripFields';
+import { ExemptionEditor } from '../exemption/ExemptionEditor';
+import { CategoryEditor } from '../herd/CategoryEditor';
+import { LocationEditor } from '../herd/LocationEditor';
 
 interface Props {
   values: EntryInput;

@@ -6,8 +6,8 @@ import { Box } from '@/components/base/Box';
 import { useScreenExit } from '@/src/hooks/useEditorExit';
 import { useRoster } from '@/src/hooks/useRecords';
 
-import { NotFoundScreen } from '../frame/NotFoundScreen';
 import { ExemptionEditor } from './ExemptionEditor';
+import { NotFoundScreen } from '../frame/NotFoundScreen';
 
 /** The exemption that the address names, as it was when the screen opened. */
 export function ExemptionScreen(): ReactElement {

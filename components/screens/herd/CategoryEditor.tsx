@@ -25,14 +25,14 @@ import { earliestDate } from '@/src/rules/limits';
 import { SPECIES, type Category, type Scheme, type Species } from '@/src/rules/records';
 import { readToday } from '@/src/shell/clock';
 
-import { ExemptionEditor } from '../exemption/ExemptionEditor';
-import { ExemptionList } from '../exemption/ExemptionList';
 import { CategoryPresets } from './CategoryPresets';
 import { ColourField } from './ColourField';
 import { MergeButton } from './MergeButton';
 import { MinimumFields } from './MinimumFields';
 import { StayEditor } from './StayEditor';
 import { StayList } from './StayList';
+import { ExemptionEditor } from '../exemption/ExemptionEditor';
+import { ExemptionList } from '../exemption/ExemptionList';
 
 const PRESETS = Object.values(CATEGORY_COLOURS);
 

@@ -8,9 +8,9 @@ import { useRoster } from '@/src/hooks/useRecords';
 import { useTranslate } from '@/src/hooks/useTranslate';
 import { byId } from '@/src/records/roster';
 
-import { NotFoundScreen } from '../frame/NotFoundScreen';
 import { CategoryEditor } from './CategoryEditor';
 import { LocationEditor } from './LocationEditor';
+import { NotFoundScreen } from '../frame/NotFoundScreen';
 
 /** The record that the address names, as it was when the screen opened. Without an id the form adds one. */
 function useOpened<R extends { id: string }>(records: readonly R[]): R | undefined | 'gone' {

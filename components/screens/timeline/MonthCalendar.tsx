@@ -14,10 +14,10 @@ import { byDateAndTime } from '@/src/rules/herd/outings';
 import { overlaps } from '@/src/rules/law/exemptions';
 import type { Entry } from '@/src/rules/records';
 
-import { ExemptionRow } from '../exemption/ExemptionList';
 import { cellsOfRow, marksBeneath, pressCell, type MonthRow } from './cells';
 import { DayCells } from './DayCells';
 import { RowTitle } from './MonthGrid';
+import { ExemptionRow } from '../exemption/ExemptionList';
 
 const LABEL = 'text-center text-[13px] leading-[18px]';
 const COLUMNS = [0, 1, 2, 3, 4, 5, 6];

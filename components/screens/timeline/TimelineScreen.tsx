@@ -27,13 +27,13 @@ import { NOTHING_SELECTED, selectedDays } from '@/src/rules/forms/selection';
 import { hasMinimum, type DayMark } from '@/src/rules/law/monthStatus';
 import { hostState } from '@/src/shell/hostApi';
 
-import { SelectionBar } from '../selection/SelectionBar';
 import { CategoryFilter } from './CategoryFilter';
 import type { MonthRow } from './cells';
 import { MonthCalendar, MonthRemarks } from './MonthCalendar';
 import { DayHeadings, MonthGrid } from './MonthGrid';
 import { MonthHeader, MonthPicker } from './MonthHeader';
 import { monthSwipe } from './swipe';
+import { SelectionBar } from '../selection/SelectionBar';
 
 const LEGEND: DayMark[] = [
   'pasture',

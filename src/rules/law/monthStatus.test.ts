@@ -6,8 +6,8 @@ import { monthDaysOf } from '@/src/testing/farmView';
 import { COWS, entry, everyDay, exemption, IN_YARD, stay, tracked } from '@/src/testing/fixtures';
 
 import { addDays, dayNumber, daysInMonth, monthNumber, monthOf } from '../calendar';
-import { nextStep, wantsEarlierDays } from '../planning/nextStep';
 import { monthStatus } from './monthStatus';
+import { nextStep, wantsEarlierDays } from '../planning/nextStep';
 
 const figuresOn = (today, entries, category = tracked(COWS), month = monthOf(today)) =>
   monthStatus({ region: 'valley', category, month, days: monthDaysOf(entries, category.id, month), today });

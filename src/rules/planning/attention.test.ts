@@ -10,9 +10,9 @@ import { farmOn } from '@/src/testing/farmView';
 import { COWS, entry, everyDay, exemption, IN_YARD, stay, stayedIn } from '@/src/testing/fixtures';
 
 import { addDays, datesFrom, weekdayOf } from '../calendar';
-import { outingOf } from '../herd/outings';
 import { concernsOf } from './attention';
 import { usualWeekdays } from './usualDays';
+import { outingOf } from '../herd/outings';
 
 const since = (date, more = {}) => [{ ...COWS, createdAt: `${date}T06:00:00.000Z`, ...more }];
 const onWeekdays = (first, last, weekdays) =>
@@ -67,11 +67,17 @@ describe('a gap', () => {
     ]);
   });
 
-  test('is any week without an entry, on a farm with irregular days', () => {
-    expect(['2027-01-17', '2027-01-18'].map((today) => gaps(today, { entries: [entry('2027-01-10')] }))).toEqual([
-      [],
-      ['01-11..01-17'],
-    ]);
+  test.each([
+    ['six empty days with a minimum', COWS, ['2027-01-16', '2027-01-17'], '01-11..01-16'],
+    [
+      'seven if they are only tethered',
+      { ...COWS, tethered: true, minimums: { 2016: 'none' } },
+      ['2027-01-17', '2027-01-18'],
+      '01-11..01-17',
+    ],
+  ])('on a farm with irregular days is %s', (_what, category, days, gap) => {
+    const records = { categories: [category], entries: [entry('2027-01-10')] };
+    expect(days.map((today) => gaps(today, records))).toEqual([[], [gap]]);
   });
 
   test('is not hidden by logging today, reaches back as far as it goes, and shows until the next month is over', () => {

@@ -1,9 +1,9 @@
 import { addDays, dateIn, dayNumber, monthOf, type CalendarDate, type Month } from '../calendar';
+import type { Concern } from './attention';
+import { blankDays } from './usualDays';
 import { countDays } from '../herd/diary';
 import { createdOn, journalBegins, type Herd, type TrackedCategory } from '../herd/tracking';
 import { isRated, type MonthStatus } from '../law/monthStatus';
-import type { Concern } from './attention';
-import { blankDays } from './usualDays';
 
 export type NextStep<C = TrackedCategory> =
   | Concern<C, 'tether' | 'outlook'>

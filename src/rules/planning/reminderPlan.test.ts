@@ -6,8 +6,8 @@ import { farmOn, monthDaysOf } from '@/src/testing/farmView';
 import { COWS, everyDay, exemption, HEIFERS, IN_YARD, stay, tracked } from '@/src/testing/fixtures';
 
 import { addDays, datesFrom, monthOf, wallClock } from '../calendar';
-import { monthStatus } from '../law/monthStatus';
 import { planReminders } from './reminderPlan';
+import { monthStatus } from '../law/monthStatus';
 
 const plan = (now, entries, { time = '07:00', ...records } = {}) =>
   planReminders(farmOn(now.slice(0, 10), { entries, ...records }), time);

@@ -2,8 +2,8 @@ import dayjs from 'dayjs';
 import timezone from 'dayjs/plugin/timezone';
 
 import { addDays, datesFrom, FARM_ZONE, type CalendarDate } from '../calendar';
-import type { TrackedCategory } from '../herd/tracking';
 import { concernsOf, type Concern, type Situation } from './attention';
+import type { TrackedCategory } from '../herd/tracking';
 
 dayjs.extend(timezone);
 

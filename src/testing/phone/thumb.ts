@@ -1,11 +1,11 @@
 import { jest } from '@jest/globals';
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import { Platform } from 'react-native';
 
 import type { FarmRecords } from '@/src/backup/backupFormat';
 import { importBackup } from '@/src/backup/mergeBackup';
 import { device } from '@/src/records/device';
 import { journal } from '@/src/records/deviceJournal';
-import { Platform } from 'react-native';
 import { readToday } from '@/src/shell/clock';
 
 import { farmWith } from '../fixtures';

@@ -1,7 +1,7 @@
+import { Platform } from 'react-native';
 import { weakMapMemoize } from 'reselect';
 
 import { ICON_TYPEFACE, TYPEFACES } from '@/constants/theme';
-import { Platform } from 'react-native';
 
 import { engines } from './engines';
 
