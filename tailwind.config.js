@@ -10,6 +10,8 @@ module.exports = {
   content: ['./app/**/*.tsx', './components/**/*.tsx'],
   presets: [require('nativewind/preset')],
   darkMode: 'class',
+  // Otherwise a browser works out fifty unused variables for every element.
+  experimental: { optimizeUniversalDefaults: true },
   theme: {
     colors: { transparent: 'transparent', ...mapValues(COLOURS.light, (_value, name) => `var(--${name})`) },
     fontFamily: mapValues(TYPEFACES, (face) => [face, 'sans-serif']),

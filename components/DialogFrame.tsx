@@ -5,8 +5,8 @@ import { useStore } from 'zustand';
 import { createStore } from 'zustand/vanilla';
 
 import { SCRIM } from '@/constants/theme';
+import { InView } from '@/src/hooks/following';
 import { useBackStep } from '@/src/hooks/useBackStep';
-import { InView } from '@/src/hooks/useRecords';
 import { stepBack } from '@/src/shell/backSteps';
 
 import { AppText } from './AppText';

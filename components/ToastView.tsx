@@ -3,7 +3,7 @@ import { AccessibilityInfo } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 
 import { CORNERS, LAYOUT } from '@/constants/theme';
-import { currentToast, hideToast, type Toast } from '@/src/feedback/toasts';
+import { hideToast, type Toast } from '@/src/feedback/toasts';
 import { useTranslate } from '@/src/hooks/useTranslate';
 import { joinFacts } from '@/src/i18n/phrases';
 
@@ -20,11 +20,7 @@ export function ToastView({ toast }: { toast: Toast }): ReactElement {
   const spoken = joinFacts(message, undo && t('common.undo'));
   // iOS has no live regions, and Android's says nothing of the text that it appears with.
   useEffect(() => AccessibilityInfo.announceForAccessibility(spoken), [toast, spoken]);
-  const takeBack = (): void => {
-    if (currentToast.getState() !== toast) return;
-    hideToast();
-    undo?.();
-  };
+
   return (
     <Snackbar
       visible
@@ -46,7 +42,7 @@ export function ToastView({ toast }: { toast: Toast }): ReactElement {
         <AppText tone="page" grows={8}>
           {message}
         </AppText>
-        {undo && <LinkButton tone="page" label={t('common.undo')} onPress={takeBack} />}
+        {undo && <LinkButton tone="page" label={t('common.undo')} onPress={undo} />}
       </Box>
     </Snackbar>
   );

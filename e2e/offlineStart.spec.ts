@@ -100,7 +100,7 @@ test('the app can be installed, and its files come compressed and cacheable', as
   farmer.page.on('response', (response) => responses.push(response));
   await farmer.arrive('2027-07-20');
   await farmer.onboard();
-  const script = responses.find((response) => response.url().includes('/entry-'));
+  const script = responses.find((response) => response.url().includes('/index-'));
   expect(script.headers()).toMatchObject({
     'content-encoding': 'br',
     'cache-control': expect.stringContaining('immutable'),

@@ -31,13 +31,12 @@
           print-color-adjust: exact;
         }
       }
-      /* The splash: it shows until the app has drawn something. */
-      #root:not(:has([role='main'])) {
+      .splash {
         background: url('/icon.svg') center / 96px no-repeat;
       }
     </style>
   </head>
-  <body>
+  <body class="splash">
     <noscript>Pasture Log needs JavaScript.</noscript>
     <div id="root"></div>
   </body>

@@ -9,7 +9,7 @@ import { fingerprint, holds, run } from './run.mjs';
 const WEB = 'dist/web';
 const SCRIPT_PIECES = 4;
 const STAMP = 'dist/.source';
-const SOURCE = ['app', 'assets', 'components', 'constants', 'public', 'server', 'src', 'scripts'];
+const SOURCE = ['app', 'assets', 'components', 'constants', 'index.ts', 'public', 'server', 'src', 'scripts'];
 const CONFIGURATION = [
   'app.json',
   'babel.config.js',
@@ -43,7 +43,7 @@ function preloadFonts() {
  * and on one thread per file, so the script is cut into pieces between Metro's modules.
  */
 function compileAhead() {
-  const [name] = webFiles(/\/entry-\w+\.js$/);
+  const [name] = webFiles(/\/index-\w+\.js$/);
   const script = readFileSync(`${WEB}/${name}`, 'utf8');
   const cuts = Array.from(
     { length: SCRIPT_PIECES },

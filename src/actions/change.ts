@@ -88,9 +88,8 @@ export function announce({ effect, undo }: Saved<unknown>, { lead, ifSingle }: T
   const single = added.length + changed.length + removed.length === 1 && stayedIn + skipped.unconfirmed === 0;
   const t = currentTranslator();
   host.tick();
-  showToast(
-    (single && ifSingle) || joinFacts(lead?.(effect), effectSummary(t, effect)) || t('effect.saved'),
-    () => void journal.run(undoChange(undo)).catch(reportFailedWrite),
+  showToast((single && ifSingle) || joinFacts(lead?.(effect), effectSummary(t, effect)) || t('effect.saved'), () =>
+    journal.run(undoChange(undo)).catch(reportFailedWrite),
   );
 }
 

@@ -16,9 +16,16 @@ export function hideToast(): void {
   currentToast.setState(null, true);
 }
 
-/** It outlasts a change of screen. */
-export function showToast(message: string, undo?: () => void): void {
+/** It outlasts a change of screen. Its Undo works once, and the toast goes together with what that takes back. */
+export function showToast(message: string, takeBack?: () => Promise<unknown>): void {
+  let spent = false;
+  const isShown = (): boolean => currentToast.getState() === toast;
+  const undo = (): void => {
+    if (!spent && isShown()) void takeBack?.().finally(() => isShown() && hideToast());
+    spent = true;
+  };
+  const toast = { message, undo: takeBack && undo };
   clearTimeout(timer);
   timer = setTimeout(hideToast, SHOWN_MS);
-  currentToast.setState({ message, undo }, true);
+  currentToast.setState(toast, true);
 }

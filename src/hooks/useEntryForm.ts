@@ -94,8 +94,9 @@ export function useEntryForm(opening: EntryInput, entry: Entry | undefined, onDo
       return values ? commandOf(values, around, entry) : null;
     },
     save: useAction(() => {
-      readToday();
-      return form.handleSubmit(submit)();
+      // The form library would draw every field twice more, which only errors need.
+      const values = entryForm(atTheTap).safeParse(form.getValues()).data;
+      return values ? submit(values) : form.handleSubmit(submit)();
     }),
     remove: useAction(async () => entry && (await removeEntry(entry)) && onDone()),
   };

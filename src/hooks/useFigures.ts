@@ -6,7 +6,7 @@ import { concernsIn, type FarmView } from '@/src/records/situation';
 import { monthOf, type Month } from '@/src/rules/calendar';
 import type { MonthStatus } from '@/src/rules/law/monthStatus';
 import { seasonTotal, type SeasonTotal } from '@/src/rules/law/tether';
-import { ofKind } from '@/src/rules/planning/attention';
+import { concernsOf } from '@/src/rules/planning/attention';
 import { nextStep, type NextStep } from '@/src/rules/planning/nextStep';
 import type { Leg, Misgiving } from '@/src/rules/planning/places';
 
@@ -31,6 +31,7 @@ export function useBadgeCount(): number {
       new Set(
         concernsIn(farm).flatMap(({ kind, category }) => (kind === 'atRisk' || kind === 'tether' ? category : [])),
       ).size,
+    'afterPaint',
   );
 }
 
@@ -46,7 +47,7 @@ const factsOf = weakMapMemoize((farm: FarmView, id: string): string => {
   const herd = farm.herds.find(({ category }) => category.id === id);
   const month = monthOf(farm.today);
   const isOwn = ({ category }: { category: ShownCategory }): boolean => category.id === id;
-  const concern = [...ofKind(concernsIn(farm), 'tether'), ...ofKind(concernsIn(farm), 'outlook')].find(isOwn);
+  const [concern] = herd ? concernsOf({ ...farm, herds: [herd] }, ['tether', 'outlook']) : [];
   const { rows, inDoubt } = usualDayOf(farm).repeat;
   return JSON.stringify({
     step: herd ? nextStep(farm.figuresOf(herd, month, farm.today), concern && { ...concern, category: null }) : null,

@@ -4,8 +4,9 @@ import { journal } from '@/src/records/deviceJournal';
 import type { Command } from '@/src/records/journal';
 import { forecastOf, type Forecast } from '@/src/records/saving';
 
+import { InView } from './following';
 import { afterNextPaint } from './useAfterPaint';
-import { InView, useSnapshot } from './useRecords';
+import { useSnapshot } from './useRecords';
 
 /**
  * What a command would do to the records as they are. `input` is what it was made from, as text.

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { use, useState } from 'react';
 import { weakMapMemoize } from 'reselect';
 
 import { change } from '@/src/actions/change';
@@ -10,7 +10,7 @@ import { predict, recentMonths, type Suggestion } from '@/src/rules/planning/pre
 import type { Entry } from '@/src/rules/records';
 import { readToday } from '@/src/shell/clock';
 
-import { useInFront } from './useInFront';
+import { InView } from './following';
 import { useEntries, useFarm, useRoster, useUsage } from './useRecords';
 import { useToday } from './useToday';
 import { useTranslate } from './useTranslate';
@@ -26,7 +26,7 @@ const predicted = weakMapMemoize(
 
 /** While the Dashboard shows, the row keeps its order: the next tap must find what the eye chose. */
 function useSteadyOrder(today: CalendarDate, roster: Roster, predictNow: () => Trip[]): Trip[] {
-  const focused = useInFront();
+  const focused = use(InView);
   const offered = [
     today,
     ...[...roster.categories, ...roster.locations].map((one) => one.id + one.updatedAt + one.archived),

@@ -1,4 +1,4 @@
-import { createContext, use, useEffect, useSyncExternalStore } from 'react';
+import { use, useEffect, useSyncExternalStore } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
 import { journal } from '@/src/records/deviceJournal';
@@ -11,16 +11,13 @@ import type { Month } from '@/src/rules/calendar';
 import type { Entry, Farm } from '@/src/rules/records';
 import { halt } from '@/src/shell/start';
 
+import { Following, PACES, type Pace } from './following';
 import { useToday } from './useToday';
 import { useTranslate } from './useTranslate';
 
-/** False around a screen that lies behind another. It then follows no save, and catches up when it shows again. */
-export const InView = createContext(true);
-
-const ignoreChanges = (): (() => void) => () => undefined;
-
-export function useSnapshot<T>(select: (snapshot: Snapshot) => T): T {
-  return useSyncExternalStore(use(InView) ? journal.store.subscribe : ignoreChanges, () => select(journal.snapshot));
+export function useSnapshot<T>(select: (snapshot: Snapshot) => T, soonest: Pace = 'atOnce'): T {
+  const pace = use(Following);
+  return useSyncExternalStore(PACES[pace === 'atOnce' ? soonest : pace], () => select(journal.snapshot));
 }
 
 type FarmFacts = Pick<Farm, 'name' | 'region' | 'number'>;
@@ -47,10 +44,10 @@ export function useRoster(): Roster {
 }
 
 /** Something that the planning rules make of the farm. The component is drawn again only when that changes. */
-export function useFarmView<T>(select: (farm: FarmView) => T): T {
+export function useFarmView<T>(select: (farm: FarmView) => T, soonest?: Pace): T {
   const unnamed = useTranslate()('herd.recoveredName');
   const today = useToday();
-  return useSnapshot((snapshot) => select(farmViewOf(snapshot, unnamed, today)));
+  return useSnapshot((snapshot) => select(farmViewOf(snapshot, unnamed, today)), soonest);
 }
 
 /** The farm once the months that a rule needs have been read, or null until then. */

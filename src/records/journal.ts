@@ -2,7 +2,7 @@ import { createStore } from 'zustand/vanilla';
 
 import { inTurn } from '@/src/tasks/inTurn';
 
-import { StaleRevision, type Database } from './database/database';
+import { StaleRevision } from './database/database';
 import { asStorageFailure, namingFailures } from './database/failures';
 import type { Bucket } from './documents';
 import { Draft } from './draft';
@@ -22,7 +22,7 @@ export class Journal {
   readonly store = createStore<Snapshot>(() => UNREAD);
   readonly outbox: Outbox;
   private readonly queued = inTurn();
-  private cache: RecordCache | null = null;
+  private cache: Promise<RecordCache> | null = null;
 
   constructor(readonly platform: Platform) {
     this.outbox = new Outbox(
@@ -75,15 +75,18 @@ export class Journal {
     return this.exclusively((cache) => cache.inspect(bucket));
   }
 
-  private async open(): Promise<Database> {
+  private async open(): Promise<RecordCache> {
     const database = await this.platform.openDatabase().catch(asStorageFailure);
-    return namingFailures(database, ['revision', 'read', 'keys', 'write', 'erase']);
+    return new RecordCache(namingFailures(database, ['revision', 'read', 'keys', 'write', 'erase']));
   }
 
   private exclusively<T>(task: (cache: RecordCache) => Promise<T>): Promise<T> {
+    // It opens while the task waits for its turn. If that fails, so does the task, and the next one tries again.
+    const opening = this.cache ?? this.open();
+    if (!this.cache) (this.cache = opening).catch(() => (this.cache = null));
     return this.queued(() =>
       this.platform.tabs.exclude('records', async () => {
-        const cache = (this.cache ??= new RecordCache(await this.open()));
+        const cache = await opening;
         for (;;) {
           try {
             return await this.attempt(cache, task);

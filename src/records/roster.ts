@@ -112,8 +112,13 @@ const usedOf = weakMapMemoize((usage: Usage, head: Head): string => {
  * `unnamed` is what to call a recovered record whose name has been purged.
  * The result keeps its identity across saves that do not change it, so that lists are not drawn again.
  */
-export const rosterOf = (snapshot: Pick<Snapshot, 'head' | 'tallies'>, unnamed: string, today: CalendarDate): Roster =>
-  assemble(snapshot.head, usedOf(usageOf(snapshot), snapshot.head), unnamed, today);
+export function rosterOf(snapshot: Pick<Snapshot, 'head' | 'tallies'>, unnamed: string, today: CalendarDate): Roster {
+  const calling = (name: string): Roster =>
+    assemble(snapshot.head, usedOf(usageOf(snapshot), snapshot.head), name, today);
+  // Nearly always none is, and then screens and commands share one roster.
+  const { categories, locations } = calling('');
+  return calling([...categories, ...locations].some(({ name }) => name === '') ? unnamed : '');
+}
 
 export function byId<R extends { id: string }>(records: readonly R[]): Map<string, R> {
   return new Map(records.map((record) => [record.id, record]));

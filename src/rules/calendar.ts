@@ -59,8 +59,14 @@ export const lastDayOf = (month: Month): CalendarDate => dateIn(month, daysInMon
 export const earlier = (one: CalendarDate, other: CalendarDate): CalendarDate => (one < other ? one : other);
 export const later = (one: CalendarDate, other: CalendarDate): CalendarDate => (one > other ? one : other);
 
-export const addDays = (date: CalendarDate, days: number): CalendarDate =>
-  asDate(new Date(Date.parse(date) + days * DAY));
+const SHORTEST_MONTH = 28;
+
+export function addDays(date: CalendarDate, days: number): CalendarDate {
+  const day = dayNumber(date) + days;
+  return day >= 1 && day <= SHORTEST_MONTH
+    ? dateIn(monthOf(date), day)
+    : asDate(new Date(Date.parse(date) + days * DAY));
+}
 
 export const addYears = (date: CalendarDate, years: number): CalendarDate => asDate(dayjs.utc(date).add(years, 'year'));
 
@@ -109,7 +115,7 @@ export const isMonth = (text: string): boolean => /^[12]\d{3}-(0[1-9]|1[0-2])$/.
 export function isCalendarDate(text: string): boolean {
   if (!/^.{7}-\d\d$/.test(text) || !isMonth(monthOf(text))) return false;
   const day = dayNumber(text);
-  return day >= 1 && (day <= 28 || day <= daysInMonth(monthOf(text)));
+  return day >= 1 && (day <= SHORTEST_MONTH || day <= daysInMonth(monthOf(text)));
 }
 
 /** For a value from an address. */

@@ -21,6 +21,7 @@ export const host: Host = {
     document.documentElement.lang = language;
     document.documentElement.style.colorScheme = dark ? 'dark' : 'light';
     document.title = title;
+    document.body.classList.remove('splash');
   },
   tick: () => navigator.vibrate?.(10),
   // The app works without these three, so a failure is only logged.

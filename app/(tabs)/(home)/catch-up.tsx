@@ -1,3 +1,3 @@
 import { later } from '@/components/screens/frame/later';
 
-export default later('CatchUpScreen');
+export default later('CatchUpScreen', 'afterPaint');

@@ -1,1 +1,4 @@
-export { DashboardScreen as default } from '@/components/screens/dashboard/DashboardScreen';
+import { DashboardScreen } from '@/components/screens/dashboard/DashboardScreen';
+import { whileInView } from '@/components/screens/frame/later';
+
+export default whileInView(DashboardScreen, 'atOnce');

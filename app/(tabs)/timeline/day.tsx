@@ -1,3 +1,3 @@
 import { later } from '@/components/screens/frame/later';
 
-export default later('DayScreen');
+export default later('DayScreen', 'afterPaint');

@@ -19,9 +19,9 @@ import { monthOf } from '@/src/rules/calendar';
 import { CategoryCard } from './CategoryCard';
 import { Notices } from './Notices';
 import { TodayPanel } from './TodayPanel';
-import { afterPaint, whileInView } from '../frame/later';
+import { afterPaint } from '../frame/later';
 
-const SeasonCharts = whileInView(afterPaint('SeasonCharts'));
+const SeasonCharts = afterPaint('SeasonCharts');
 
 export function DashboardScreen(): ReactElement {
   const t = useTranslate();

@@ -56,8 +56,8 @@ function Line({ text, problem, onPress, before, after, beside, dismiss }: Dashbo
 /** The most urgent notice shows, and the rest fold behind their number. */
 export function Notices(): ReactElement {
   const t = useTranslate();
-  const farm = useFarmView((whole) => whole);
-  const snapshot = useSnapshot((whole) => whole);
+  const farm = useFarmView((whole) => whole, 'afterPaint');
+  const snapshot = useSnapshot((whole) => whole, 'afterPaint');
   const roster = useRoster();
   const { updateReady, evictable } = useStore(hostState);
   const [quietUntil] = usePreference('evictionQuietUntil');

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { use, useState, type ReactElement, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { ActionTile } from '@/components/ActionTile';
@@ -10,8 +10,8 @@ import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
 import { LAYOUT } from '@/constants/theme';
 import { confirmThroughToday } from '@/src/actions/stays';
+import { InView } from '@/src/hooks/following';
 import { useAction } from '@/src/hooks/useAction';
-import { useInFront } from '@/src/hooks/useInFront';
 import { useFarm, useRoster } from '@/src/hooks/useRecords';
 import { useToday } from '@/src/hooks/useToday';
 import { useTranslate } from '@/src/hooks/useTranslate';
@@ -88,7 +88,7 @@ export function TodayPanel({ anyActive }: { anyActive: boolean }): ReactElement 
   const t = useTranslate();
   const day = useUsualDay();
   const confirm = useAction(() => confirmThroughToday(day.stays));
-  const focused = useInFront();
+  const focused = use(InView);
   const today = useToday();
   const { width, fontScale } = useWindowDimensions();
   const visit = focused ? today : null;

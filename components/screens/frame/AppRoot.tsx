@@ -7,18 +7,16 @@ import { Page, PageStack } from '@/components/navigators/PageStack';
 import { QuestionDialog } from '@/components/QuestionDialog';
 import { ThemeFrame } from '@/components/ThemeFrame';
 import { useSnapshot } from '@/src/hooks/useRecords';
+import '@/src/shell/boot';
 import { followClock } from '@/src/shell/clock';
-import { followOtherTabs, start, startup } from '@/src/shell/start';
+import { start, startup } from '@/src/shell/start';
 
 import { ErrorScreen } from './ErrorScreen';
 import { afterPaint } from './later';
 
 const Chores = afterPaint('Chores');
 
-// Before the first render, so that fonts and records load while React works.
 void SplashScreen.preventAutoHideAsync();
-followOtherTabs();
-void start();
 
 function Routes(): ReactElement {
   const hasFarm = useSnapshot(({ head }) => head.farm !== null);

@@ -4,8 +4,8 @@ import { createStore } from 'zustand/vanilla';
 
 import { Button } from '@/components/Button';
 import { CentredPage } from '@/components/CentredPage';
+import { Following, InView, type Pace } from '@/src/hooks/following';
 import { useInFront } from '@/src/hooks/useInFront';
-import { InView } from '@/src/hooks/useRecords';
 import { useTranslate } from '@/src/hooks/useTranslate';
 import { host } from '@/src/shell/host';
 
@@ -52,23 +52,28 @@ function NotLoaded(): ReactElement {
   );
 }
 
-export function whileInView(Part: ComponentType): ComponentType {
+/** Behind another screen it follows no save, and catches up when it shows again. */
+export function whileInView(Part: ComponentType, pace: Pace): ComponentType {
   return function PartInView(): ReactElement {
+    const inFront = useInFront();
     return (
-      <InView value={useInFront()}>
-        <Part />
+      <InView value={inFront}>
+        <Following value={inFront ? pace : 'never'}>
+          <Part />
+        </Following>
       </InView>
     );
   };
 }
 
-export function later(screen: PartName): ComponentType {
+/** A form follows `afterPaint`: its own save closes it, and must not draw it once more. */
+export function later(screen: PartName, pace: Pace = 'atOnce'): ComponentType {
   return whileInView(function LaterScreen(): ReactElement | null {
     const { parts, failed } = useStore(piece);
     useEffect(() => askForPiece(), []);
     const Screen = parts?.[screen] ?? (failed ? NotLoaded : null);
     return Screen && <Screen />;
-  });
+  }, pace);
 }
 
 /** For what the Dashboard can do without: until the piece arrives, outings can still be logged. */

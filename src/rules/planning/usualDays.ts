@@ -1,17 +1,6 @@
 import { weakMapMemoize } from 'reselect';
 
-import {
-  addDays,
-  addMonths,
-  dateIn,
-  datesFrom,
-  daysBetween,
-  monthOf,
-  monthsFrom,
-  runsOf,
-  weekdayOf,
-  yearOf,
-} from '../calendar';
+import { addDays, addMonths, dateIn, daysBetween, monthOf, monthsFrom, runsOf, weekdayOf, yearOf } from '../calendar';
 import type { CalendarDate, DateSpan, Month } from '../calendar';
 import { datesIn, daysCovered, daysOut, daysWithin, hasDay, lastDaysBefore, lastOfDays } from '../herd/diary';
 import type { DaySet } from '../herd/diary';
@@ -41,13 +30,15 @@ export function needsJournal({ minimums, tethered }: Category, date: CalendarDat
 
 /** The weekdays out in the two weeks up to a last day out, if both weeks were alike and lie in the month's season. */
 function habitOf(region: Region, { diary }: Herd, lastOut: CalendarDate, month: Month): number[] | null {
-  const fortnight = datesFrom(addDays(lastOut, 1 - 2 * WEEK), lastOut);
-  if (monthsFrom(monthOf(fortnight[0]), month).some((one) => seasonOf(region, one) !== seasonOf(region, month)))
-    return null;
-  const out = fortnight.map((date) => hasDay(daysOut(diary(monthOf(date))), date));
-  if (EVERY_WEEKDAY.some((day) => out[day] !== out[day + WEEK])) return null;
-  const first = weekdayOf(fortnight[0]);
-  return EVERY_WEEKDAY.filter((weekday) => out[(weekday - first + WEEK) % WEEK]);
+  const isOut = (daysBack: number): boolean => {
+    const date = addDays(lastOut, -daysBack);
+    return hasDay(daysOut(diary(monthOf(date))), date);
+  };
+  if (EVERY_WEEKDAY.some((back) => isOut(back) !== isOut(back + WEEK))) return null;
+  const months = monthsFrom(monthOf(addDays(lastOut, 1 - 2 * WEEK)), month);
+  if (months.some((one) => seasonOf(region, one) !== seasonOf(region, month))) return null;
+  const last = weekdayOf(lastOut);
+  return EVERY_WEEKDAY.filter((weekday) => isOut((last - weekday + WEEK) % WEEK));
 }
 
 const usualAfter = weakMapMemoize(
@@ -108,18 +99,21 @@ export function emptyRuns(herd: Herd, today: CalendarDate): DateSpan[] {
   return runs;
 }
 
-export const isLongRun = ({ first, last }: DateSpan): boolean => daysBetween(first, last) + 1 >= WEEK;
+const lengthOf = ({ first, last }: DateSpan): number => (first === last ? 1 : daysBetween(first, last) + 1);
+
+export const isLongRun = (run: DateSpan): boolean => lengthOf(run) >= WEEK;
 
 /** A farmer who opens the app once a week leaves six days empty, which a monthly minimum hardly allows. */
-const isWeekUnseen = ({ minimums }: Category, { first, last }: DateSpan): boolean =>
-  daysBetween(first, last) + 2 >= WEEK && schemeIn(minimums, yearOf(last)) !== 'none';
+const isWeekUnseen = ({ minimums }: Category, run: DateSpan): boolean =>
+  lengthOf(run) >= WEEK - 1 && schemeIn(minimums, yearOf(run.last)) !== 'none';
 
 /** Of those runs, each of about a week or more, and each that holds three open days and begins before the last three. */
 export function gapsOf(region: Region, herd: Herd, today: CalendarDate, isMet: (month: Month) => boolean): DateSpan[] {
   const isGap = (run: DateSpan): boolean =>
     isLongRun(run) ||
     isWeekUnseen(herd.category, run) ||
-    (run.first < addDays(today, -DAYS_TO_RECORD) &&
+    (lengthOf(run) >= OPEN_DAYS_IN_A_GAP &&
+      run.first < addDays(today, -DAYS_TO_RECORD) &&
       openDaysWithin(region, herd, run, today).length >= OPEN_DAYS_IN_A_GAP);
   return emptyRuns(herd, today).filter(
     (run) => needsJournal(herd.category, run.last) && isGap(run) && !monthsOfSpan(run).every(isMet),

@@ -1,0 +1,4 @@
+import { followOtherTabs, start } from './start';
+
+followOtherTabs();
+void start();
