@@ -12,6 +12,7 @@ import { stepBack } from '@/src/shell/backSteps';
 import { AppText } from './AppText';
 import { Box } from './base/Box';
 import { KeyboardRoom } from './base/KeyboardRoom';
+import { useHugeText } from './base/room';
 import { Scroller } from './base/Scroller';
 import { TokenScope } from './TokenScope';
 
@@ -49,6 +50,7 @@ function ShownDialog(props: Props): null {
 export function DialogHost(): ReactElement | null {
   const dialogs = [...useStore(openDialogs)];
   const { top, bottom } = useSafeAreaInsets();
+  const sides = useHugeText() ? 'px-3' : 'px-5';
   const front = dialogs.at(-1)?.[1];
   if (!front) return null;
   return (
@@ -71,13 +73,13 @@ export function DialogHost(): ReactElement | null {
                 key={id}
                 className={`w-full max-w-[420px] shrink overflow-hidden rounded-dialog border border-outline bg-page ${dialog === front ? '' : 'hidden'}`}
               >
-                <Scroller className="gap-3 p-5">
+                <Scroller className={`gap-3 py-5 ${sides}`}>
                   <AppText heading={2} size="title" face="title">
                     {dialog.title}
                   </AppText>
                   {dialog.children}
                 </Scroller>
-                {!!dialog.footer && <Box className="gap-2 border-t border-rule px-5 py-3">{dialog.footer}</Box>}
+                {!!dialog.footer && <Box className={`gap-2 border-t border-rule py-3 ${sides}`}>{dialog.footer}</Box>}
               </Box>
             ))}
           </Box>

@@ -4,14 +4,13 @@ import { AppText } from './AppText';
 import { Box } from './base/Box';
 import { useHugeText } from './base/room';
 import { Tappable } from './base/Tappable';
-import { GoatIcon } from './GoatIcon';
 import { Icon } from './Icon';
 import type { IconName } from './iconSet';
 
 interface Props {
   title: string;
   detail?: string;
-  icon?: IconName | 'goat';
+  icon?: IconName | ReactElement;
   /** Rings the disc. */
   colour?: string;
   danger?: boolean;
@@ -42,7 +41,7 @@ export function ListRow({
           className="h-[34px] w-[34px] items-center justify-center rounded-full border-2 border-fill bg-fill"
           style={colour ? { borderColor: colour } : undefined}
         >
-          {icon === 'goat' ? <GoatIcon size={20} /> : <Icon name={icon} size={18} tone={tone} />}
+          {typeof icon === 'string' ? <Icon name={icon} size={18} tone={tone} /> : icon}
         </Box>
       )}
       <Box className="flex-1">

@@ -25,7 +25,7 @@ export function TileFlow({ children }: { children: ReactNode }): ReactElement {
         children,
         (tile, index) =>
           index < shown && (
-            <Box className={`px-page ${index < screenful ? '' : 'on-demand'}`} style={{ width: `${100 / columns}%` }}>
+            <Box className="on-demand px-page" style={{ width: `${100 / columns}%` }}>
               <Following value={index < screenful ? pace : paceBelow}>{tile}</Following>
             </Box>
           ),

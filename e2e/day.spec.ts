@@ -139,7 +139,7 @@ test('at 390 × 844 five of six cards show with three notices, and logging moves
   await expect(fifth).toBeInViewport({ ratio: 1 });
   const top = async () => (await farmer.button(/, now/).first().boundingBox()).y;
   const before = await top();
-  await farmer.tap('Same as yesterday');
+  await farmer.tap('Same as Friday');
   await farmer.sees('Today is logged');
   expect(await top()).toBe(before);
   await farmer.tab('Settings');

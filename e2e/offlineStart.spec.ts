@@ -56,7 +56,7 @@ async function withRelease(page, use) {
         path.join(release, 'web', name),
         readFileSync(path.join(release, 'web', name), 'utf8').replace(from, to),
       );
-    rewrite('index.html', '<body>', '<body data-release="next">');
+    rewrite('index.html', '<body', '<body data-release="next"');
     rewrite('service-worker.js', /(url:"index.html",revision:")/, '$1next');
     for (const script of readdirSync(path.join(release, 'web/_expo/static/js/web')))
       rmSync(path.join(release, 'web/_expo/static/js/web', script));

@@ -32,12 +32,6 @@ function editPage(text, replacement) {
   writeFileSync(`${WEB}/index.html`, page.replace(text, replacement));
 }
 
-/** Without this the fonts would be asked for only once the script has run. */
-function preloadFonts() {
-  const links = webFiles(/\.(woff2|ttf)$/).map((font) => `<link rel="preload" as="font" href="/${font}" crossorigin>`);
-  editPage('</head>', `${links.join('')}</head>`);
-}
-
 /**
  * Compiling the first script is the largest part of a first start. V8 does it off the main thread if the script asks,
  * and on one thread per file, so the script is cut into pieces between Metro's modules.
@@ -93,7 +87,7 @@ if (!holds(STAMP, source)) {
   rmSync('dist', { recursive: true, force: true });
   await run(`npx expo export --platform web --output-dir ${WEB}`);
   rmSync(`${WEB}/metadata.json`);
-  preloadFonts();
+
   compileAhead();
   await addServiceWorker();
   await compress();

@@ -1,7 +1,8 @@
+import { getLocales } from 'expo-localization';
+
 import { preferences } from '@/src/preferences/preferences';
 import { LANGUAGES, type Language } from '@/src/rules/records';
 
-import { deviceLanguages } from './deviceLanguages';
 import { translator, type Translate } from './translate';
 
 const TRANSLATORS = Object.fromEntries(LANGUAGES.map((language) => [language, translator(language)])) as Record<
@@ -11,7 +12,7 @@ const TRANSLATORS = Object.fromEntries(LANGUAGES.map((language) => [language, tr
 
 function deviceLanguage(): Language {
   // Swiss German has a code of its own, and is written as German.
-  const codes = deviceLanguages().map((code) => (code === 'gsw' ? 'de' : code));
+  const codes = getLocales().map(({ languageCode: code }) => (code === 'gsw' ? 'de' : code));
   return codes.flatMap((code) => LANGUAGES.filter((language) => language === code))[0] ?? 'en';
 }
 

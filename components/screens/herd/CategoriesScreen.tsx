@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { AppText } from '@/components/AppText';
 import { Box } from '@/components/base/Box';
+import { GoatIcon } from '@/components/GoatIcon';
 import type { IconName } from '@/components/iconSet';
 import { ListRow } from '@/components/ListRow';
 import { Toggle } from '@/components/Toggle';
@@ -16,10 +17,10 @@ import type { Species } from '@/src/rules/records';
 
 import { HerdList } from './HerdList';
 
-const SPECIES_ICONS: Record<Species, IconName | 'goat'> = {
+const SPECIES_ICONS: Record<Species, IconName | ReactElement> = {
   cattle: 'cow',
   sheep: 'sheep',
-  goats: 'goat',
+  goats: <GoatIcon size={20} />,
   horses: 'horse',
   pigs: 'pig',
   poultry: 'bird',

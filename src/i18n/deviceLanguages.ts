@@ -1,3 +1,0 @@
-import { getLocales } from 'expo-localization';
-
-export const deviceLanguages = (): (string | null)[] => getLocales().map(({ languageCode }) => languageCode);
