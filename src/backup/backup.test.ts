@@ -10,7 +10,18 @@ import { deleteEntry } from '@/src/records/commands/entries';
 import { hasPremium } from '@/src/records/snapshot';
 import { SCHEMES, SPECIES } from '@/src/rules/records';
 import { anyDay } from '@/src/testing/arbitraries';
-import { category, COWS, entry, exemption, FARM, farmWith, IN_YARD, location } from '@/src/testing/fixtures';
+import {
+  category,
+  COWS,
+  entry,
+  exemption,
+  FARM,
+  farmWith,
+  IN_YARD,
+  location,
+  stay,
+  stayedIn,
+} from '@/src/testing/fixtures';
 import { generatedFarm } from '@/src/testing/generatedFarm';
 import { allEntries, allRows, journalWith } from '@/src/testing/testDevice';
 
@@ -177,6 +188,17 @@ test('the CSV keeps awkward text in one cell, as text', async () => {
   expect(data[0]).toMatchObject({ Category: 'Kühe; "Süd"', Location: 'Lower meadow', 'Category (ID)': 'cows' });
 });
 
+test('a name that would start a formula stays text in every list that has it', async () => {
+  const records = farmWith({
+    categories: [{ ...COWS, name: '=1+1' }],
+    stays: [stay('2027-07-10', '2027-07-09')],
+    stayedIn: [stayedIn('2027-07-01')],
+  });
+  const zip = await JSZip.loadAsync(await exported(await journalWith(records)));
+  for (const list of ['categories', 'stays', 'stayedIn'])
+    expect(Papa.parse(await zip.file(`${list}.csv`).async('string'), { delimiter: ';' }).data[1]).toContain("'=1+1");
+});
+
 test('the CSV files speak the user’s language', async () => {
   const records = farmWith({
     entries: [entry('2027-07-01', { ...IN_YARD, reason: 'heavy_rain' })],
@@ -189,20 +211,22 @@ test('the CSV files speak the user’s language', async () => {
   expect(texts.join().replace(/cows-[\w-]+/g, '')).not.toMatch(/[a-z]_[a-z]|altitudeM|true|false/);
 });
 
-describe('a file as people pass it on reads like the original', () => {
+describe.each([1, 2, 3])('a file of version %i as people pass it on reads like the original', (version) => {
+  const text = readFileSync(`src/backup/fixtures/version-${version}.json`, 'utf8');
+  const inLocalTime = (instant) => new Date(Date.parse(instant) + 7_200_000).toISOString().replace('Z', '+02:00');
   test.each([
     [
       'zipped again on a Mac',
-      () =>
-        zipOf({ '__MACOSX/backup/._backup.json': '\0\u0005', 'backup/backup.json': VERSION_1, 'backup/.DS_Store': '' }),
+      () => zipOf({ '__MACOSX/backup/._backup.json': '\0\u0005', 'backup/backup.json': text, 'backup/.DS_Store': '' }),
     ],
-    ['zipped again on Windows', () => zipOf({ 'Sicherung\\Backup.JSON': VERSION_1, 'other.json': '{}' })],
-    ['renamed inside the zip', () => zipOf({ 'Hof 2027.json': VERSION_1 })],
-    ['with a byte order mark and CRLF', () => `\uFEFF${VERSION_1.replaceAll('\n', '\r\n')}`],
-    ['without its null fields', () => JSON.stringify(JSON.parse(VERSION_1), (_key, value) => value ?? undefined, '\t')],
-    ['with instants in local time', () => changed((file) => (file.entries[0].updatedAt = '2026-09-30T07:10:00+02:00'))],
+    ['zipped again on Windows', () => zipOf({ 'Sicherung\\Backup.JSON': text, 'other.json': '{}' })],
+    ['zipped again as it is', () => zipOf({ 'Anhang/pasture-backup.zip': zipOf({ 'backup.json': text }) })],
+    ['renamed inside the zip', () => zipOf({ 'Hof 2027.json': text })],
+    ['with a byte order mark and CRLF', () => `\uFEFF${text.replaceAll('\n', '\r\n')}`],
+    ['without its null fields', () => JSON.stringify(JSON.parse(text), (_key, value) => value ?? undefined, '\t')],
+    ['with instants in local time', () => text.replace(/[\d-]{10}T[\d:.]+Z/g, inLocalTime)],
   ])('%s', async (_how, make) => {
-    expect(await read(await make())).toEqual(await read(VERSION_1));
+    expect(await read(await make())).toEqual(await read(text));
   });
 });
 
@@ -241,6 +265,7 @@ describe('a refused file names its cause', () => {
     [{ cause: 'spreadsheet' }, () => zipOf({ 'xl/workbook.xml': '<workbook/>' })],
     [{ cause: 'encoding' }, () => Buffer.from(VERSION_1, 'latin1')],
     [{ cause: 'encoding' }, () => Buffer.from(`\uFEFF${VERSION_1}`, 'utf16le')],
+    [{ cause: 'several' }, () => zipOf({ 'may.zip': 'x', 'june.zip': 'x' })],
     [{ cause: 'several' }, () => zipOf({ 'a/backup.json': VERSION_1, 'b/backup.json': VERSION_1 })],
     [
       { cause: 'invalid', list: 'entries', position: 2, name: '2027-02-30', field: 'date' },

@@ -25,14 +25,16 @@ const TABLE_HEADING = /^[^{[<\n]*[;,\t][^\n]*[;,\t]|^sep=/;
 
 const startsWith = (bytes: Uint8Array, start: number[]): boolean => start.every((byte, index) => bytes[index] === byte);
 
-function findBackup(zip: JSZip): ZipEntry {
+/** With `orZip` also the exported zip, if that was zipped once more as it is. */
+function findBackup(zip: JSZip, orZip: boolean): ZipEntry {
   const files = Object.values(zip.files).filter(({ dir, name }) => !dir && !MAC_LITTER.test(name));
   const json = files.filter(({ name }) => /\.json$/i.test(name));
   const named = json.filter(({ name }) => name.toLowerCase().split(/[/\\]/).pop() === BACKUP_NAME);
-  const found = named.length > 0 ? named : json;
+  const zips = files.filter(({ name }) => orZip && /\.zip$/i.test(name));
+  const found = [named, json, zips].find((some) => some.length > 0) ?? [];
   if (found.length === 0)
     refuse({ cause: files.some(({ name }) => SPREADSHEET_PART.test(name)) ? 'spreadsheet' : 'foreign' });
-  return found.length === 1 ? (found[0] as ZipEntry) : refuse({ cause: named.length > 1 ? 'several' : 'foreign' });
+  return found.length === 1 ? (found[0] as ZipEntry) : refuse({ cause: found === json ? 'foreign' : 'several' });
 }
 
 /** Counts as it unpacks, because the size that a zip states may be a lie. */
@@ -76,7 +78,11 @@ async function parse(bytes: Uint8Array, onProgress: OnProgress): Promise<unknown
 /** The JSON inside a zip, or the bare JSON, told apart by content. */
 export async function unpackBackup(bytes: Uint8Array, onProgress: OnProgress): Promise<unknown> {
   if (bytes.length > LIMITS.backupBytes) refuse({ cause: 'tooLarge' });
-  if (!startsWith(bytes, ZIP_START)) return parse(bytes, onProgress);
-  const zip = await JSZip.loadAsync(bytes).catch(() => refuse({ cause: 'damaged' }));
-  return parse(await unpack(findBackup(zip), onProgress), onProgress);
+  let content = bytes;
+  for (const outermost of [true, false]) {
+    if (!startsWith(content, ZIP_START)) break;
+    const zip = await JSZip.loadAsync(content).catch(() => refuse({ cause: 'damaged' }));
+    content = await unpack(findBackup(zip, outermost), onProgress);
+  }
+  return parse(content, onProgress);
 }

@@ -190,3 +190,13 @@ test.each([
   await both();
   expect(farmOf(phone.journal.snapshot.head)).toMatchObject({ number: expected, region: 'valley' });
 });
+
+test('a category that outlived the one it was merged into keeps its name when another is merged into it', async () => {
+  const { a, b, both } = await twoPhones({ categories: [COWS, HEIFERS, category('goats', 'Goats')] });
+  await a.say(mergeCategory('heifers', 'goats'));
+  await b.say(deleteCategory(b.category('goats'), []));
+  await both();
+  await a.say(mergeCategory('cows', 'heifers'));
+  await both();
+  expect([a, b].map((phone) => phone.roster().categories.map(({ name }) => name))).toEqual([['Heifers'], ['Heifers']]);
+});

@@ -2,6 +2,7 @@ import { sameFields } from '@/src/rules/forms/changes';
 import { leaderOf, namesakesAmong } from '@/src/rules/herd/namesakes';
 
 import type { Draft } from '../draft';
+import { factOf } from '../facts';
 import type { Command } from '../journal';
 import { requireCategory, requireLocation } from './guards';
 
@@ -17,7 +18,11 @@ export const mergeCategory =
     if (stored && into.headCount === null && from.headCount !== null)
       draft.followUp('category', { ...stored, headCount: from.headCount });
     const lead = leaderOf(from, into).leadId;
-    for (const id of from.memberIds) draft.state('categoryMerge', id, { into: into.id, lead });
+    // It may stand in for one that it was merged into, and that was deleted elsewhere. Now it stands in its own right.
+    const isMerged = (id: string): boolean => !!factOf(draft.head, 'categoryMerge', id);
+    const replaced = into.memberIds.filter((id) => id !== into.id && !isMerged(id));
+    if (isMerged(into.id)) draft.state('categoryMerge', into.id, null);
+    for (const id of [...from.memberIds, ...replaced]) draft.state('categoryMerge', id, { into: into.id, lead });
   };
 
 export const mergeLocation =

@@ -319,3 +319,11 @@ test('"End stay" does not lengthen one that has ended into the next', async () =
     ['07-01..07-05 meadow'],
   ]);
 });
+
+test('an earlier end removes no day of a later stay at the same place', async () => {
+  const phone = await phoneWith({ stays: [stay('2027-07-01', '2027-06-30', { last: '2027-07-05' }), RUNNING] });
+  const ids = phone.category().stays.map(({ id }) => id);
+  await phone.say(confirmStays(ids, TODAY), SURE);
+  await phone.say(endStays([ids[0]], '2027-07-03'), { pastEnd: 'remove' });
+  expect(await phone.runs()).toEqual(['07-01..07-03 meadow', '07-10..07-20 meadow']);
+});
