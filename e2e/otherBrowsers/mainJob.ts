@@ -34,6 +34,7 @@ for (const [name, open] of Object.entries(DRIVERS)) {
         await user.tap('Log an outing');
         await user.tap('Add location');
         await user.type('Name', 'Lower meadow');
+        await user.tap('Valley pasture');
         await user.type('Altitude (m)', '620');
         await user.tap('Save');
         await user.tap('Save');

@@ -50,7 +50,7 @@ const runStarts = weakMapMemoize((days: ReturnType<typeof listed>) => {
   return starts;
 });
 
-const monthsNeeded = weakMapMemoize((farm: FarmView, wholeMonth: Month | null): Month[] => {
+export const catchUpMonths = weakMapMemoize((farm: FarmView, wholeMonth: Month | null): Month[] => {
   const dates = new Set([...runStarts(listed(farm, wholeMonth)).values()].map(({ date }) => date));
   return [
     ...new Set(
@@ -71,7 +71,7 @@ const placesFor = weakMapMemoize((farm: FarmView, cell: BlankCell, kind: 'out' |
 
 /** Nothing is picked until the farmer picks it. A day that a sync fills meanwhile leaves the list. */
 export function useCatchUp(wholeMonth: Month | null): CatchUp {
-  const farm = useFarmWith((whole) => monthsNeeded(whole, wholeMonth));
+  const farm = useFarmWith((whole) => catchUpMonths(whole, wholeMonth));
   const [picks, setPicks] = useState<ReadonlyMap<string, Pick<CatchUpCell, 'pick' | 'says'>>>(new Map());
   const [chosenPlaces, setChosenPlaces] = useState<ReadonlyMap<string, readonly Leg[]>>(new Map());
 

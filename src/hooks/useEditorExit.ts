@@ -17,6 +17,9 @@ export interface EditorExit {
   onAnother?: (id: string) => void;
 }
 
+/** These two keep their identity, so a part that takes only them is not drawn again on its way out. */
+export type SheetExit = Required<Pick<EditorExit, 'onUnsaved' | 'onDone'>>;
+
 /** Asks before a screen with unsaved input is closed. */
 export function useScreenExit(): Required<Omit<EditorExit, 'onAnother' | 'inline'>> & {
   unsaved: boolean;

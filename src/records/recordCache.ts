@@ -45,7 +45,7 @@ export class RecordCache {
   }
 
   async load(wanted: Iterable<Bucket>): Promise<void> {
-    const missing = [...wanted].filter((bucket) => !this.snapshot.buckets.has(bucket));
+    const missing = [...new Set(wanted)].filter((bucket) => !this.snapshot.buckets.has(bucket));
     if (missing.length > 0) await this.adopt(this.snapshot, missing);
   }
 

@@ -14,7 +14,7 @@ import { goBack } from '@/src/actions/leave';
 import { useAction } from '@/src/hooks/useAction';
 import { useAfterPaint } from '@/src/hooks/useAfterPaint';
 import { useCatchUp } from '@/src/hooks/useCatchUp';
-import { useScreenExit } from '@/src/hooks/useEditorExit';
+import { useScreenExit, type SheetExit } from '@/src/hooks/useEditorExit';
 import { useToday } from '@/src/hooks/useToday';
 import { useTranslate } from '@/src/hooks/useTranslate';
 import { monthName } from '@/src/i18n/dates';
@@ -25,7 +25,7 @@ import { saveDays } from '@/src/records/commands/day';
 import type { Effect } from '@/src/records/effect';
 import { figuresIn } from '@/src/records/figures';
 import { rosterOf } from '@/src/records/roster';
-import { addMonths, daysBetween, monthOf, monthsOf, spanOf, type CalendarDate } from '@/src/rules/calendar';
+import { addMonths, daysBetween, monthOf, monthsOf, spanOf, type CalendarDate, type Month } from '@/src/rules/calendar';
 import { journalBegins } from '@/src/rules/herd/tracking';
 import { DAYS_TO_RECORD } from '@/src/rules/law/monthStatus';
 import type { Cell } from '@/src/rules/records';
@@ -34,7 +34,7 @@ import { CatchUpDay } from './CatchUpDay';
 import { CatchUpPlaces } from './CatchUpPlaces';
 import { useNewLocation } from '../day/useNewLocation';
 
-const DAYS_IN_FIRST_FRAME = 8;
+const DAYS_IN_FIRST_FRAME = 6;
 
 /** "June: 30/26 Met", with the categories' names where their results differ. */
 function resultLines(t: Translate, { outcome }: Effect, cells: readonly Cell[], today: CalendarDate): string[] {
@@ -52,19 +52,15 @@ function resultLines(t: Translate, { outcome }: Effect, cells: readonly Cell[], 
   });
 }
 
-/** The whole farm's days without an answer: its gaps, and all of a month that a card or notice names. */
-export function CatchUpScreen(): ReactElement {
+function CatchUpSheet({ month, onUnsaved, onDone }: SheetExit & { month: Month | null }): ReactElement {
   const t = useTranslate();
   const today = useToday();
-  const asked = useLocalSearchParams<{ month?: string }>().month;
-  const month = [addMonths(monthOf(today), -1), monthOf(today)].find((one) => one === asked) ?? null;
   const { days, places, setPlaces, pick, answers } = useCatchUp(month);
   const [unfolded, setUnfolded] = useState<CalendarDate | null>(null);
   const shown = useAfterPaint(days ? Infinity : DAYS_IN_FIRST_FRAME, DAYS_IN_FIRST_FRAME);
   const { form, addLocation } = useNewLocation();
   const cells = (days ?? []).flatMap((day) => day.cells);
   const rest = cells.filter((cell) => !cell.pick);
-  const { onUnsaved, onDone } = useScreenExit();
   const unsaved = rest.length < cells.length || form !== null;
   useEffect(() => onUnsaved(unsaved), [onUnsaved, unsaved]);
   const command = answers.length > 0 ? saveDays({ days: answers }) : null;
@@ -148,4 +144,13 @@ export function CatchUpScreen(): ReactElement {
       )}
     </Screen>
   );
+}
+
+/** The whole farm's days without an answer: its gaps, and all of a month that a card or notice names. */
+export function CatchUpScreen(): ReactElement {
+  const thisMonth = monthOf(useToday());
+  const asked = useLocalSearchParams<{ month?: string }>().month;
+  const month = [addMonths(thisMonth, -1), thisMonth].find((one) => one === asked) ?? null;
+  const { onUnsaved, onDone } = useScreenExit();
+  return <CatchUpSheet month={month} onUnsaved={onUnsaved} onDone={onDone} />;
 }

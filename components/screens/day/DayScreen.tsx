@@ -13,7 +13,7 @@ import { change } from '@/src/actions/change';
 import { goBack, mayDiscard } from '@/src/actions/leave';
 import { useAction } from '@/src/hooks/useAction';
 import { useDaySheet, type SheetRow } from '@/src/hooks/useDaySheet';
-import { useScreenExit } from '@/src/hooks/useEditorExit';
+import { useScreenExit, type SheetExit } from '@/src/hooks/useEditorExit';
 import { useFarm, useRoster } from '@/src/hooks/useRecords';
 import { useToday } from '@/src/hooks/useToday';
 import { useTranslate } from '@/src/hooks/useTranslate';
@@ -46,7 +46,7 @@ function noteOf(t: Translate, locations: readonly ShownLocation[], row: SheetRow
   );
 }
 
-interface Props {
+interface Props extends SheetExit {
   date: CalendarDate;
   only: string[] | null;
   /** The place that a card asked to change. */
@@ -54,14 +54,13 @@ interface Props {
   onStep: (date: CalendarDate) => void;
 }
 
-function DaySheet({ date, only, changing, onStep }: Props): ReactElement {
+function DaySheet({ date, only, changing, onStep, onUnsaved, onDone }: Props): ReactElement {
   const t = useTranslate();
   const today = useToday();
   const { region } = useFarm();
   const { locations } = useRoster();
   const { rows, fill, fillWith, choose, changed, saving } = useDaySheet(date, only);
   const { form, addLocation } = useNewLocation();
-  const { onUnsaved, onDone } = useScreenExit();
   const unsaved = changed || form !== null;
   useEffect(() => onUnsaved(unsaved), [onUnsaved, unsaved]);
   const command = saving && saveDays(saving);
@@ -130,8 +129,8 @@ function DaySheet({ date, only, changing, onStep }: Props): ReactElement {
   );
 }
 
-/** The whole farm for one date. The date stays what it was at midnight. */
-export function DayScreen(): ReactElement {
+/** The date stays what it was at midnight. */
+function SteppedSheet(exit: SheetExit): ReactElement {
   const params = useLocalSearchParams<Partial<Record<'date' | 'only' | 'change' | 'place', string>>>();
   const today = useToday();
   const { categories } = useRoster();
@@ -149,6 +148,13 @@ export function DayScreen(): ReactElement {
       only={date === opened && named.length > 0 ? named : null}
       changing={stepped ? null : { categoryId: params.change, index: Number(params.place) || 0 }}
       onStep={setStepped}
+      {...exit}
     />
   );
+}
+
+/** The whole farm for one date. */
+export function DayScreen(): ReactElement {
+  const { onUnsaved, onDone } = useScreenExit();
+  return <SteppedSheet onUnsaved={onUnsaved} onDone={onDone} />;
 }
