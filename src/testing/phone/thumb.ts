@@ -2,6 +2,9 @@ import { jest } from '@jest/globals';
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 import { Platform } from 'react-native';
 
+// Compiled now: with an empty cache that takes minutes, which must not count against the first test's time.
+import '@/components/screens/dashboard/DashboardScreen';
+import '@/components/screens/frame/laterParts';
 import type { FarmRecords } from '@/src/backup/backupFormat';
 import { importBackup } from '@/src/backup/mergeBackup';
 import { device } from '@/src/records/device';
