@@ -92,9 +92,10 @@ export function headListsOf(
   };
 }
 
-/** One for each day that has no entry. */
-const stayedInOf = (snapshot: Snapshot, month: Month): StayedIn[] =>
+/** One for each day that has no entry. Those of a category that another device has deleted are left out. */
+const stayedInOf = (snapshot: Snapshot, categories: Lists['categories'], month: Month): StayedIn[] =>
   liveRecordsOf(snapshot, 'stayedIn', month)
+    .filter(({ categoryId }) => categories.some(({ id }) => id === categoryId))
     .filter(({ categoryId, date }) => !hasDay(daysOut(diaryOf(snapshot, categoryId)(month)), date))
     .sort((one, other) => compareText(cellKey(one), cellKey(other)) || compareText(one.id, other.id))
     .filter((day, at, all) => at === 0 || cellKey(all[at - 1]) !== cellKey(day));
@@ -114,6 +115,7 @@ export async function backupOf(
 
   const inOrder = (month: string): Backup['entries'] => liveEntries(snapshot, [month]).sort(byDateAndTime);
   const months = await inSlices(monthsInUse(usageOf(snapshot)), inOrder, { step: 1 });
+  const lists = headListsOf(snapshot, unnamed, zurichDate(now));
   return {
     schemaVersion: FORMAT,
     exportedAt: new Date(now).toISOString(),
@@ -124,8 +126,8 @@ export async function backupOf(
       ...settings,
       premium: hasPremium(snapshot),
     },
-    ...headListsOf(snapshot, unnamed, zurichDate(now)),
-    stayedIn: [...snapshot.tallies.keys()].sort().flatMap((month) => stayedInOf(snapshot, month)),
+    ...lists,
+    stayedIn: [...snapshot.tallies.keys()].sort().flatMap((month) => stayedInOf(snapshot, lists.categories, month)),
     entries: months.flat(),
   };
 }

@@ -1,7 +1,7 @@
 import { weakMapMemoize } from 'reselect';
 
 import type { Month } from '@/src/rules/calendar';
-import { isLive, type Fact } from '@/src/rules/records';
+import { isLive, type Fact, type Row } from '@/src/rules/records';
 
 import type { Head } from './documents';
 import { factId, factNameOf } from './facts';
@@ -19,6 +19,10 @@ export const unfinishedUploads = weakMapMemoize((facts: Head['facts'], deviceId:
       ({ id, value }) => value === true && factNameOf(id) === 'uploading' && id !== factId('uploading', deviceId),
     ),
 );
+
+/** A device that had the whole farm has sent all of it. */
+export const endsAnUpload = ({ table, record }: Row): boolean =>
+  table === 'fact' && factNameOf(record.id) === 'uploading' && (record as Fact).value === false;
 
 /** The device may hold only a part of the farm. */
 export const lacksRecords = ({ head, local }: Snapshot): boolean =>

@@ -1,6 +1,7 @@
 import { describe, expect, test } from 'vitest';
 
 import { addCategory, archiveCategory, deleteCategory } from '@/src/records/commands/categories';
+import { saveDays } from '@/src/records/commands/day';
 import { changeEntry, logSpan } from '@/src/records/commands/entries';
 import { changeExemption } from '@/src/records/commands/exemptions';
 import { changeFarm } from '@/src/records/commands/farm';
@@ -27,6 +28,7 @@ import {
   stayedIn,
   tracked,
 } from '@/src/testing/fixtures';
+import { exportOf } from '@/src/testing/histories/promises';
 import { MemoryServer } from '@/src/testing/memoryServer';
 import { rowsOn } from '@/src/testing/simulation/judge';
 import { devicesOn, EMPTY } from '@/src/testing/syncedDevices';
@@ -199,4 +201,14 @@ test('a category that outlived the one it was merged into keeps its name when an
   await a.say(mergeCategory('cows', 'heifers'));
   await both();
   expect([a, b].map((phone) => phone.roster().categories.map(({ name }) => name))).toEqual([['Heifers'], ['Heifers']]);
+});
+
+test('"stayed in" for a category that another device deleted is not exported, so the export imports', async () => {
+  const { a, b, both } = await twoPhones({ categories: [COWS, HEIFERS] });
+  await a.say(
+    saveDays({ days: [COWS, HEIFERS].map(({ id }) => ({ categoryId: id, date: '2027-07-19', says: 'stayed_in' })) }),
+  );
+  await b.say(deleteCategory(b.category('heifers'), []));
+  await both();
+  expect((await exportOf(a.journal)).stayedIn).toMatchObject([{ categoryId: 'cows' }]);
 });

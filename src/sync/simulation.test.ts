@@ -10,3 +10,6 @@ test(
     expect(await failingSeeds(200, simulate)).toEqual([]);
   },
 );
+
+test('a device that had half the farm when the server lost it is whole again once another has sent all', () =>
+  expect(simulate(830_683)).resolves.toBeUndefined());

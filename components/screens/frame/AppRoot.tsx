@@ -1,5 +1,5 @@
 import { SplashScreen, Stack } from 'expo-router';
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import { DialogHost } from '@/components/DialogFrame';
@@ -42,7 +42,10 @@ function Routes(): ReactElement {
 
 export function AppRoot(): ReactElement | null {
   const state = useStore(startup);
-  const starting = state.phase === 'starting';
+  // The router corrects the address only for screens that come after its first render, and the records may be faster.
+  const [mounted, setMounted] = useState(false);
+  useEffect(() => setMounted(true), []);
+  const starting = state.phase === 'starting' || !mounted;
   useEffect(() => {
     if (!starting) void SplashScreen.hideAsync();
   }, [starting]);

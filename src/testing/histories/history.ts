@@ -99,9 +99,9 @@ class History {
     if (!saying) return;
     this.steps.push(saying.name);
     const [before, rows] = [await exportOf(journal), await rowsOn(journal)];
-    const hidden = [...journal.snapshot.tallies.keys()].flatMap((month) =>
-      liveRecordsOf(journal.snapshot, 'stayedIn', month),
-    );
+    const hidden = [...journal.snapshot.tallies.keys()]
+      .flatMap((month) => liveRecordsOf(journal.snapshot, 'stayedIn', month))
+      .filter(({ categoryId }) => before.categories.some(({ id }) => id === categoryId));
     const forecast = await forecastOf(journal, saying.command);
     const replies: Replies = {};
     let told: Effect = forecast;
@@ -171,6 +171,7 @@ class History {
     for (const journal of [late, ...phones.map((phone) => phone.journal)])
       assert.deepEqual(await exportOf(journal), final, 'the devices differ');
     checkVerdicts(late, final);
+    await checkBackup(JSON.parse(JSON.stringify(final)), () => undefined);
     for (const [name, value] of decidingFacts(final))
       if (!this.mingled.has(name.split(' ')[0]))
         assert.equal(value, this.facts.get(name) ?? value, `${name} was taken back`);
