@@ -142,7 +142,8 @@ test('at 390 × 844 five of six cards show with three notices, and logging moves
   await farmer.tap('Same as Friday');
   await farmer.sees('Today is logged');
   expect(await top()).toBe(before);
-  await farmer.tab('Settings');
+  // A visit ends only once another screen has been painted, so something is done there.
+  await farmer.exportAll();
   await farmer.tab('Dashboard');
   await expect.poll(top).toBeLessThan(before - 50);
   await expect(farmer.button(/Logged today/)).toHaveCount(3);
