@@ -20,9 +20,12 @@ export const unfinishedUploads = weakMapMemoize((facts: Head['facts'], deviceId:
     ),
 );
 
-/** A device that had the whole farm has sent all of it. */
-export const endsAnUpload = ({ table, record }: Row): boolean =>
+const endsAnUpload = ({ table, record }: Row): boolean =>
   table === 'fact' && factNameOf(record.id) === 'uploading' && (record as Fact).value === false;
+
+/** A device of this farm has sent all of it once more. A first upload may be only a newcomer's own records. */
+export const endsUploadAgain = (known: Row | undefined, row: Row): boolean =>
+  !!known && endsAnUpload(known) && endsAnUpload(row) && row.record.updatedAt > known.record.updatedAt;
 
 /** The device may hold only a part of the farm. */
 export const lacksRecords = ({ head, local }: Snapshot): boolean =>

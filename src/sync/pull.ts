@@ -1,7 +1,7 @@
 import type { Marked, PullReply } from '@/src/protocol/wire';
 import { takeVersion } from '@/src/records/commands/arrivals';
 import { keepAgainstDelete, restoreAgainstPurge } from '@/src/records/commands/members';
-import { endsAnUpload } from '@/src/records/completeness';
+import { endsUploadAgain } from '@/src/records/completeness';
 import { rowKey, type SyncLink } from '@/src/records/documents';
 import type { Draft } from '@/src/records/draft';
 import { isDated } from '@/src/records/format/tables';
@@ -20,7 +20,7 @@ const MOST_SET_ASIDE = 1000;
 async function storePage(draft: Draft, link: SyncLink, page: Page, opened: (Row[] | null)[]): Promise<void> {
   const versions = opened.filter((rows) => rows !== null);
   const known = await draft.find(versions.map(([row]) => rowKey(row)));
-  const news = versions.filter(([{ record }], at) => known[at]?.record.updatedAt !== record.updatedAt);
+  const bringsNews = versions.some(([{ record }], at) => known[at]?.record.updatedAt !== record.updatedAt);
   for (const rows of versions) {
     if (!restoreAgainstPurge(draft, rows[0]) && !keepAgainstDelete(draft, rows[0])) takeVersion(draft, rows[0], true);
     // The next edit of that record would take them off the server.
@@ -30,8 +30,8 @@ async function storePage(draft: Draft, link: SyncLink, page: Page, opened: (Row[
   const setAside = new Set(link.setAside);
   page.records.forEach(({ id }, index) => (opened[index] ? setAside.delete(id) : setAside.add(id)));
   const { next: cursor, generation, mark } = page;
-  const behind = page.more && (link.behind || news.length > 0);
-  const hasAll = !behind && (link.behind || news.some(([row]) => endsAnUpload(row)));
+  const behind = page.more && (link.behind || bringsNews);
+  const hasAll = !behind && (link.behind || versions.some(([row], at) => endsUploadAgain(known[at], row)));
   draft.setLocal({
     ...(hasAll && { partial: false }),
     link: { ...link, cursor, generation, mark, behind, setAside: [...setAside].slice(0, MOST_SET_ASIDE) },
